@@ -1,0 +1,30 @@
+import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
+import { id, searchText } from './core/values.ts';
+import { field } from './fields.ts';
+import { organisationSummary, personSummary } from './summaries.ts';
+import { tradeId } from './trades.ts';
+
+export const searchQuery = pageQuery.extend({
+  q: searchText.default(''),
+  tradeId: tradeId.optional(),
+  field: field.optional(),
+  cityId: id.optional(),
+});
+
+export const searchPeople = endpoint({
+  method: 'GET',
+  path: '/search/people',
+  summary: 'Find people by name, trade, skills, works and bio',
+  audience: 'member',
+  query: searchQuery,
+  reply: pageOf(personSummary),
+});
+
+export const searchOrganisations = endpoint({
+  method: 'GET',
+  path: '/search/organisations',
+  summary: 'Find organisations; a trade finds those with a member or an open opportunity in it',
+  audience: 'member',
+  query: searchQuery,
+  reply: pageOf(organisationSummary),
+});

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { citySummary } from './cities.ts';
+import type { Phrase } from './core/language.ts';
+import { tradeForm } from './trades.ts';
+
+/** A person as every list and byline shows them. */
+export const personSummary = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  photoId: z.string().nullable(),
+  tradeId: z.string(),
+  tradeForm,
+  city: citySummary,
+});
+export type PersonSummary = z.infer<typeof personSummary>;
+
+export const organisationTypes = ['company', 'production', 'school', 'other'] as const;
+export type OrganisationType = (typeof organisationTypes)[number];
+
+export const organisationTypeLabels: Record<OrganisationType, Phrase> = {
+  company: { en: 'Company or troupe', fr: 'Compagnie' },
+  production: { en: 'Production company', fr: 'Société de production' },
+  school: { en: 'School', fr: 'École' },
+  other: { en: 'Other organisation', fr: 'Autre structure' },
+};
+
+/** An organisation as every list and byline shows it. */
+export const organisationSummary = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.enum(organisationTypes),
+  logoId: z.string().nullable(),
+  city: citySummary,
+});
+export type OrganisationSummary = z.infer<typeof organisationSummary>;
