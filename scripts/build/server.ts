@@ -1,0 +1,19 @@
+import { rmSync } from 'node:fs';
+import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { root } from '../lib/terminal.mjs';
+
+/** A bundle, because Node strips neither JSX nor the types of an installed package. */
+export async function buildServer(outdir: string): Promise<void> {
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: { cli: 'server/src/cli.ts', 'seed-demo': 'server/src/demo/seed.ts' },
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    sourcemap: true,
+    external: Object.keys(manifest.dependencies),
+  });
+}

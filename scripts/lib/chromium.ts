@@ -1,0 +1,14 @@
+import { installFromDebian } from './debian.ts';
+import { run } from './run.ts';
+import { onPath, say } from './terminal.mjs';
+
+/** Undefined means Playwright's own build. */
+export function findChromium(): string | undefined {
+  return onPath('chromium', 'chromium-browser', 'google-chrome');
+}
+
+export async function ensureChromium(): Promise<void> {
+  if (findChromium() || (await installFromDebian('chromium'))) return;
+  say('No Chromium on PATH: using Playwright’s build');
+  await run('playwright', ['install', 'chromium']);
+}

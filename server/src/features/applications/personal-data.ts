@@ -1,0 +1,26 @@
+import type { PersonalData } from '../../platform/feature.ts';
+import { dropAttachments } from '../uploads/attachments.ts';
+import { shapeApplications } from './queries.ts';
+
+export const applicationsData: PersonalData = {
+  // The organisation keeps a nameless, empty row, so that its list does not change without a trace.
+  async erase(tx, userId) {
+    const own = tx.db.updateTable('applications').where('applicantId', '=', userId);
+    await own.set({ status: 'withdrawn', updatedAt: tx.now }).where('status', 'in', ['sent', 'shortlisted']).execute();
+    const emptied = await own.set({ applicantId: null, note: '' }).returning('id').execute();
+    await dropAttachments(
+      tx,
+      emptied.map(({ id }) => id),
+    );
+  },
+
+  async export(read, userId) {
+    const rows = await read.db
+      .selectFrom('applications')
+      .selectAll()
+      .where('applicantId', '=', userId)
+      .orderBy('id')
+      .execute();
+    return shapeApplications(read, userId, rows);
+  },
+};

@@ -1,0 +1,41 @@
+import { notAllowed, notFound } from '@coulisses/contract/core/problem';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { isAdmin } from '../organisations/access.ts';
+import type { OpportunityRow } from './tables.ts';
+
+export interface SeenOpportunity extends OpportunityRow {
+  viewerIsAdmin: boolean;
+}
+
+/** A draft is for its admins, an archived opportunity for those who applied, and the rest for every member. */
+export async function visibleOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+  const row = found(await read.db.selectFrom('opportunities').selectAll().where('id', '=', id).executeTakeFirst());
+  if (row.status === 'archived') {
+    const applied = read.db.selectFrom('applications').select('id').where('applicantId', '=', viewer.id);
+    found(await applied.where('opportunityId', '=', id).executeTakeFirst());
+    return { ...row, viewerIsAdmin: false };
+  }
+  const viewerIsAdmin = await isAdmin(read, viewer, row.orgId);
+  if (row.status === 'draft' && !viewerIsAdmin) throw new Refusal(notFound);
+  return { ...row, viewerIsAdmin };
+}
+
+export async function managedOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+  const opportunity = await visibleOpportunity(read, viewer, id);
+  if (!opportunity.viewerIsAdmin) throw new Refusal(notAllowed);
+  return opportunity;
+}
+
+/** For changing it. This waits for applications under way, and makes later ones wait. */
+export async function lockManagedOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+  await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forUpdate().execute();
+  return managedOpportunity(tx, viewer, id);
+}
+
+/** For applying: it stays as it is until the transaction ends. */
+export async function holdOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+  await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forKeyShare().execute();
+  return visibleOpportunity(tx, viewer, id);
+}

@@ -1,0 +1,14 @@
+import { Temporal } from 'temporal-polyfill';
+import type { OpportunityRow } from './tables.ts';
+
+/** A deadline lasts until the next day begins where the work is. */
+export function endOfDay(date: string, timeZone: string): number {
+  return Temporal.PlainDate.from(date).add({ days: 1 }).toZonedDateTime(timeZone).epochMilliseconds;
+}
+
+export function acceptsApplications(
+  { status, closesAt }: Pick<OpportunityRow, 'status' | 'closesAt'>,
+  now: number,
+): boolean {
+  return status === 'open' && now < closesAt;
+}

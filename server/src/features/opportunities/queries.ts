@@ -1,0 +1,140 @@
+import type { Page, Query } from '@coulisses/contract/core/endpoint';
+import type {
+  listOpportunities,
+  ManagedOpportunity,
+  Opportunity,
+  OpportunityCard,
+} from '@coulisses/contract/opportunities';
+import { sql } from 'kysely';
+import { toInstant } from '../../platform/clock.ts';
+import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
+import { mapPage, newestFirst } from '../../platform/db/paging.ts';
+import { found } from '../../platform/refusal.ts';
+import { citySummary } from '../cities/gazetteer.ts';
+import { hasWords } from '../search-index/find.ts';
+import { organisationsById } from '../summaries/queries.ts';
+import type { SeenOpportunity } from './access.ts';
+import { acceptsApplications } from './deadline.ts';
+import type { OpportunityRow } from './tables.ts';
+
+const cardColumns = [
+  'id',
+  'orgId',
+  'title',
+  'field',
+  'tradeId',
+  'contractType',
+  'employmentKind',
+  'cityId',
+  'deadline',
+  'closesAt',
+  'startsOn',
+  'endsOn',
+  'pay',
+  'entryFee',
+  'status',
+] as const;
+type CardRow = Pick<OpportunityRow, (typeof cardColumns)[number]>;
+
+export async function openOpportunities(
+  read: Reading,
+  viewerId: string,
+  { q, cursor, ...filters }: Query<typeof listOpportunities>,
+): Promise<Page<OpportunityCard>> {
+  let open = read.db
+    .selectFrom('opportunities')
+    .select(cardColumns)
+    .where((eb) => eb.and({ ...filters, status: 'open' }))
+    .where('closesAt', '>', read.now);
+  if (q.trim() !== '') {
+    const [id, orgId] = [sql.ref<string>('opportunities.id'), sql.ref<string>('opportunities.orgId')];
+    open = open.where(hasWords(read, q, { kind: 'opportunity', id }, { kind: 'organisation', id: orgId }));
+  }
+  return mapPage(await newestFirst(open, 'publicationId', cursor), (rows) => shapeCards(read, viewerId, rows));
+}
+
+export async function managedOpportunities(
+  read: Reading,
+  viewerId: string,
+  orgId: string,
+  cursor: string | undefined,
+): Promise<Page<ManagedOpportunity>> {
+  const kept = read.db
+    .selectFrom('opportunities')
+    .select(cardColumns)
+    .where('orgId', '=', orgId)
+    .where('status', '!=', 'archived');
+  return mapPage(await newestFirst(kept, 'id', cursor), async (rows) => {
+    const counts = await applicantCounts(
+      read,
+      rows.map(({ id }) => id),
+    );
+    return (await shapeCards(read, viewerId, rows)).map((card) => ({
+      ...card,
+      applicantCount: counts.get(card.id) ?? 0,
+    }));
+  });
+}
+
+export async function loadOpportunity(read: Reading, viewerId: string, row: SeenOpportunity): Promise<Opportunity> {
+  const { id, description, requirements, publishedAt, viewerIsAdmin } = row;
+  return {
+    ...found((await shapeCards(read, viewerId, [row]))[0]),
+    description,
+    requirements,
+    publishedAt: publishedAt === null ? null : toInstant(publishedAt),
+    viewerIsAdmin,
+    applicantCount: viewerIsAdmin ? ((await applicantCounts(read, [id])).get(id) ?? 0) : null,
+  };
+}
+
+export async function cardsById(read: Reading, viewerId: string, ids: string[]): Promise<Map<string, OpportunityCard>> {
+  const rows = await read.db.selectFrom('opportunities').select(cardColumns).where('id', 'in', ids).execute();
+  return new Map((await shapeCards(read, viewerId, rows)).map((card) => [card.id, card]));
+}
+
+async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
+  const [organisations, applications] = await Promise.all([
+    organisationsById(
+      read,
+      rows.map(({ orgId }) => orgId),
+    ),
+    read.db
+      .selectFrom('applications')
+      .select(['id', 'opportunityId', 'status', 'createdAt'])
+      .where('applicantId', '=', viewerId)
+      .where(
+        'opportunityId',
+        'in',
+        rows.map(({ id }) => id),
+      )
+      .execute(),
+  ]);
+  return rows.flatMap((row) => {
+    const organisation = organisations.get(row.orgId);
+    if (!organisation) return [];
+    const application = applications.find(({ opportunityId }) => opportunityId === row.id);
+    return {
+      ...row,
+      organisation,
+      city: citySummary(row.cityId, read.language),
+      closesAt: toInstant(row.closesAt),
+      pay: fromJson(row.pay),
+      entryFee: row.entryFee && fromJson(row.entryFee),
+      acceptsApplications: acceptsApplications(row, read.now),
+      myApplication: application ? { ...application, createdAt: toInstant(application.createdAt) } : null,
+    };
+  });
+}
+
+async function applicantCounts({ db }: Reading, ids: string[]): Promise<Map<string, number>> {
+  const rows = await db
+    .selectFrom('applications')
+    .select((eb) => ['opportunityId', eb.fn.countAll<number>().as('count')])
+    .where('opportunityId', 'in', ids)
+    .where('status', '!=', 'withdrawn')
+    .groupBy('opportunityId')
+    .execute();
+  return new Map(rows.map(({ opportunityId, count }) => [opportunityId, count]));
+}

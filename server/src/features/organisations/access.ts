@@ -1,0 +1,30 @@
+import { notAllowed } from '@coulisses/contract/core/problem';
+import type { Role } from '@coulisses/contract/organisations';
+import type { Reading } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import type { OrganisationRow } from './tables.ts';
+
+export async function visibleOrganisation({ db }: Reading, id: string): Promise<OrganisationRow> {
+  return found(await db.selectFrom('organisations').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+export async function roleIn({ db }: Reading, viewer: Viewer, orgId: string): Promise<Role | null> {
+  const membership = await db
+    .selectFrom('memberships')
+    .select('role')
+    .where('orgId', '=', orgId)
+    .where('userId', '=', viewer.id)
+    .executeTakeFirst();
+  return membership?.role ?? null;
+}
+
+export async function isAdmin(read: Reading, viewer: Viewer, orgId: string): Promise<boolean> {
+  return (await roleIn(read, viewer, orgId)) === 'admin';
+}
+
+export async function managedOrganisation(read: Reading, viewer: Viewer, id: string): Promise<OrganisationRow> {
+  const organisation = await visibleOrganisation(read, id);
+  if (!(await isAdmin(read, viewer, id))) throw new Refusal(notAllowed);
+  return organisation;
+}

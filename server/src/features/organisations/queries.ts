@@ -1,0 +1,45 @@
+import type { Me } from '@coulisses/contract/account';
+import type { Organisation } from '@coulisses/contract/organisations';
+import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { citySummary } from '../cities/gazetteer.ts';
+import { organisationsById } from '../summaries/queries.ts';
+import { roleIn } from './access.ts';
+import type { OrganisationRow } from './tables.ts';
+
+export async function loadOrganisation(read: Reading, viewer: Viewer, row: OrganisationRow): Promise<Organisation> {
+  return {
+    ...row,
+    fields: fromJson(row.fields),
+    city: citySummary(row.cityId, read.language),
+    viewerRole: await roleIn(read, viewer, row.id),
+  };
+}
+
+export async function organisationsOf(read: Reading, userId: string): Promise<Me['organisations']> {
+  const memberships = await read.db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .execute();
+  const organisations = await organisationsById(
+    read,
+    memberships.map(({ orgId }) => orgId),
+  );
+  return memberships.flatMap(({ orgId, role }) => {
+    const organisation = organisations.get(orgId);
+    return organisation ? [{ ...organisation, role }] : [];
+  });
+}
+
+export async function adminIdsOf({ db }: Reading, orgId: string): Promise<string[]> {
+  const admins = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'admin')
+    .execute();
+  return admins.map(({ userId }) => userId);
+}

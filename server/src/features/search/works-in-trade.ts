@@ -1,0 +1,23 @@
+import { type Expression, type SqlBool, sql } from 'kysely';
+import type { Reading } from '../../platform/db/database.ts';
+import { matching } from '../search-index/matching.ts';
+import { facetTokens } from '../search-index/tokens.ts';
+
+/** Whether an organisation has a member or an open opportunity in a trade. Read live, so it is never stale. */
+export function worksInTrade(
+  { db, engine, now }: Reading,
+  tradeId: string,
+): (orgId: Expression<string>) => Expression<SqlBool> {
+  const terms = facetTokens({ kind: 'person', trade: tradeId }).map((token) => ({ token }));
+  const byMember = db
+    .selectFrom('memberships')
+    .select('orgId')
+    .where('userId', 'in', db.selectFrom(matching(engine, terms)).select('id'));
+  const byOpportunity = db
+    .selectFrom('opportunities')
+    .select('orgId')
+    .where('tradeId', '=', tradeId)
+    .where('status', '=', 'open')
+    .where('closesAt', '>', now);
+  return (orgId) => sql`${orgId} in ${byMember.union(byOpportunity)}`;
+}

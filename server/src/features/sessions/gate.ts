@@ -1,0 +1,40 @@
+import { profileIncomplete, signedOut, tokenExpired } from '@coulisses/contract/core/problem';
+import type { Reading } from '../../platform/db/database.ts';
+import type { Gate } from '../../platform/http/mount.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { Refusal } from '../../platform/refusal.ts';
+
+/** Read on every request, so that signing out and deletion act at once. */
+export function viewerOfSession(
+  { db }: Reading,
+  sessionId: string,
+): Promise<(Viewer & { profileId: string | null }) | undefined> {
+  return db
+    .selectFrom('sessions')
+    .leftJoin('users', 'users.id', 'sessions.accountId')
+    .select(['sessions.accountId as id', 'sessions.id as sessionId', 'users.id as profileId'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+}
+
+export const gate: Gate = {
+  async admit({ keys, database }, audience, bearerToken) {
+    const read = database.read();
+    const claims = keys.readToken('access', bearerToken ?? '', read.now);
+    if (claims === 'expired') throw new Refusal(tokenExpired);
+    const viewer = claims !== 'invalid' && (await viewerOfSession(read, claims.sid ?? ''));
+    if (!viewer) throw new Refusal(signedOut);
+    if (audience === 'member' && !viewer.profileId) throw new Refusal(profileIncomplete);
+    return viewer;
+  },
+
+  async holdAccount({ db }, viewer) {
+    const account = await db
+      .selectFrom('accounts')
+      .select('id')
+      .where('id', '=', viewer.id)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (!account) throw new Refusal(signedOut);
+  },
+};

@@ -1,0 +1,62 @@
+import {
+  refreshSession,
+  requestCode,
+  setLanguage,
+  signOut,
+  type Tokens,
+  verifyCode,
+  verifyLink,
+} from '@coulisses/contract/sessions';
+import { networkOf } from '../../platform/http/network.ts';
+import { type Call, type Route, route } from '../../platform/http/route.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { redeemCode, redeemLink } from './redeem.ts';
+import { sendCode } from './send-code.ts';
+import { endSession, issueTokens, rotateSession, sessionIdleMs } from './session.ts';
+import type { SessionRow } from './tables.ts';
+
+const cookieName = 'coulisses_refresh';
+const cookieScope = { path: '/api/auth', httpOnly: true, sameSite: 'strict' } as const;
+
+type TokenCall = Pick<Call<typeof refreshSession>, 'body' | 'read' | 'services' | 'request' | 'reply'>;
+
+export const routes: Route[] = [
+  route(requestCode, async ({ body, request, services, write }) => ({
+    requestId: await write((tx) => sendCode(tx, services, { ...body, network: networkOf(request) })),
+  })),
+
+  route(verifyCode, async (call) =>
+    handOver(call, await call.write((tx) => redeemCode(tx, call.services.keys, call.body))),
+  ),
+
+  route(verifyLink, async (call) =>
+    handOver(call, await call.write((tx) => redeemLink(tx, call.services.keys, call.body.token))),
+  ),
+
+  route(refreshSession, async (call) =>
+    handOver(call, await call.write((tx) => rotateSession(tx, call.services.keys, presentedToken(call)))),
+  ),
+
+  route(signOut, async (call) => {
+    await call.write((tx) => endSession(tx, call.services.keys, presentedToken(call)));
+    if (call.body.useCookie) call.reply.clearCookie(cookieName, cookieScope);
+  }),
+
+  route(setLanguage, ({ body, viewer, write }) =>
+    write(({ db }) => db.updateTable('accounts').set(body).where('id', '=', viewer.id).execute()),
+  ),
+];
+
+/** The cookie counts only when a JSON body asks for it, which no other site's form can send. */
+function presentedToken({ body, request }: TokenCall): string {
+  return (body.useCookie ? request.cookies[cookieName] : body.refreshToken) ?? '';
+}
+
+function handOver({ body, read, services, reply }: TokenCall, outcome: SessionRow | Refusal): Tokens {
+  if (outcome instanceof Refusal) throw outcome;
+  const { refreshToken, ...tokens } = issueTokens(services.keys, outcome, read.now);
+  if (!body.useCookie) return { ...tokens, refreshToken };
+  const secure = services.config.publicUrl.startsWith('https:');
+  reply.setCookie(cookieName, refreshToken, { ...cookieScope, secure, maxAge: sessionIdleMs / 1000 });
+  return tokens;
+}

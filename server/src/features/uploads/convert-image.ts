@@ -1,0 +1,52 @@
+import { heicImage, type ImageSize, imageSides, imageTooLarge, notImage } from '@coulisses/contract/uploads';
+import pLimit from 'p-limit';
+import sharp, { type ResizeOptions } from 'sharp';
+import { Refusal } from '../../platform/refusal.ts';
+
+const maxPixels = 64_000_000;
+
+// Only these decoders ever see an upload. SVG, which can hold scripts and fetch files, is not among them.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif'].map((name) => `VipsForeignLoad${name}Buffer`),
+});
+sharp.cache(false);
+
+/** Conversions share Node's four worker threads with file reads, and must leave them some. */
+const twoAtATime = pLimit(2);
+
+export interface ConvertedImage {
+  width: number;
+  height: number;
+  copies: Record<ImageSize, Buffer>;
+}
+
+/** Upright sRGB JPEGs. They are encoded from bare pixels, so no metadata can follow. */
+export function convertImage(bytes: Buffer): Promise<ConvertedImage> {
+  return twoAtATime(async () => {
+    const { data, info } = await sharp(bytes, { limitInputPixels: maxPixels, autoOrient: true, failOn: 'truncated' })
+      .resize(within('full'))
+      .flatten({ background: '#ffffff' })
+      .toColourspace('srgb')
+      .raw({ depth: 'uchar' })
+      .toBuffer({ resolveWithObject: true })
+      .catch((error: Error) => {
+        throw refusalFor(bytes, error);
+      });
+    const encode = (size: ImageSize): Promise<Buffer> =>
+      sharp(data, { raw: info }).resize(within(size)).jpeg({ quality: 84 }).toBuffer();
+    const copies = { full: await encode('full'), medium: await encode('medium'), small: await encode('small') };
+    return { width: info.width, height: info.height, copies };
+  });
+}
+
+function within(size: ImageSize): ResizeOptions {
+  return { width: imageSides[size], height: imageSides[size], fit: 'inside', withoutEnlargement: true };
+}
+
+function refusalFor(bytes: Buffer, error: Error): Refusal {
+  const isHeic = /^ftyp.*(hei[cxms]|hev[cx])/s.test(bytes.toString('latin1', 4, 40));
+  return new Refusal(isHeic ? heicImage : error.message.includes('pixel limit') ? imageTooLarge : notImage, {
+    field: 'file',
+  });
+}

@@ -1,0 +1,100 @@
+import { networkInterfaces } from 'node:os';
+import { resolve } from 'node:path';
+import * as z from 'zod';
+
+/** A fault in how the server was set up. Its message is all that the operator needs. */
+export class SetupError extends Error {}
+
+const address = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected “none”, or addresses and ranges');
+
+const settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().optional(),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
+    .optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'expected an address without a path')
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => (list === 'none' ? [] : list.split(',').map((item) => item.trim())))
+    .pipe(z.array(address))
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().includes('@').optional(),
+  SECRET_KEY: z.string().min(32).optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+});
+
+const neededInProduction = {
+  DATA_DIR: 'the folder that keeps uploaded files, and the database unless DATABASE_URL is set',
+  TRUSTED_PROXIES: 'the addresses of your reverse proxies, or “none”',
+  SMTP_URL: 'the mail server, as smtps://user:password@host',
+  MAIL_FROM: 'the sender of mail, as “Coulisses <hello@example.org>”',
+} as const;
+
+export interface Config {
+  mode: 'local' | 'production';
+  host: string;
+  port: number;
+  /** An origin, with no final slash. */
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl: string | undefined;
+  trustedProxies: string[];
+  smtpUrl: string | undefined;
+  mailFrom: string;
+  secretKey: string | undefined;
+  logLevel: string;
+}
+
+export interface Flags {
+  local?: boolean;
+  lan?: boolean;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv, { local = false, lan = false }: Flags): Config {
+  const parsed = settings.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+  if (!parsed.success) {
+    throw new SetupError(parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'));
+  }
+  const env = parsed.data;
+  if (local === Boolean(env.PUBLIC_URL)) {
+    throw new SetupError('Either pass --local, to try Coulisses on this machine, or set PUBLIC_URL, for production.');
+  }
+  if (!local) checkProduction(env);
+
+  return {
+    mode: local ? 'local' : 'production',
+    host: lan ? '0.0.0.0' : ((local ? undefined : env.HOST) ?? '127.0.0.1'),
+    port: env.PORT,
+    publicUrl: env.PUBLIC_URL ?? `http://${lan ? lanAddress() : 'localhost'}:${env.PORT}`,
+    dataDir: resolve(env.DATA_DIR ?? 'data'),
+    databaseUrl: env.DATABASE_URL,
+    trustedProxies: env.TRUSTED_PROXIES ?? [],
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? 'Coulisses <coulisses@localhost>',
+    secretKey: env.SECRET_KEY,
+    logLevel: env.LOG_LEVEL ?? (local ? 'warn' : 'info'),
+  };
+}
+
+function checkProduction(env: Record<string, unknown>): void {
+  const missing = Object.entries(neededInProduction).filter(([name]) => env[name] === undefined);
+  if (missing.length === 0) return;
+  const lines = missing.map(([name, meaning]) => `  ${name}: ${meaning}`);
+  throw new SetupError(['Production needs these settings:', ...lines].join('\n'));
+}
+
+function lanAddress(): string {
+  const outward = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (!outward) throw new SetupError('--lan needs this machine to be on a network.');
+  return outward.address;
+}

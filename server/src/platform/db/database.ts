@@ -1,0 +1,46 @@
+import type { Language } from '@coulisses/contract/core/language';
+import type { Kysely } from 'kysely';
+
+/**
+ * Each feature adds its tables from its own `tables.ts`.
+ * Instants are epoch milliseconds and flags are 0 or 1: SQLite has no other way to hold them.
+ */
+// biome-ignore lint/suspicious/noEmptyInterface: filled by declaration merging
+export interface Tables {}
+
+export type Db = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';
+
+/** What a query needs: somewhere to read, the time, and the language of whoever will read the result. */
+export interface Reading {
+  db: Db;
+  engine: Engine;
+  now: number;
+  language: Language;
+}
+
+/** What a step needs. It awaits nothing but `db`, and may be run again after a deadlock. */
+export interface Transaction extends Reading {
+  /** Tells the subscribers of a channel, once this transaction has committed. */
+  publish(channel: string, message?: unknown): void;
+}
+
+export interface Database {
+  read(language?: Language): Reading;
+  /** Resolves once the work is durable. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>, language?: Language): Promise<Result>;
+  /** Returns the function that unsubscribes. */
+  subscribe(channel: string, listener: (message: unknown) => void): () => void;
+  /** Leaves nothing of deleted rows in the engine's log, where it keeps one of its own. */
+  purgeLog(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** All that differs between engines. */
+export interface Connection {
+  engine: Engine;
+  reader: Db;
+  transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  purgeLog(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,76 @@
+import type { DatabaseSync } from 'node:sqlite';
+import { setImmediate } from 'node:timers/promises';
+
+/** A batch blocks the event loop, so it stops taking work after this long. */
+const batchBudgetMs = 10;
+
+interface Waiting {
+  /** Does the work, and returns the function that acknowledges it. */
+  run(): Promise<() => void>;
+  fail(error: unknown): void;
+}
+
+interface CommitQueue {
+  add<Result>(work: () => Promise<Result>): Promise<Result>;
+  idle(): Promise<void>;
+}
+
+/** Runs waiting transactions as savepoints of one commit, so that they share its sync to disk. */
+export function groupCommit(writer: DatabaseSync): CommitQueue {
+  const waiting: Waiting[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function runInSavepoint(transaction: Waiting): Promise<() => void> {
+    writer.exec('savepoint work');
+    try {
+      const acknowledge = await transaction.run();
+      writer.exec('release work');
+      return acknowledge;
+    } catch (error) {
+      // Some errors, such as a full disk, lose the whole batch with the savepoint.
+      if (!writer.isTransaction) throw error;
+      writer.exec('rollback to work; release work');
+      return () => transaction.fail(error);
+    }
+  }
+
+  async function commitBatch(): Promise<void> {
+    const answers: (() => void)[] = [];
+    const deadline = performance.now() + batchBudgetMs;
+    let taken = 0;
+    try {
+      writer.exec('begin immediate');
+      for (const transaction of waiting) {
+        taken += 1;
+        answers.push(await runInSavepoint(transaction));
+        if (performance.now() > deadline) break;
+      }
+      writer.exec('commit');
+    } catch (error) {
+      if (writer.isTransaction) writer.exec('rollback');
+      for (const transaction of waiting.splice(0, Math.max(taken, 1))) transaction.fail(error);
+      return;
+    }
+    waiting.splice(0, taken);
+    for (const answer of answers) answer();
+  }
+
+  async function drain(): Promise<void> {
+    while (waiting.length > 0) {
+      await setImmediate();
+      await commitBatch();
+    }
+    draining = undefined;
+  }
+
+  return {
+    add: (work) =>
+      new Promise((resolve, fail) => {
+        waiting.push({ run: () => work().then((result) => () => resolve(result)), fail });
+        draining ??= drain();
+      }),
+    async idle() {
+      while (draining) await draining;
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { EventEmitter } from 'node:events';
+import { join } from 'node:path';
+import type { Clock } from '../clock.ts';
+import type { Config } from '../config.ts';
+import type { Database } from './database.ts';
+import { connectPostgres } from './postgres.ts';
+import { connectSqlite } from './sqlite.ts';
+
+export function openDatabase({ databaseUrl, dataDir }: Config, clock: Clock): Database {
+  const connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(join(dataDir, 'coulisses.db'));
+  const { engine } = connection;
+  const subscribers = new EventEmitter().setMaxListeners(0);
+
+  return {
+    read: (language = 'en') => ({ db: connection.reader, engine, now: clock(), language }),
+    async write(work, language = 'en') {
+      const { result, published } = await connection.transact(async (db) => {
+        const published: [string, unknown][] = [];
+        const publish = (channel: string, message?: unknown): void => void published.push([channel, message]);
+        return { result: await work({ db, engine, now: clock(), language, publish }), published };
+      });
+      for (const [channel, message] of published) subscribers.emit(channel, message);
+      return result;
+    },
+    subscribe(channel, listener) {
+      subscribers.on(channel, listener);
+      return () => subscribers.off(channel, listener);
+    },
+    purgeLog: connection.purgeLog,
+    close: connection.close,
+  };
+}

@@ -1,0 +1,35 @@
+import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
+import { invalidInput } from '@coulisses/contract/core/problem';
+import type { ReferenceExpression, SelectQueryBuilder } from 'kysely';
+import { Refusal } from '../refusal.ts';
+
+export function badCursor(): Refusal {
+  return new Refusal(invalidInput, { field: 'cursor' });
+}
+
+/**
+ * One page of a query, newest first. `key` is a column holding an id from `newId`, which sorts by time and never
+ * changes, so that rows added or removed between pages cause no repeat and no gap.
+ */
+export async function newestFirst<Db, Table extends keyof Db, Row>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  key: Extract<ReferenceExpression<Db, Table>, string>,
+  cursor: string | undefined,
+): Promise<Page<Row>> {
+  if (cursor && !/^\w+$/.test(cursor)) throw badCursor();
+  const rows = (await query
+    .select((eb) => eb.ref(key).as('pageKey'))
+    .$if(Boolean(cursor), (rest) => rest.where((eb) => eb(eb.ref(key), '<', cursor as never)))
+    .orderBy((eb) => eb.ref(key), 'desc')
+    .limit(pageSize + 1)
+    .execute()) as (Row & { pageKey: string })[];
+  const items = rows.slice(0, pageSize);
+  return { items, nextCursor: rows.length > pageSize ? (items.at(-1)?.pageKey ?? null) : null };
+}
+
+export async function mapPage<Row, Item>(
+  page: Page<Row>,
+  shape: (rows: Row[]) => Promise<Item[]> | Item[],
+): Promise<Page<Item>> {
+  return { items: await shape(page.items), nextCursor: page.nextCursor };
+}

@@ -1,0 +1,36 @@
+import { DatabaseSync } from 'node:sqlite';
+import type { Connection } from './database.ts';
+import { groupCommit } from './group-commit.ts';
+import { kyselyOver } from './sqlite-dialect.ts';
+
+/** One writer, and a reader beside it that sees only what is committed. */
+export function connectSqlite(path: string): Connection {
+  const writer = new DatabaseSync(path, { timeout: 5000 });
+  writer.exec(`
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma secure_delete = on;
+    pragma cache_size = -32000;
+  `);
+  const reader = new DatabaseSync(path, { readOnly: true, timeout: 5000 });
+  reader.exec('pragma cache_size = -64000');
+
+  const writerDb = kyselyOver(writer);
+  const queue = groupCommit(writer);
+
+  return {
+    engine: 'sqlite',
+    reader: kyselyOver(reader),
+    transact: (work) => queue.add(() => work(writerDb)),
+    async purgeLog() {
+      await queue.idle();
+      if (writer.prepare('pragma wal_checkpoint(truncate)').get()?.busy) throw new Error('The log is in use');
+    },
+    async close() {
+      await queue.idle();
+      reader.close();
+      writer.close();
+    },
+  };
+}

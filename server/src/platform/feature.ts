@@ -1,0 +1,20 @@
+import type { FastifyInstance } from 'fastify';
+import type { Reading, Transaction } from './db/database.ts';
+import type { Route } from './http/route.ts';
+import type { Job } from './jobs/job.ts';
+import type { Services } from './services.ts';
+
+/** What a feature gives the server. */
+export interface Feature {
+  routes?: Route[];
+  jobs?: Job[];
+  /** Adds what is served outside the contract: images, pages, sockets. */
+  mount?(server: FastifyInstance, services: Services): void | Promise<void>;
+}
+
+/** What a feature stores about a person. */
+export interface PersonalData {
+  /** Removes it, in the transaction that deletes the account. It may refuse. */
+  erase(tx: Transaction, userId: string): Promise<void>;
+  export(read: Reading, userId: string): Promise<unknown>;
+}

@@ -1,0 +1,73 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { sql } from 'kysely';
+import { minute } from '../clock.ts';
+import type { Feature } from '../feature.ts';
+import { unguessableId } from '../ids.ts';
+import type { Services } from '../services.ts';
+import { serveApiDocs } from './api-docs.ts';
+import { answerError } from './errors.ts';
+import { type Gate, mountRoutes } from './mount.ts';
+import { serveWebApp } from './web-app.ts';
+
+export async function createHttpServer(services: Services, gate: Gate, features: Feature[]): Promise<FastifyInstance> {
+  const { config, database } = services;
+  const server = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: unguessableId,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: 512 * 1024,
+    requestTimeout: 10 * minute,
+    frameworkErrors: answerError,
+  });
+  server.setErrorHandler(answerError);
+  acceptEmptyJson(server);
+  // The route's pattern and not its address, which can hold a token or someone's search.
+  server.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime }, 'request');
+    done();
+  });
+
+  const secure = config.publicUrl.startsWith('https:');
+  await server.register(helmet, {
+    strictTransportSecurity: secure,
+    contentSecurityPolicy: {
+      directives: {
+        'connect-src': ["'self'", 'blob:', 'data:'],
+        'img-src': ["'self'", 'blob:', 'data:'],
+        'font-src': ["'self'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'upgrade-insecure-requests': secure ? [] : null,
+      },
+    },
+  });
+  await server.register(cookie);
+  await server.register(multipart);
+  await serveApiDocs(server);
+
+  server.get('/health', async () => {
+    await sql`select 1`.execute(database.read().db);
+    return { status: 'ready' };
+  });
+  mountRoutes(
+    server,
+    services,
+    gate,
+    features.flatMap((feature) => feature.routes ?? []),
+  );
+  for (const { mount } of features) if (mount) await server.register(async (scope) => mount(scope, services));
+  await serveWebApp(server);
+  return server;
+}
+
+/** Many clients declare JSON on a PUT or DELETE that has no body. */
+function acceptEmptyJson(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+}

@@ -1,0 +1,14 @@
+import { randomBytes } from 'node:crypto';
+import { monotonicFactory } from 'ulid';
+
+const nextUlid = monotonicFactory();
+
+/** Unique across all kinds of thing, and sorts by creation. */
+export function newId(now: number): string {
+  return nextUlid(now);
+}
+
+/** For an id that is also a secret, such as the address of an image. */
+export function unguessableId(): string {
+  return randomBytes(16).toString('hex');
+}

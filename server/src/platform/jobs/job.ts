@@ -1,0 +1,52 @@
+import type { Transaction } from '../db/database.ts';
+import { type Json, toJson } from '../db/json.ts';
+import { newId } from '../ids.ts';
+import type { Services } from '../services.ts';
+
+export interface JobRow {
+  id: string;
+  name: string;
+  payload: Json<unknown>;
+  /** While the job runs, the end of its lease. Null once it has failed for good. */
+  runAt: number | null;
+  attempts: number;
+  lastError: string | null;
+}
+
+declare module '../db/database.ts' {
+  interface Tables {
+    jobs: JobRow;
+  }
+}
+
+/** Work that outlives a request. It runs at least once, so running it twice must do no harm. */
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A payload holds ids and never people's text, which deletion would not find there. */
+  run(services: Services, payload: Payload): Promise<void>;
+  /** Runs with no payload at this interval, from the first start. */
+  everyMs?: number;
+  /** Called in the transaction that records the final failure. */
+  giveUp?(tx: Transaction, payload: Payload): Promise<void>;
+}
+
+/** Thrown by a job that no retry can help. */
+export class PermanentFailure extends Error {}
+
+/** Thrown by a job that cannot run until the operator mends something. It waits without using up its attempts. */
+export class AwaitingOperator extends Error {}
+
+export const jobsChannel = 'jobs';
+
+export async function enqueue<Payload>(
+  tx: Transaction,
+  job: Job<Payload>,
+  payload: Payload,
+  runAt: number = tx.now,
+): Promise<void> {
+  await tx.db
+    .insertInto('jobs')
+    .values({ id: newId(tx.now), name: job.name, payload: toJson<unknown>(payload), runAt, attempts: 0 })
+    .execute();
+  if (runAt <= tx.now) tx.publish(jobsChannel);
+}

@@ -1,0 +1,40 @@
+import type { Transaction } from '../db/database.ts';
+import { fromJson, type Json, toJson } from '../db/json.ts';
+import { newId } from '../ids.ts';
+import { enqueue, type Job } from '../jobs/job.ts';
+import type { Mail } from './mailer.ts';
+
+declare module '../db/database.ts' {
+  interface Tables {
+    outbox: { id: string; recipient: string; mail: Json<Mail> };
+  }
+}
+
+/** The mail leaves if, and only if, the transaction commits. */
+export async function queueMail(tx: Transaction, mail: Mail): Promise<void> {
+  const id = newId(tx.now);
+  await tx.db
+    .insertInto('outbox')
+    .values({ id, recipient: mail.to, mail: toJson(mail) })
+    .execute();
+  await enqueue(tx, deliverMail, id);
+}
+
+export async function dropQueuedMail({ db }: Transaction, recipient: string): Promise<void> {
+  await db.deleteFrom('outbox').where('recipient', '=', recipient).execute();
+}
+
+export const deliverMail: Job<string> = {
+  name: 'deliver-mail',
+  async run({ database, mailer }, id) {
+    const row = await database.read().db.selectFrom('outbox').select('mail').where('id', '=', id).executeTakeFirst();
+    if (!row) return;
+    await mailer.send(id, fromJson(row.mail));
+    await database.write((tx) => wipe(tx, id));
+  },
+  giveUp: wipe,
+};
+
+async function wipe({ db }: Transaction, id: string): Promise<void> {
+  await db.deleteFrom('outbox').where('id', '=', id).execute();
+}

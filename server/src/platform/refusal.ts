@@ -1,0 +1,33 @@
+import { type Language, type PhraseValues, translate } from '@coulisses/contract/core/language';
+import { notFound, type Problem, type ProblemReply } from '@coulisses/contract/core/problem';
+
+interface Details {
+  /** The request field to show the message beside. */
+  field?: string;
+  values?: PhraseValues;
+  /** Messages by field, already in the caller's language. */
+  fields?: Record<string, string>;
+}
+
+/** Thrown to answer with a 4xx. Inside a transaction it also rolls it back. */
+export class Refusal extends Error {
+  readonly problem: Problem;
+  readonly details: Details;
+
+  constructor(problem: Problem, details: Details = {}) {
+    super(problem.code);
+    this.problem = problem;
+    this.details = details;
+  }
+
+  toReply(language: Language): ProblemReply {
+    const { field, values, fields } = this.details;
+    const message = translate(this.problem.message, language, values);
+    return { code: this.problem.code, message, fields: field ? { [field]: message } : fields };
+  }
+}
+
+export function found<Row>(row: Row | null | undefined): Row {
+  if (row === undefined || row === null) throw new Refusal(notFound);
+  return row;
+}

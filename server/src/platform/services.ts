@@ -1,0 +1,16 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Database } from './db/database.ts';
+import type { FileStore } from './files/file-store.ts';
+import type { Keys } from './keys.ts';
+import type { Mailer } from './mail/mailer.ts';
+
+/** What routes and jobs reach the outside through. `main.ts` builds it. */
+export interface Services {
+  config: Config;
+  log: Logger;
+  database: Database;
+  keys: Keys;
+  mailer: Mailer;
+  files: FileStore;
+}

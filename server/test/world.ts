@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { test as base, onTestFailed, onTestFinished } from 'vitest';
+import { startServer } from '../src/main.ts';
+import { readConfig } from '../src/platform/config.ts';
+import { createCast } from './cast.ts';
+import { mailbox } from './mailbox.ts';
+
+const postgresUrl = process.env.TEST_DATABASE_URL;
+export const onPostgres = Boolean(postgresUrl);
+
+async function administer(statement) {
+  const client = new pg.Client(postgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Settings that name an empty data folder and database, removed when the test ends. */
+export async function emptyStorage() {
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'coulisses-test-'));
+  onTestFinished(() => rm(DATA_DIR, { recursive: true, force: true }));
+  if (!onPostgres) return { DATA_DIR };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  onTestFinished(() => administer(`drop database ${name} with (force)`));
+  return { DATA_DIR, DATABASE_URL: new URL(name, postgresUrl).href };
+}
+
+/** A real server on a real database, stopped when the test ends. Its clock stands still, and jobs run only when asked. */
+export async function startWorld(settings = {}) {
+  const env = { PORT: '0', LOG_LEVEL: 'info', ...(settings.DATA_DIR ? {} : await emptyStorage()), ...settings };
+  let time = Date.parse('2027-01-15T10:00:00Z');
+  const now = () => time;
+  const output = [];
+  const server = await startServer(readConfig(env, { local: !env.PUBLIC_URL }), {
+    clock: now,
+    output: { write: (line) => output.push(line) },
+  });
+  onTestFinished(server.stop);
+  onTestFailed(() => console.error(...output.filter((line) => /^{"level":[456]0/.test(line))));
+
+  const savedMailTo = mailbox(env.DATA_DIR);
+  async function mailTo(address) {
+    await server.jobs.runDue();
+    return savedMailTo(address);
+  }
+  const nthMailTo = async (address) => (await mailTo(address)).at(-1);
+
+  return {
+    ...createCast({ url: server.url, nthMailTo, now }),
+    url: server.url,
+    settings: env,
+    services: server.services,
+    output,
+    mailTo,
+    now,
+    stop: server.stop,
+    runJobs: server.jobs.runDue,
+    /** Moves the clock on by milliseconds, or to an instant. */
+    travel(to) {
+      time = typeof to === 'string' ? Date.parse(to) : time + to;
+    },
+  };
+}
+
+export const test = base.extend({
+  // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's needs from this pattern
+  world: async ({}, use) => use(await startWorld()),
+});

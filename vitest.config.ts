@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+const samples = 'server/test/samples/**/*.test.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Every test starts a server of its own, so files can share a worker's loaded modules.
+    isolate: false,
+    projects: [
+      { extends: true, test: { name: 'main', include: ['{contract,server}/**/*.test.ts'], exclude: [samples] } },
+      { extends: true, test: { name: 'samples', include: [samples] } },
+    ],
+  },
+});
