@@ -22,16 +22,19 @@ export async function visibleOpportunity(read: Reading, viewer: Viewer, id: stri
   return { ...row, viewerIsAdmin };
 }
 
+/** For reading what only its admins may see. */
 export async function managedOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
   const opportunity = await visibleOpportunity(read, viewer, id);
-  if (!opportunity.viewerIsAdmin) throw new Refusal(notAllowed);
+  if (!opportunity.viewerIsAdmin) throw new Refusal(notFound);
   return opportunity;
 }
 
 /** For changing it. This waits for applications under way, and makes later ones wait. */
 export async function lockManagedOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
   await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forUpdate().execute();
-  return managedOpportunity(tx, viewer, id);
+  const opportunity = await visibleOpportunity(tx, viewer, id);
+  if (!opportunity.viewerIsAdmin) throw new Refusal(notAllowed);
+  return opportunity;
 }
 
 /** For applying: it stays as it is until the transaction ends. */

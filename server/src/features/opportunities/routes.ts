@@ -9,7 +9,7 @@ import {
 } from '@coulisses/contract/opportunities';
 import type { Reading } from '../../platform/db/database.ts';
 import { type Route, route, type Viewer } from '../../platform/http/route.ts';
-import { managedOrganisation } from '../organisations/access.ts';
+import { managedOrganisation, representedOrganisation } from '../organisations/access.ts';
 import { lockManagedOpportunity, visibleOpportunity } from './access.ts';
 import { loadOpportunity, managedOpportunities, openOpportunities } from './queries.ts';
 import { addOpportunity, changeStatus, rewriteOpportunity } from './save-opportunity.ts';
@@ -29,7 +29,9 @@ export const routes: Route[] = [
   route(getOpportunity, ({ params, viewer, read }) => show(read, viewer, params.id)),
 
   route(createOpportunity, async ({ body: { orgId, ...input }, viewer, read, create }) => {
-    const id = await create(async (tx) => addOpportunity(tx, (await managedOrganisation(tx, viewer, orgId)).id, input));
+    const id = await create(async (tx) =>
+      addOpportunity(tx, (await representedOrganisation(tx, viewer, orgId)).id, input),
+    );
     return show(read, viewer, id);
   }),
 

@@ -1,6 +1,6 @@
-import { notAllowed } from '@coulisses/contract/core/problem';
+import { notAllowed, notFound } from '@coulisses/contract/core/problem';
 import type { Role } from '@coulisses/contract/organisations';
-import type { Reading } from '../../platform/db/database.ts';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { OrganisationRow } from './tables.ts';
@@ -23,8 +23,15 @@ export async function isAdmin(read: Reading, viewer: Viewer, orgId: string): Pro
   return (await roleIn(read, viewer, orgId)) === 'admin';
 }
 
+/** For reading what only its admins may see. */
 export async function managedOrganisation(read: Reading, viewer: Viewer, id: string): Promise<OrganisationRow> {
-  const organisation = await visibleOrganisation(read, id);
-  if (!(await isAdmin(read, viewer, id))) throw new Refusal(notAllowed);
+  if (!(await isAdmin(read, viewer, id))) throw new Refusal(notFound);
+  return visibleOrganisation(read, id);
+}
+
+/** For acting in its name. */
+export async function representedOrganisation(tx: Transaction, viewer: Viewer, id: string): Promise<OrganisationRow> {
+  const organisation = await visibleOrganisation(tx, id);
+  if (!(await isAdmin(tx, viewer, id))) throw new Refusal(notAllowed);
   return organisation;
 }

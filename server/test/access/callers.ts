@@ -1,0 +1,37 @@
+/** Who calls each route. To add a kind of caller, make it here and give it its usual status below. */
+export async function makeCallers(world) {
+  const [account, stranger, owner, admin, otherAdmin] = await Promise.all([
+    world.account(),
+    world.member(),
+    world.member(),
+    world.admin(),
+    world.admin(),
+  ]);
+  return {
+    visitor: world.visitor,
+    /** Signed in, with no profile. */
+    account,
+    stranger,
+    /** Whose profile, work or application it is. */
+    owner,
+    /** Runs the organisation concerned. */
+    admin,
+    /** Runs another organisation. */
+    otherAdmin,
+  };
+}
+
+/** The statuses of a route for members. `exceptions` names the callers who get another than a stranger. */
+export const members = (status, exceptions = {}) => ({
+  visitor: 401,
+  account: 403,
+  stranger: status,
+  owner: status,
+  admin: status,
+  otherAdmin: status,
+  ...exceptions,
+});
+
+export const signedIn = (status, exceptions = {}) => members(status, { account: status, ...exceptions });
+
+export const everyone = (status, exceptions = {}) => signedIn(status, { visitor: status, ...exceptions });

@@ -1,0 +1,11 @@
+// No route changes an organisation's team yet, so these write its rows.
+
+export const join = (world, orgId, person, role = 'admin') =>
+  world.services.database.write(({ db, now }) =>
+    db.insertInto('memberships').values({ orgId, userId: person.id, role, createdAt: now }).execute(),
+  );
+
+export const leave = (world, orgId, person) =>
+  world.services.database.write(({ db }) =>
+    db.deleteFrom('memberships').where('orgId', '=', orgId).where('userId', '=', person.id).execute(),
+  );

@@ -1,0 +1,4 @@
+export async function leave({ photo, cv }) {
+  await photo('unattachedPhoto');
+  await cv('unattachedCv');
+}
