@@ -11,6 +11,7 @@ export async function buildServer(outdir: string): Promise<void> {
     entryPoints: { cli: 'server/src/cli.ts', 'seed-demo': 'server/src/demo/seed.ts' },
     outdir,
     bundle: true,
+    splitting: true,
     platform: 'node',
     format: 'esm',
     sourcemap: true,

@@ -62,9 +62,15 @@ export async function startServer(settings: Config, { clock, output }: Surroundi
     const { port } = http.server.address() as AddressInfo;
     config.publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
 
+    function closeHttp(): Promise<void> {
+      // A connection that goes idle after closing has begun would otherwise wait out its keep-alive.
+      const reaper = setInterval(() => http.server.closeIdleConnections(), 50);
+      return http.close().finally(() => clearInterval(reaper));
+    }
+
     let stopping: Promise<void> | undefined;
     function stop(): Promise<void> {
-      stopping ??= http.close().then(jobs.stop).then(database.close);
+      stopping ??= closeHttp().then(jobs.stop).then(database.close);
       return stopping;
     }
     return { url: `http://127.0.0.1:${port}`, services, jobs, stop };

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { QueryCache } from '@/platform/api/QueryCache';
+import { watchConnectivity } from '@/platform/connectivity';
+import { restoreLanguage } from '@/platform/language';
+import { loadFonts } from '@/platform/native/fonts';
+import { KeyboardProvider } from '@/platform/native/keyboard';
+import { restoreSession, useSession } from '@/platform/session/session';
+import { ConfirmHost } from '@/ui/confirm';
+import { ThemeProvider } from '@/ui/ThemeProvider';
+import { ToastHost } from '@/ui/toast';
+
+export function RootLayout(): ReactNode {
+  const session = useSession();
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession()]).then(() => setReady(true));
+    return watchConnectivity();
+  }, []);
+  if (!ready) return null;
+  return (
+    <KeyboardProvider>
+      <QueryCache session={session}>
+        <ThemeProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ToastHost />
+          <ConfirmHost />
+        </ThemeProvider>
+      </QueryCache>
+    </KeyboardProvider>
+  );
+}

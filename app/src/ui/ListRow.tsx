@@ -1,0 +1,79 @@
+import type { OrganisationSummary, PersonSummary } from '@coulisses/contract/summaries';
+import { organisationTypeLabels } from '@coulisses/contract/summaries';
+import type { ReactNode } from 'react';
+import { dotted, useFormat } from '@/platform/format';
+import { useTranslate } from '@/platform/language';
+import { Avatar } from './Avatar';
+import { Column, Row } from './layout';
+import { type Destination, Tappable } from './Tappable';
+import { Text, type Tone } from './Text';
+import { margin } from './theme';
+
+interface Props extends Destination {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  start?: ReactNode;
+  /** Stands outside the row's own tap, so it may be a button. */
+  end?: ReactNode;
+  /** Keeps the page's side margins, as in a list that runs edge to edge. */
+  inset?: boolean;
+}
+
+export function ListRow({ title, detail, tone, start, end, inset, href, onPress }: Props): ReactNode {
+  const content = (
+    <>
+      {start}
+      <Column fill>
+        <Text kind="strong" tone={tone}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text kind="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+    </>
+  );
+  const style = {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 48,
+    paddingVertical: 10,
+  } as const;
+  return (
+    <Row style={inset && { paddingHorizontal: margin }}>
+      {href || onPress ? (
+        <Tappable href={href} onPress={onPress} style={style}>
+          {content}
+        </Tappable>
+      ) : (
+        <Column style={style}>{content}</Column>
+      )}
+      {end}
+    </Row>
+  );
+}
+
+type Extras = Pick<Props, 'end' | 'inset' | 'detail' | 'onPress'> & { /** Follows the usual detail. */ note?: string };
+
+export function PersonRow({ person, note, ...props }: Extras & { person: PersonSummary }): ReactNode {
+  const detail = dotted(useFormat().trade(person.tradeId, person.tradeForm), person.city.name, note);
+  const href = props.onPress ? undefined : `/people/${person.id}`;
+  return <ListRow title={person.displayName} detail={detail} start={<Avatar of={person} />} href={href} {...props} />;
+}
+
+export function OrganisationRow({
+  organisation,
+  note,
+  ...props
+}: Extras & { organisation: OrganisationSummary }): ReactNode {
+  const t = useTranslate();
+  const { id, name, type, city } = organisation;
+  const detail = dotted(type !== 'other' && t(organisationTypeLabels[type]), city.name, note);
+  const href = props.onPress ? undefined : `/organisations/${id}`;
+  return <ListRow title={name} detail={detail} start={<Avatar of={organisation} />} href={href} {...props} />;
+}

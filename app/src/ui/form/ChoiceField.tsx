@@ -1,0 +1,62 @@
+import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Switch } from 'react-native-paper';
+import { Choices, type Option } from '../Choices';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Column } from '../layout';
+import { ErrorText } from '../states';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { touchTarget } from '../theme';
+import { Field, type FieldProps, type Labelled, useField } from './Field';
+
+/** One option, or several when the field holds a list. An optional one is unset by a second tap. */
+export function ChoiceField<Values extends FieldValues>({
+  form,
+  name,
+  options,
+  ...frame
+}: FieldProps<Values> & { options: Option[] }): ReactNode {
+  const { value, set, error } = useField<string | string[] | null, Values>(form, name);
+  function pick(picked: string): void {
+    if (Array.isArray(value))
+      set(value.includes(picked) ? value.filter((item) => item !== picked) : [...value, picked]);
+    else set(frame.optional && value === picked ? null : picked);
+  }
+  return (
+    <Field {...frame} error={error}>
+      <Choices label={frame.label} options={options} chosen={value} onPick={pick} />
+    </Field>
+  );
+}
+
+export function CheckField<Values extends FieldValues>({ form, name, label }: FieldProps<Values>): ReactNode {
+  const { value, set, error } = useField<boolean, Values>(form, name);
+  return (
+    <Column>
+      <Tappable
+        role="checkbox"
+        aria-checked={value}
+        onPress={() => set(!value)}
+        style={{ flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: touchTarget }}
+      >
+        <Icon path={value ? mdiCheckboxMarked : mdiCheckboxBlankOutline} tone={value ? 'accent' : 'muted'} />
+        <Text>{label}</Text>
+      </Tappable>
+      <ErrorText message={error} />
+    </Column>
+  );
+}
+
+export function Toggle({
+  label,
+  hint,
+  value,
+  onChange,
+}: Labelled & { value: boolean; onChange(value: boolean): void }): ReactNode {
+  return (
+    <ListRow title={label} detail={hint} end={<Switch aria-label={label} value={value} onValueChange={onChange} />} />
+  );
+}

@@ -1,0 +1,57 @@
+import { type DocumentSummary, documentTooLarge, isPdf, maxUploadBytes, notPdf } from '@coulisses/contract/uploads';
+import { mdiClose, mdiFilePdfBox, mdiPaperclip } from '@mdi/js';
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useFormat } from '@/platform/format';
+import { useTranslate } from '@/platform/language';
+import { pickDocument } from '@/platform/native/pick-document';
+import type { PickedFile } from '@/platform/native/picked-file';
+import { Button, IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { words } from '../words';
+import { Field, type FieldProps, useField } from './Field';
+import { useUpload } from './use-upload';
+
+const attach = { en: 'Attach a PDF', fr: 'Joindre un PDF' };
+
+export function DocumentField<Values extends FieldValues>({ form, name, ...frame }: FieldProps<Values>): ReactNode {
+  const t = useTranslate();
+  const format = useFormat();
+  const { value, set, error } = useField<string | null | undefined, Values>(form, name);
+  const [chosen, setChosen] = useState<DocumentSummary>();
+  const { add, busy, status } = useUpload(form);
+
+  // The server checks too. Checking here spares sending megabytes only to have them refused.
+  async function pick(): Promise<PickedFile[] | string> {
+    const file = await pickDocument();
+    if (!file) return [];
+    if (file.size > maxUploadBytes.document) return t(documentTooLarge.message);
+    if (!isPdf(file.head)) return t(notPdf.message);
+    setChosen(file);
+    return [file];
+  }
+
+  return (
+    <Field {...frame} error={error}>
+      {value && chosen ? (
+        <ListRow
+          title={chosen.name}
+          detail={format.fileSize(chosen.size)}
+          start={<Icon path={mdiFilePdfBox} size={32} tone="accent" />}
+          end={
+            <IconButton
+              icon={mdiClose}
+              tone="muted"
+              label={t(words.removeNamed, { name: chosen.name })}
+              onPress={() => set(null)}
+            />
+          }
+        />
+      ) : (
+        <Button icon={mdiPaperclip} label={t(attach)} busy={busy} onPress={() => add('document', pick, set)} />
+      )}
+      {status}
+    </Field>
+  );
+}

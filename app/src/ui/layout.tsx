@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { margin, useColors } from './theme';
+
+interface BoxProps extends ViewProps {
+  gap?: number;
+  /** Takes the room that its siblings leave. */
+  fill?: boolean;
+  /** Keeps the page's side margins. */
+  inset?: boolean;
+}
+
+export function Column({ gap, fill, inset, style, ...props }: BoxProps): ReactNode {
+  return (
+    <View
+      {...props}
+      style={[{ gap }, fill && { flex: 1, minWidth: 0 }, inset && { paddingHorizontal: margin }, style]}
+    />
+  );
+}
+
+export function Row({
+  gap = 8,
+  wrap,
+  spread,
+  style,
+  ...props
+}: BoxProps & { wrap?: boolean; spread?: boolean }): ReactNode {
+  return (
+    <Column
+      {...props}
+      style={[
+        { flexDirection: 'row', alignItems: 'center', columnGap: gap },
+        wrap && { flexWrap: 'wrap' },
+        spread && { justifyContent: 'space-between' },
+        style,
+      ]}
+    />
+  );
+}
+
+export function Hairline({ inset }: { inset?: boolean }): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().hairline, marginHorizontal: inset ? margin : 0 }} />;
+}
