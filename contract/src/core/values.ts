@@ -26,6 +26,9 @@ export const amount = z
 // biome-ignore lint/suspicious/noControlCharactersInRegex: these are what it looks for
 const unstorable = /[\u0000-\u0008\u000e-\u001f\ud800-\udfff]/u;
 
+// No script piles up this many accents on a letter, and normalising a pile takes time in the square of its height.
+const accentPile = /[\p{M}\uff9e\uff9f]{31}/u;
+
 const phrases = {
   unstorable: {
     en: 'This contains a character that cannot be saved.',
@@ -42,8 +45,11 @@ interface Length {
   max: number;
 }
 
-function measured(schema: z.ZodString, { min = 0, max }: Length): z.ZodString {
-  return schema
+function measured(tidy: (text: string) => string, { min = 0, max }: Length): z.ZodString {
+  return z
+    .string()
+    .refine((value) => !accentPile.test(value), { ...saying(phrases.unstorable), abort: true })
+    .overwrite(tidy)
     .refine((value) => fitsIn(value, max), { ...saying(phrases.tooLong, { max }), abort: true })
     .refine((value) => !unstorable.test(value), saying(phrases.unstorable))
     .refine((value) => min === 0 || value !== '', saying(required))
@@ -53,15 +59,12 @@ function measured(schema: z.ZodString, { min = 0, max }: Length): z.ZodString {
 
 /** Text that keeps its line breaks. */
 export function paragraphs(length: Length): z.ZodString {
-  return measured(z.string().overwrite(normaliseText), length);
+  return measured(normaliseText, length);
 }
 
 /** Text on one line: a pasted line break or tab becomes a space. */
 export function line(length: Length): z.ZodString {
-  return measured(
-    z.string().overwrite((value) => normaliseText(value).replace(/[\n\t\v\f\u2028\u2029]+/g, ' ')),
-    length,
-  );
+  return measured((value) => normaliseText(value).replace(/[\n\t\v\f\u2028\u2029]+/g, ' '), length);
 }
 
 export const searchText = z.string().max(200);
@@ -73,7 +76,11 @@ export const email = z
   .toLowerCase()
   .refine((value) => emailFormat.safeParse(value).success, saying(phrases.email));
 
-const webAddressFormat = z.url({ protocol: /^https?$/, hostname: /\./ }).max(2000);
+// The length comes first: parsing a huge host name takes seconds.
+const webAddressFormat = z
+  .string()
+  .max(2000)
+  .pipe(z.url({ protocol: /^https?$/, hostname: /\./ }));
 
 /** An http or https address. People leave the scheme out, so https is assumed. */
 export const webAddress = z

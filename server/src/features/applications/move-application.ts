@@ -25,9 +25,10 @@ export async function moveApplication(
     .where('status', '=', application.status)
     .returning('applicantId')
     .executeTakeFirst();
-  if (!moved) throw new Refusal(statusMoved);
+  // Someone who has deleted their account can no longer be shortlisted.
+  if (!moved?.applicantId) throw new Refusal(statusMoved);
 
-  if (status === 'withdrawn' || !moved.applicantId) return;
+  if (status === 'withdrawn') return;
   const { name } = await visibleOrganisation(tx, opportunity.orgId);
   await notify(tx, [moved.applicantId], decision(application.id, status, name, opportunity.title));
 }

@@ -2,13 +2,13 @@ import type { PersonSummary } from '@coulisses/contract/summaries';
 import type { Notice } from '../notifications/notify.ts';
 import type { OpportunityRow } from '../opportunities/tables.ts';
 
-export function newApplicant(applicationId: string, applicant: PersonSummary, { id, title }: OpportunityRow): Notice {
+export function newApplicant(applicant: PersonSummary, { id, title }: OpportunityRow): Notice {
   return {
     type: 'application',
     title: { en: 'New applicant', fr: 'Nouvelle candidature' },
     body: { en: '{name} applied to “{title}”.', fr: '{name} a postulé à « {title} ».' },
     values: { name: applicant.displayName, title },
-    targetId: applicationId,
+    targetId: id,
     path: `/opportunities/${id}/applicants`,
     actorId: applicant.id,
   };

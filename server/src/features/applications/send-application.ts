@@ -41,6 +41,6 @@ export async function sendApplication(
     });
   }
   const applicant = found((await peopleById(tx, [viewer.id])).get(viewer.id));
-  await notify(tx, await adminIdsOf(tx, opportunity.orgId), newApplicant(id, applicant, opportunity));
+  await notify(tx, await adminIdsOf(tx, opportunity.orgId), newApplicant(applicant, opportunity));
   return id;
 }

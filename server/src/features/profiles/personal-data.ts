@@ -1,3 +1,4 @@
+import { toInstant } from '../../platform/clock.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { unindexEntries } from '../search-index/entries.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
@@ -15,6 +16,6 @@ export const profileData: PersonalData = {
 
   async export(read, userId) {
     const user = await read.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-    return user ? loadProfile(read, user) : null;
+    return user ? { ...(await loadProfile(read, user)), termsAcceptedAt: toInstant(user.termsAcceptedAt) } : null;
   },
 };

@@ -2,6 +2,7 @@ import { toInstant } from '../../platform/clock.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { forgetAnsweredRequests } from '../../platform/http/idempotency.ts';
 import { dropQueuedMail } from '../../platform/mail/outbox.ts';
+import { found } from '../../platform/refusal.ts';
 
 export const accountData: PersonalData = {
   async erase(tx, userId) {
@@ -18,7 +19,7 @@ export const accountData: PersonalData = {
   },
 
   async export({ db }, userId) {
-    const account = await db.selectFrom('accounts').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+    const account = found(await db.selectFrom('accounts').selectAll().where('id', '=', userId).executeTakeFirst());
     const sessions = await db
       .selectFrom('sessions')
       .select(['id', 'createdAt'])

@@ -15,7 +15,7 @@ import type { Services } from '../../platform/services.ts';
 const codeLifeMs = 10 * minute;
 const sendsPerAddress: Limit = { name: 'codes-per-address', max: 10, windowMs: hour };
 /** Room for a class of 200 on one network, each asking several times. */
-const sendsPerNetwork: Limit = { name: 'codes-per-network', max: 2000, windowMs: hour };
+export const sendsPerNetwork: Limit = { name: 'codes-per-network', max: 2000, windowMs: hour };
 /** As long as the cap's window: whoever uses up someone's sends leaves them a link that works. */
 const linkLifeMs = sendsPerAddress.windowMs;
 

@@ -24,6 +24,7 @@ export interface ConvertedImage {
 /** Upright sRGB JPEGs. They are encoded from bare pixels, so no metadata can follow. */
 export function convertImage(bytes: Buffer): Promise<ConvertedImage> {
   return twoAtATime(async () => {
+    if (bytes.length === 0) throw new Refusal(notImage, { field: 'file' });
     const { data, info } = await sharp(bytes, { limitInputPixels: maxPixels, autoOrient: true, failOn: 'truncated' })
       .resize(within('full'))
       .flatten({ background: '#ffffff' })

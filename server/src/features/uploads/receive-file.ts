@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import type { Problem } from '@coulisses/contract/core/problem';
 import { missingFile } from '@coulisses/contract/uploads';
 import type { FastifyRequest } from 'fastify';
@@ -8,14 +10,16 @@ export interface ReceivedFile {
   bytes: Buffer;
 }
 
-/** Reads the request's one file, and stops keeping it as soon as it passes the limit. */
+/** Reads the request's one file, and refuses it as soon as it passes the limit. */
 export async function receiveFile(request: FastifyRequest, maxBytes: number, tooLarge: Problem): Promise<ReceivedFile> {
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 } });
-    if (!part) throw new Error('No file');
-    return { name: part.filename ?? '', bytes: await part.toBuffer() };
-  } catch (error) {
-    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    throw new Refusal(isTooLarge ? tooLarge : missingFile, { field: 'file' });
-  }
+  const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+  const { file, filename } = (await request.file({ limits }).catch(refuseMalformed)) ?? refuseMalformed();
+  // The plugin's own `toBuffer` waits for the whole body, and can return a cut file when the limit ends a chunk.
+  const bytes = await Promise.race([buffer(file), once(file, 'limit').then(() => null)]).catch(refuseMalformed);
+  if (!bytes || file.truncated) throw new Refusal(tooLarge, { field: 'file' });
+  return { name: filename ?? '', bytes };
+}
+
+function refuseMalformed(): never {
+  throw new Refusal(missingFile, { field: 'file' });
 }

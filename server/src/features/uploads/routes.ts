@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { tooManyRequests } from '@coulisses/contract/core/problem';
 import {
   createUpload,
   documentTooLarge,
@@ -13,6 +14,7 @@ import { day } from '../../platform/clock.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { unguessableId } from '../../platform/ids.ts';
 import { enqueue } from '../../platform/jobs/job.ts';
+import { type Limit, spend } from '../../platform/limits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { convertImage } from './convert-image.ts';
 import { receiveFile } from './receive-file.ts';
@@ -22,6 +24,9 @@ import type { UploadRow } from './tables.ts';
 /** Long enough for a draft to keep its pictures. */
 const unattachedLifeMs = 7 * day;
 
+/** Anyone can get an account, and must not be able to fill the disk with it. */
+export const uploadsPerAccount: Limit = { name: 'uploads-per-account', max: 500, windowMs: day };
+
 interface Prepared extends Pick<UploadRow, 'name' | 'size' | 'width' | 'height'> {
   copies: Partial<Record<ImageSize | 'document', Buffer>>;
 }
@@ -29,6 +34,7 @@ interface Prepared extends Pick<UploadRow, 'name' | 'size' | 'width' | 'height'>
 export const routes: Route[] = [
   route(createUpload, async ({ query, viewer, request, services, read, write, create }) => {
     const { kind } = query;
+    if ((await write((tx) => spend(tx, uploadsPerAccount, viewer.id))) < 0) throw new Refusal(tooManyRequests);
     const file = await receiveFile(request, maxUploadBytes[kind], kind === 'image' ? imageTooLarge : documentTooLarge);
     const { copies, ...details } =
       kind === 'image' ? await prepareImage(file.bytes) : prepareDocument(file.bytes, query.name ?? file.name);

@@ -9,6 +9,7 @@ import { unguessableId } from '../ids.ts';
 import type { Services } from '../services.ts';
 import { serveApiDocs } from './api-docs.ts';
 import { answerError } from './errors.ts';
+import { acceptJson } from './json-body.ts';
 import { type Gate, mountRoutes } from './mount.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -24,7 +25,7 @@ export async function createHttpServer(services: Services, gate: Gate, features:
     frameworkErrors: answerError,
   });
   server.setErrorHandler(answerError);
-  acceptEmptyJson(server);
+  acceptJson(server);
   // The route's pattern and not its address, which can hold a token or someone's search.
   server.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
@@ -62,12 +63,4 @@ export async function createHttpServer(services: Services, gate: Gate, features:
   for (const { mount } of features) if (mount) await server.register(async (scope) => mount(scope, services));
   await serveWebApp(server);
   return server;
-}
-
-/** Many clients declare JSON on a PUT or DELETE that has no body. */
-function acceptEmptyJson(server: FastifyInstance): void {
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null) : parseJson(request, text, done),
-  );
 }
