@@ -31,7 +31,7 @@ export interface Database {
   write<Result>(work: (tx: Transaction) => Promise<Result>, language?: Language): Promise<Result>;
   /** Returns the function that unsubscribes. */
   subscribe(channel: string, listener: (message: unknown) => void): () => void;
-  /** Leaves nothing of deleted rows in the engine's log, where it keeps one of its own. */
+  /** Leaves nothing of deleted rows in SQLite's file or log. It rewrites the file, and blocks while it does. */
   purgeLog(): Promise<void>;
   close(): Promise<void>;
 }

@@ -25,6 +25,8 @@ export function connectSqlite(path: string): Connection {
     transact: (work) => queue.add(() => work(writerDb)),
     async purgeLog() {
       await queue.idle();
+      // Secure deletion misses the copies that a row leaves behind when it moves between pages.
+      writer.exec('vacuum');
       if (writer.prepare('pragma wal_checkpoint(truncate)').get()?.busy) throw new Error('The log is in use');
     },
     async close() {
