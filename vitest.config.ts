@@ -1,15 +1,17 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const samples = 'server/test/samples/**/*.test.ts';
 
 export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Every test starts a server of its own, so files can share a worker's loaded modules.
     isolate: false,
     projects: [
-      { extends: true, test: { name: 'main', include: ['{contract,server}/**/*.test.ts'], exclude: [samples] } },
+      { extends: true, test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples] } },
       { extends: true, test: { name: 'samples', include: [samples] } },
     ],
   },

@@ -6,13 +6,14 @@ import { fail, root } from './terminal.mjs';
 const floors = [
   ['trades', 'cities', 'sessions', 'visibility'],
   ['summaries'],
-  ['uploads', 'notifications', 'search-index'],
+  ['uploads', 'notifications', 'search-index', 'timelines', 'sockets'],
   ['profiles'],
   ['organisations'],
   ['projects'],
   ['follows', 'opportunities', 'events', 'availability'],
   ['posts', 'applications', 'orders', 'messages', 'imports'],
-  ['feed', 'search', 'onboarding', 'hiring', 'door'],
+  ['feed', 'search', 'onboarding', 'hiring', 'door', 'blocks', 'alerts'],
+  ['erasure'],
   ['account', 'moderation'],
 ];
 

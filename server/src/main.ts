@@ -17,6 +17,7 @@ import { createJobRunner, type JobRunner } from './platform/jobs/runner.ts';
 import { sweepLimitCounts } from './platform/limits.ts';
 import { createMailer } from './platform/mail/mailer.ts';
 import { deliverMail } from './platform/mail/outbox.ts';
+import { createPushGateway } from './platform/push/gateway.ts';
 import type { Services } from './platform/services.ts';
 
 const platformJobs = [deliverMail, sweepLimitCounts, sweepAnsweredRequests];
@@ -48,6 +49,7 @@ export async function startServer(settings: Config, { clock, output }: Surroundi
       log: pino({ level: config.logLevel }, output),
       keys: await claimInstallation(database, config),
       mailer: createMailer(config, (text) => output.write(text)),
+      push: createPushGateway(config),
       files: diskStore(join(config.dataDir, 'files')),
     };
     const jobs = await createJobRunner(services, [

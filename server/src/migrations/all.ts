@@ -4,6 +4,12 @@ import { accounts } from './002-accounts.ts';
 import { search } from './003-search.ts';
 import { profiles } from './004-profiles.ts';
 import { opportunities } from './005-opportunities.ts';
+import { visibility } from './006-visibility.ts';
+import { projects } from './007-projects.ts';
+import { feed } from './008-feed.ts';
+import { messages } from './009-messages.ts';
+import { alerts } from './010-alerts.ts';
+import { events } from './011-events.ts';
 
 /** In order. A database records these names, so a released migration is never renamed or edited. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +18,10 @@ export const migrations: Record<string, Migration> = {
   search,
   profiles,
   opportunities,
+  visibility,
+  projects,
+  feed,
+  messages,
+  alerts,
+  events,
 };

@@ -27,6 +27,7 @@ const settings = z.object({
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().includes('@').optional(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   SECRET_KEY: z.string().min(32).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -49,6 +50,7 @@ export interface Config {
   trustedProxies: string[];
   smtpUrl: string | undefined;
   mailFrom: string;
+  expoAccessToken: string | undefined;
   secretKey: string | undefined;
   logLevel: string;
 }
@@ -79,6 +81,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, { local = false, lan 
     trustedProxies: env.TRUSTED_PROXIES ?? [],
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Coulisses <coulisses@localhost>',
+    expoAccessToken: env.EXPO_ACCESS_TOKEN,
     secretKey: env.SECRET_KEY,
     logLevel: env.LOG_LEVEL ?? (local ? 'warn' : 'info'),
   };

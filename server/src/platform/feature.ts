@@ -12,9 +12,13 @@ export interface Feature {
   mount?(server: FastifyInstance, services: Services): void | Promise<void>;
 }
 
-/** What a feature stores about a person. */
+/** What a feature stores about a person, and about the organisations and projects that people run. */
 export interface PersonalData {
   /** Removes it, in the transaction that deletes the account. It may refuse. */
   erase(tx: Transaction, userId: string): Promise<void>;
   export(read: Reading, userId: string): Promise<unknown>;
+  /** Removes what it stores for an organisation that is being deleted. It may refuse. */
+  eraseOrganisation?(tx: Transaction, orgId: string): Promise<void>;
+  /** Lets go of a project that is being deleted. */
+  eraseProject?(tx: Transaction, projectId: string): Promise<void>;
 }

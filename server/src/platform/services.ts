@@ -4,6 +4,7 @@ import type { Database } from './db/database.ts';
 import type { FileStore } from './files/file-store.ts';
 import type { Keys } from './keys.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PushGateway } from './push/gateway.ts';
 
 /** What routes and jobs reach the outside through. `main.ts` builds it. */
 export interface Services {
@@ -12,5 +13,6 @@ export interface Services {
   database: Database;
   keys: Keys;
   mailer: Mailer;
+  push: PushGateway;
   files: FileStore;
 }

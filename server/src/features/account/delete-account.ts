@@ -1,6 +1,6 @@
 import type { Transaction } from '../../platform/db/database.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
-import { personalData } from './personal-data.ts';
+import { personalData } from '../erasure/registry.ts';
 
 export const purgeDatabaseLog: Job<null> = { name: 'purge-database-log', run: ({ database }) => database.purgeLog() };
 

@@ -4,9 +4,9 @@ import { fromJson } from '../../platform/db/json.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
 import { cityById } from '../cities/gazetteer.ts';
+import { personalData } from '../erasure/registry.ts';
 import { organisationsOf } from '../organisations/queries.ts';
 import { eraseAccount } from './delete-account.ts';
-import { personalData } from './personal-data.ts';
 
 export const routes: Route[] = [
   route(getMe, async ({ viewer, read }) => ({

@@ -10,6 +10,7 @@ import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { chosenCity, cityNames } from '../cities/gazetteer.ts';
+import { announceOpportunity } from '../notifications/announce.ts';
 import { indexEntry, unindexEntries } from '../search-index/entries.ts';
 import { endOfDay } from './deadline.ts';
 import type { OpportunityRow } from './tables.ts';
@@ -58,6 +59,7 @@ export async function changeStatus(
     .set({ status, ...publication })
     .where('id', '=', opportunity.id)
     .execute();
+  if (!opportunity.publicationId) await announceOpportunity(tx, opportunity.id);
 }
 
 /** An opportunity that people applied to is archived, so that they keep their history. */

@@ -1,0 +1,25 @@
+import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
+import { personSummary } from './summaries.ts';
+
+export const block = endpoint({
+  method: 'PUT',
+  path: '/blocks/:id',
+  summary: 'Block a person, both ways; they are not told',
+  audience: 'member',
+});
+
+export const unblock = endpoint({
+  method: 'DELETE',
+  path: '/blocks/:id',
+  summary: 'Undo a block',
+  audience: 'member',
+});
+
+export const listBlocked = endpoint({
+  method: 'GET',
+  path: '/blocks',
+  summary: 'List the people that you have blocked',
+  audience: 'member',
+  query: pageQuery,
+  reply: pageOf(personSummary),
+});

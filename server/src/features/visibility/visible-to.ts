@@ -1,0 +1,27 @@
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { Reading } from '../../platform/db/database.ts';
+
+/**
+ * The one rule for blocks and removals. Each column holds the id of a person or a thing, or null:
+ * `.where(visibleTo(viewer, 'posts.id', 'posts.authorId'))`. The website passes no viewer.
+ */
+export function visibleTo(viewer: { id: string } | undefined, ...columns: string[]): RawBuilder<SqlBool> {
+  const tests = columns.flatMap((column) => {
+    const id = sql.ref(column);
+    const standing = sql`not exists (select 1 from removals where removals.id = ${id})`;
+    if (!viewer) return [standing];
+    return [
+      standing,
+      sql`not exists (select 1 from blocks where "blockerId" = ${viewer.id} and "blockedId" = ${id})`,
+      sql`not exists (select 1 from blocks where "blockedId" = ${viewer.id} and "blockerId" = ${id})`,
+    ];
+  });
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+/** Whether a person, or a thing, is there for this viewer. */
+export async function isVisibleTo({ db }: Reading, viewer: { id: string } | undefined, id: string): Promise<boolean> {
+  const subject = db.selectNoFrom(sql<string>`cast(${id} as text)`.as('id')).as('subject');
+  const row = await db.selectFrom(subject).select('id').where(visibleTo(viewer, 'subject.id')).executeTakeFirst();
+  return row !== undefined;
+}

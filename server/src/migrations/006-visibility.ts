@@ -1,0 +1,10 @@
+import { integer, primaryId, reference, type Schema, text } from '../platform/db/schema.ts';
+
+export function visibility(schema: Schema): void {
+  schema.table(
+    'blocks',
+    { id: primaryId, blockerId: reference('users'), blockedId: reference('users') },
+    { unique: [['blockerId', 'blockedId']], indexes: [['blockedId', 'blockerId']] },
+  );
+  schema.table('removals', { id: primaryId, kind: text, createdAt: integer });
+}

@@ -1,0 +1,7 @@
+import type { Config } from '../config.ts';
+
+export type PushGateway = object;
+
+export function createPushGateway(_config: Config): PushGateway {
+  return {};
+}
