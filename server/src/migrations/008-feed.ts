@@ -1,3 +1,9 @@
-import type { Schema } from '../platform/db/schema.ts';
+import { type Schema, text } from '../platform/db/schema.ts';
 
-export function feed(_schema: Schema): void {}
+export function feed(schema: Schema): void {
+  schema.table(
+    'timelineEntries',
+    { sourceId: text, itemId: text },
+    { primaryKey: ['sourceId', 'itemId'], indexes: [['itemId']] },
+  );
+}

@@ -1,0 +1,1 @@
+export const impersonal = { timelineEntries: 'Only ids of things.' };
