@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { citySummary } from './cities.ts';
 import type { Phrase } from './core/language.ts';
+import { field } from './fields.ts';
 import { tradeForm } from './trades.ts';
 
 /** A person as every list and byline shows them. */
@@ -33,3 +34,18 @@ export const organisationSummary = z.object({
   city: citySummary,
 });
 export type OrganisationSummary = z.infer<typeof organisationSummary>;
+
+export const projectStatuses = ['planned', 'active', 'done'] as const;
+export type ProjectStatus = (typeof projectStatuses)[number];
+
+/** A project as every link to it shows it. */
+export const projectSummary = z.object({
+  id: z.string(),
+  title: z.string(),
+  status: z.enum(projectStatuses),
+  field,
+  coverId: z.string().nullable(),
+  /** Of its end, or else its start, or else its creation here. */
+  year: z.number(),
+});
+export type ProjectSummary = z.infer<typeof projectSummary>;

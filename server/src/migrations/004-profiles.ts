@@ -42,16 +42,21 @@ export function profiles(schema: Schema): void {
     { indexes: [['userId']] },
   );
 
-  schema.table('organisations', {
-    id: primaryId,
-    name: text,
-    type: text,
-    description: text,
-    logoId: optional(text),
-    cityId: text,
-    fields: text,
-    createdAt: integer,
-  });
+  schema.table(
+    'organisations',
+    {
+      id: primaryId,
+      name: text,
+      type: text,
+      description: text,
+      logoId: optional(text),
+      cityId: text,
+      fields: text,
+      contactId: reference('users'),
+      createdAt: integer,
+    },
+    { indexes: [['contactId']] },
+  );
   schema.table(
     'memberships',
     { orgId: reference('organisations'), userId: reference('users'), role: text, createdAt: integer },

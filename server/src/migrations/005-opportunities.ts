@@ -5,7 +5,8 @@ export function opportunities(schema: Schema): void {
     'opportunities',
     {
       id: primaryId,
-      orgId: reference('organisations'),
+      // No reference: an archived opportunity outlives its organisation.
+      orgId: text,
       title: text,
       field: text,
       tradeId: text,

@@ -16,7 +16,17 @@ export const organisationsData: PersonalData = {
       .execute();
     await db.deleteFrom('memberships').where('userId', '=', userId).execute();
     const abandoned: string[] = [];
-    for (const { id, name } of joined) if ((await adminIdsOf(tx, id)).length === 0) abandoned.push(name);
+    for (const { id, name } of joined) {
+      const [contactId] = await adminIdsOf(tx, id);
+      if (!contactId) abandoned.push(name);
+      else
+        await db
+          .updateTable('organisations')
+          .set({ contactId })
+          .where('id', '=', id)
+          .where('contactId', '=', userId)
+          .execute();
+    }
     if (abandoned.length > 0) throw new Refusal(lastAdmin, { values: { names: abandoned.join(', ') } });
   },
 

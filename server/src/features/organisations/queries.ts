@@ -43,3 +43,14 @@ export async function adminIdsOf({ db }: Reading, orgId: string): Promise<string
     .execute();
   return admins.map(({ userId }) => userId);
 }
+
+/** The organisations that a person runs. */
+export async function administeredIds({ db }: Reading, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('memberships')
+    .select('orgId')
+    .where('userId', '=', userId)
+    .where('role', '=', 'admin')
+    .execute();
+  return rows.map(({ orgId }) => orgId);
+}

@@ -12,7 +12,14 @@ type Founding = z.infer<typeof organisationBasics> & { cityId: string; fields: F
 
 export async function foundOrganisation(tx: Transaction, founderId: string, founding: Founding): Promise<string> {
   chosenCity(founding.cityId);
-  const row = { ...founding, id: newId(tx.now), fields: toJson(founding.fields), logoId: null, createdAt: tx.now };
+  const row = {
+    ...founding,
+    id: newId(tx.now),
+    fields: toJson(founding.fields),
+    logoId: null,
+    contactId: founderId,
+    createdAt: tx.now,
+  };
   await tx.db.insertInto('organisations').values(row).execute();
   await tx.db
     .insertInto('memberships')

@@ -11,6 +11,8 @@ export interface OrganisationRow {
   logoId: string | null;
   cityId: string;
   fields: Json<Field[]>;
+  /** The admin who receives its messages. When they stop being one, the longest-standing admin takes over. */
+  contactId: string;
   createdAt: number;
 }
 

@@ -3,10 +3,18 @@ import type { CareerEntry } from '@coulisses/contract/profiles';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import type { UserRow, WorkRow } from './tables.ts';
 
-export async function visibleUser({ db }: Reading, id: string): Promise<UserRow> {
-  return found(await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst());
+export async function visibleUser({ db }: Reading, viewer: Viewer, id: string): Promise<UserRow> {
+  const user = db.selectFrom('users').selectAll().where('id', '=', id);
+  return found(await user.where(visibleTo(viewer, 'users.id')).executeTakeFirst());
+}
+
+/** For addressing someone: their account cannot be deleted until the transaction ends. */
+export async function holdUser(tx: Transaction, viewer: Viewer, id: string): Promise<UserRow> {
+  await tx.db.selectFrom('users').select('id').where('id', '=', id).forKeyShare().execute();
+  return visibleUser(tx, viewer, id);
 }
 
 /** Every change to a profile takes this lock first, which keeps its limits and its search entry true. */

@@ -17,11 +17,11 @@ import { changeProfile } from './save-profile.ts';
 import { removeCareerEntry, removeWork, saveCareerEntry, saveWork } from './sections.ts';
 
 export const routes: Route[] = [
-  route(getProfile, async ({ params, read }) => loadProfile(read, await visibleUser(read, params.id))),
+  route(getProfile, async ({ params, viewer, read }) => loadProfile(read, await visibleUser(read, viewer, params.id))),
 
   route(updateProfile, async ({ body, viewer, read, write }) => {
     await write(async (tx) => changeProfile(tx, await lockOwnProfile(tx, viewer), body));
-    return loadProfile(read, await visibleUser(read, viewer.id));
+    return loadProfile(read, await visibleUser(read, viewer, viewer.id));
   }),
 
   route(addCareerEntry, async ({ body, viewer, read, create }) => {

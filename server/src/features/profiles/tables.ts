@@ -19,7 +19,7 @@ export interface UserRow {
   termsAcceptedAt: number;
 }
 
-export type WorkRow = Omit<Work, 'images'>;
+export type WorkRow = Omit<Work, 'images' | 'project'> & { projectId: string | null };
 
 declare module '../../platform/db/database.ts' {
   interface Tables {

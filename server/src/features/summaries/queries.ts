@@ -1,6 +1,7 @@
-import type { OrganisationSummary, PersonSummary } from '@coulisses/contract/summaries';
+import type { OrganisationSummary, PersonSummary, ProjectSummary } from '@coulisses/contract/summaries';
 import type { Reading } from '../../platform/db/database.ts';
 import { citySummary } from '../cities/gazetteer.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 
 /** Bylines for a whole page, in one query. Someone who has left is missing from the map. */
 export async function peopleById({ db, language }: Reading, ids: string[]): Promise<Map<string, PersonSummary>> {
@@ -24,6 +25,31 @@ export async function organisationsById(
     .where('id', 'in', ids)
     .execute();
   return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, language) }]));
+}
+
+/** Only those that the viewer may see. The website passes no viewer. */
+export async function projectsById(
+  { db }: Reading,
+  viewer: { id: string } | undefined,
+  ids: string[],
+): Promise<Map<string, ProjectSummary>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('projects')
+    .select(['id', 'title', 'status', 'field', 'coverId', 'startsOn', 'endsOn', 'createdAt'])
+    .where('id', 'in', ids)
+    .where(visibleTo(viewer, 'projects.id', 'projects.ownerId'))
+    .execute();
+  return new Map(
+    rows.map(({ startsOn, endsOn, createdAt, ...row }) => [
+      row.id,
+      { ...row, year: projectYear({ startsOn, endsOn, createdAt }) },
+    ]),
+  );
+}
+
+export function projectYear(project: { startsOn: string | null; endsOn: string | null; createdAt: number }): number {
+  return new Date(project.endsOn ?? project.startsOn ?? project.createdAt).getUTCFullYear();
 }
 
 /** The loaded things in the order of their ids, leaving out any that went meanwhile. */
