@@ -1,13 +1,19 @@
 import type { Transaction } from '../../platform/db/database.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
+import { eraseProjectsOf } from '../erasure/erase.ts';
 import { personalData } from '../erasure/registry.ts';
 
-export const purgeDatabaseLog: Job<null> = { name: 'purge-database-log', run: ({ database }) => database.purgeLog() };
+export const scrubDatabase: Job<null> = {
+  name: 'scrub-database',
+  coalesced: true,
+  run: ({ database }) => database.purgeLog(),
+};
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
   // Waits for the person's writes under way, and makes later ones find no account.
   await tx.db.selectFrom('accounts').select('id').where('id', '=', userId).forUpdate().execute();
   await tx.db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+  await eraseProjectsOf(tx, userId);
   for (const data of Object.values(personalData)) await data.erase(tx, userId);
-  await enqueue(tx, purgeDatabaseLog, null);
+  await enqueue(tx, scrubDatabase, null);
 }

@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
-import { purgeDatabaseLog } from './delete-account.ts';
+import { scrubDatabase } from './delete-account.ts';
 import { routes } from './routes.ts';
 
-export const account: Feature = { routes, jobs: [purgeDatabaseLog] };
+export const account: Feature = { routes, jobs: [scrubDatabase] };

@@ -1,5 +1,6 @@
 import type { DatabaseSync } from 'node:sqlite';
 import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
 
 /** A batch blocks the event loop, so it stops taking work after this long. */
 const batchBudgetMs = 10;
@@ -10,14 +11,17 @@ interface Waiting {
   fail(error: unknown): void;
 }
 
-interface CommitQueue {
+export interface CommitQueue {
   add<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Runs a step while no transaction is open, ahead of those that wait. */
+  betweenBatches(step: () => void): Promise<void>;
   idle(): Promise<void>;
 }
 
 /** Runs waiting transactions as savepoints of one commit, so that they share its sync to disk. */
 export function groupCommit(writer: DatabaseSync): CommitQueue {
   const waiting: Waiting[] = [];
+  const alone = pLimit(1);
   let draining: Promise<void> | undefined;
 
   async function runInSavepoint(transaction: Waiting): Promise<() => void> {
@@ -58,7 +62,7 @@ export function groupCommit(writer: DatabaseSync): CommitQueue {
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
       await setImmediate();
-      await commitBatch();
+      await alone(commitBatch);
     }
     draining = undefined;
   }
@@ -69,6 +73,7 @@ export function groupCommit(writer: DatabaseSync): CommitQueue {
         waiting.push({ run: () => work().then((result) => () => resolve(result)), fail });
         draining ??= drain();
       }),
+    betweenBatches: alone,
     async idle() {
       while (draining) await draining;
     },

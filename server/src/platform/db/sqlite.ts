@@ -2,6 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 import type { Connection } from './database.ts';
 import { groupCommit } from './group-commit.ts';
 import { kyselyOver } from './sqlite-dialect.ts';
+import { createScrubber } from './sqlite-scrub.ts';
 
 /** One writer, and a reader beside it that sees only what is committed. */
 export function connectSqlite(path: string): Connection {
@@ -18,21 +19,18 @@ export function connectSqlite(path: string): Connection {
 
   const writerDb = kyselyOver(writer);
   const queue = groupCommit(writer);
+  const scrubber = createScrubber(path, writer, queue);
 
   return {
     engine: 'sqlite',
     reader: kyselyOver(reader),
     transact: (work) => queue.add(() => work(writerDb)),
-    async purgeLog() {
-      await queue.idle();
-      // Secure deletion misses the copies that a row leaves behind when it moves between pages.
-      writer.exec('vacuum');
-      if (writer.prepare('pragma wal_checkpoint(truncate)').get()?.busy) throw new Error('The log is in use');
-    },
+    purgeLog: scrubber.scrub,
     async close() {
       await queue.idle();
       reader.close();
       writer.close();
+      await scrubber.close();
     },
   };
 }

@@ -26,9 +26,14 @@ export interface Job<Payload = unknown> {
   run(services: Services, payload: Payload): Promise<void>;
   /** Runs with no payload at this interval, from the first start. */
   everyMs?: number;
+  /** One run answers every request made before it began, so a node runs one at a time and at most one waits. */
+  coalesced?: true;
   /** Called in the transaction that records the final failure. */
   giveUp?(tx: Transaction, payload: Payload): Promise<void>;
 }
+
+/** Enough of a job to queue it, so that a feature can queue work that a higher one runs. */
+export type JobName<Payload> = Pick<Job<Payload>, 'name' | 'coalesced'> & Partial<Pick<Job<Payload>, 'run'>>;
 
 /** Thrown by a job that no retry can help. */
 export class PermanentFailure extends Error {}
@@ -40,13 +45,20 @@ export const jobsChannel = 'jobs';
 
 export async function enqueue<Payload>(
   tx: Transaction,
-  job: Job<Payload>,
+  job: JobName<Payload>,
   payload: Payload,
   runAt: number = tx.now,
 ): Promise<void> {
+  if (job.coalesced && (await holdWaitingRun(tx, job.name, runAt))) return;
   await tx.db
     .insertInto('jobs')
     .values({ id: newId(tx.now), name: job.name, payload: toJson<unknown>(payload), runAt, attempts: 0 })
     .execute();
   if (runAt <= tx.now) tx.publish(jobsChannel);
+}
+
+/** The lock keeps that run from starting before this transaction commits. */
+async function holdWaitingRun({ db }: Transaction, name: string, runAt: number): Promise<boolean> {
+  const waiting = db.selectFrom('jobs').select('id').where('runAt', '<=', runAt).where('name', '=', name);
+  return (await waiting.where('attempts', '=', 0).limit(1).forShare().executeTakeFirst()) !== undefined;
 }

@@ -25,7 +25,7 @@ export interface JobRunner {
 export async function createJobRunner(services: Services, jobs: Job[]): Promise<JobRunner> {
   const { database, log } = services;
   const byName = new Map(jobs.map((job) => [job.name, job]));
-  const running = new Set<Promise<void>>();
+  const running = new Map<Promise<void>, JobRow>();
   let claiming: Promise<void> = Promise.resolve();
   let wakePending = false;
   let stopWaking: (() => void) | undefined;
@@ -44,19 +44,24 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
     await database.write((tx) => recordSuccess(tx, job, row));
   }
 
+  function startableNames(): string[] {
+    const underWay = new Set(running.values().map(({ name }) => name));
+    return jobs.filter(({ name, coalesced }) => !(coalesced && underWay.has(name))).map(({ name }) => name);
+  }
+
   function fillSlots(): Promise<void> {
     claiming = claiming
       .then(async () => {
         wakePending = false;
         const slots = concurrency - running.size;
-        for (const row of slots > 0 ? await database.write((tx) => lease(tx, [...byName.keys()], slots)) : []) {
+        for (const row of slots > 0 ? await database.write((tx) => lease(tx, startableNames(), slots)) : []) {
           const execution: Promise<void> = execute(row)
             .catch((error) => log.error({ err: error, jobId: row.id }, 'could not record the outcome of a job'))
             .finally(() => {
               running.delete(execution);
               wake();
             });
-          running.add(execution);
+          running.set(execution, row);
         }
       })
       .catch((error) => log.error({ err: error }, 'could not lease jobs'));
@@ -80,13 +85,13 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
       wake();
     },
     async runDue() {
-      for (await fillSlots(); running.size > 0; await fillSlots()) await Promise.all(running);
+      for (await fillSlots(); running.size > 0; await fillSlots()) await Promise.all(running.keys());
     },
     async stop() {
       stopWaking?.();
       stopWaking = undefined;
       await claiming;
-      await Promise.all(running);
+      await Promise.all(running.keys());
     },
   };
 }
