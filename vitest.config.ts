@@ -10,6 +10,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Every test starts a server of its own, so files can share a worker's loaded modules.
     isolate: false,
+    setupFiles: ['server/test/redirect-expo.ts'],
     projects: [
       { extends: true, test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples] } },
       { extends: true, test: { name: 'samples', include: [samples] } },

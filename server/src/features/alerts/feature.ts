@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
+import { readPushReceipts } from './read-receipts.ts';
+import { sendPush } from './send-push.ts';
 
-export const alerts: Feature = {};
+export const alerts: Feature = { jobs: [sendPush, readPushReceipts] };

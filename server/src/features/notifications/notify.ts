@@ -1,9 +1,13 @@
 import { type Phrase, type PhraseValues, translate } from '@coulisses/contract/core/language';
 import type { NotificationType } from '@coulisses/contract/notifications';
-import type { Transaction } from '../../platform/db/database.ts';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { Tables, Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
-import type { NotificationRow } from './tables.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import { queuePushes } from './push-queue.ts';
+import { startReminders } from './reminders.ts';
+import type { News } from './tables.ts';
 
 const rowsPerInsert = 500;
 
@@ -19,25 +23,64 @@ export interface Notice {
   actorId?: string;
 }
 
-export async function notify(
-  tx: Transaction,
-  userIds: string[],
-  { title, body, values, ...notice }: Notice,
-): Promise<void> {
-  const worded = (phrase: Phrase): NotificationRow['title'] =>
-    toJson({ en: translate(phrase, 'en', values), fr: translate(phrase, 'fr', values) });
-  const shared = { ...notice, title: worded(title), body: worded(body), read: 0 as const, createdAt: tx.now };
-  // The lock skips an account that is being deleted, where the insert would fail.
-  const recipients = await tx.db.selectFrom('accounts').select('id').where('id', 'in', userIds).forKeyShare().execute();
+interface Recipient {
+  id: string;
+  hasDevice: SqlBool;
+  hasReminder: SqlBool;
+}
+
+/** Tells people on their notifications screen and their devices, unless they muted the type or a block stands between. */
+export async function notify(tx: Transaction, userIds: string[], notice: Notice): Promise<void> {
+  const recipients = await willingAmong(tx, userIds, notice);
+  if (recipients.length === 0) return;
+  const news = worded(notice);
   for (let start = 0; start < recipients.length; start += rowsPerInsert) {
     const rows = recipients
       .slice(start, start + rowsPerInsert)
-      .map(({ id }) => ({ ...shared, id: newId(tx.now), userId: id }));
+      .map(({ id }) => ({ ...news, id: newId(tx.now), userId: id, read: 0 as const, createdAt: tx.now }));
     await tx.db.insertInto('notifications').values(rows).execute();
   }
+  await reachOut(tx, recipients, notice);
+}
+
+/** Like `notify`, for what has a screen and an unread count of its own, as messages do: it leaves no row. */
+export async function notifyInPassing(tx: Transaction, userIds: string[], notice: Notice): Promise<void> {
+  await reachOut(tx, await willingAmong(tx, userIds, notice), notice);
 }
 
 /** Removes the notifications about things that are being deleted. */
 export async function dropNotificationsAbout({ db }: Transaction, targetIds: string[]): Promise<void> {
   await db.deleteFrom('notifications').where('targetId', 'in', targetIds).execute();
+  await db.deleteFrom('pushes').where('targetId', 'in', targetIds).execute();
+}
+
+/** One statement, and often the only one that a chat message costs here. */
+function willingAmong({ db }: Transaction, userIds: string[], { type, actorId }: Notice): Promise<Recipient[]> {
+  const has = (table: keyof Tables, test: RawBuilder<unknown> = sql`true`): RawBuilder<SqlBool> =>
+    sql`exists (select 1 from ${sql.table(table)} where "userId" = accounts.id and ${test})`;
+  const willing = db
+    .selectFrom('accounts')
+    .select(['id', has('devices').as('hasDevice'), has('reminders', sql`"dueAt" is not null`).as('hasReminder')])
+    .where('id', 'in', userIds)
+    .where((eb) => eb.not(has('notificationSettings', sql`${sql.ref(type)} = 0`)));
+  const unblocked = actorId ? willing.where(visibleTo({ id: actorId }, 'accounts.id')) : willing;
+  // The lock skips an account that is being deleted, where an insert would fail.
+  return unblocked.orderBy('id').forKeyShare().execute();
+}
+
+function worded({ type, targetId, path, actorId, title, body, values }: Notice): News {
+  const inEachLanguage = (phrase: Phrase): News['title'] =>
+    toJson({ en: translate(phrase, 'en', values), fr: translate(phrase, 'fr', values) });
+  return { type, targetId, path, actorId: actorId ?? null, title: inEachLanguage(title), body: inEachLanguage(body) };
+}
+
+async function reachOut(tx: Transaction, recipients: Recipient[], notice: Notice): Promise<void> {
+  const withDevices = idsOf(recipients.filter(({ hasDevice }) => hasDevice));
+  if (withDevices.length > 0) await queuePushes(tx, withDevices, worded(notice));
+  if (notice.type !== 'message' && notice.type !== 'application') return;
+  await startReminders(tx, idsOf(recipients.filter(({ hasReminder }) => !hasReminder)));
+}
+
+function idsOf(recipients: Recipient[]): string[] {
+  return recipients.map(({ id }) => id);
 }

@@ -1,5 +1,7 @@
+import { toInstant } from '../../platform/clock.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { shapeNotification } from './queries.ts';
+import { settingsOf } from './settings.ts';
 
 export const notificationsData: PersonalData = {
   async erase({ db }, userId) {
@@ -7,10 +9,31 @@ export const notificationsData: PersonalData = {
       .deleteFrom('notifications')
       .where((eb) => eb('userId', '=', userId).or('actorId', '=', userId))
       .execute();
+    for (const table of ['notificationSettings', 'reminders', 'devices'] as const) {
+      await db.deleteFrom(table).where('userId', '=', userId).execute();
+    }
+    // A push that waited for their devices alone may say what happened to them.
+    await db
+      .deleteFrom('pushes')
+      .where((eb) => {
+        const recipients = eb.selectFrom('pushRecipients').select('pushId').whereRef('pushId', '=', 'pushes.id');
+        return eb('actorId', '=', userId).or(eb.not(eb.exists(recipients)));
+      })
+      .execute();
   },
 
-  async export({ db, language }, userId) {
+  async export(read, userId) {
+    const { db, language } = read;
     const rows = await db.selectFrom('notifications').selectAll().where('userId', '=', userId).orderBy('id').execute();
-    return rows.map((row) => shapeNotification(row, language));
+    const devices = await db
+      .selectFrom('devices')
+      .select(['token', 'platform', 'updatedAt'])
+      .where('userId', '=', userId)
+      .execute();
+    return {
+      received: rows.map((row) => shapeNotification(row, language)),
+      settings: await settingsOf(read, userId),
+      devices: devices.map((device) => ({ ...device, updatedAt: toInstant(device.updatedAt) })),
+    };
   },
 };
