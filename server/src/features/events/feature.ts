@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
 
-export const events: Feature = {};
+export const events: Feature = { routes };

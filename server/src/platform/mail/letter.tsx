@@ -4,7 +4,12 @@ import type { VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import type { Mail } from './mailer.ts';
 
-export type Block = { text: string } | { note: string } | { figure: string } | { label: string; url: string };
+export type Block =
+  | { text: string }
+  | { note: string; url?: string }
+  | { figure: string }
+  | { facts: [term: string, value: string][] }
+  | { label: string; url: string };
 
 interface Letter {
   to: string;
@@ -15,6 +20,7 @@ interface Letter {
 }
 
 const { background, ink, muted, hairline, accent, onAccent } = palettes.light;
+const rule = `1px solid ${hairline}`;
 const serif = 'Fraunces, Georgia, serif';
 
 /** Sets a mail in the product's look, with a plain-text twin. */
@@ -27,7 +33,7 @@ export function letter({ to, language, subject, heading, blocks }: Letter): Mail
             style={{
               font: `600 20px ${serif}`,
               color: accent,
-              borderBottom: `1px solid ${hairline}`,
+              borderBottom: rule,
               paddingBottom: '16px',
             }}
           >
@@ -43,12 +49,23 @@ export function letter({ to, language, subject, heading, blocks }: Letter): Mail
 }
 
 function asText(block: Block): string {
-  return 'url' in block ? `${block.label}\n${block.url}` : Object.values(block).join('');
+  if ('facts' in block) return block.facts.map((fact) => fact.join('\n')).join('\n\n');
+  if ('label' in block) return `${block.label}\n${block.url}`;
+  if ('note' in block) return block.url ? `${block.note}\n${block.url}` : block.note;
+  return 'text' in block ? block.text : block.figure;
 }
 
 function asHtml(block: Block): VNode {
   if ('text' in block) return <p style={{ whiteSpace: 'pre-line' }}>{block.text}</p>;
-  if ('note' in block) return <p style={{ color: muted, fontSize: '13px' }}>{block.note}</p>;
+  if ('facts' in block) return <div style={{ borderTop: rule, margin: '20px 0' }}>{block.facts.map(asFact)}</div>;
+  if ('note' in block) {
+    const link = (
+      <a href={block.url} style={{ color: muted }}>
+        {block.note}
+      </a>
+    );
+    return <p style={{ color: muted, fontSize: '13px' }}>{block.url ? link : block.note}</p>;
+  }
   if ('figure' in block) return <p style={{ font: `600 40px/48px ${serif}`, letterSpacing: '6px' }}>{block.figure}</p>;
   const button = { background: accent, color: onAccent, padding: '12px 20px', borderRadius: '10px', fontWeight: 600 };
   return (
@@ -56,6 +73,16 @@ function asHtml(block: Block): VNode {
       <a href={block.url} style={{ ...button, display: 'inline-block', textDecoration: 'none' }}>
         {block.label}
       </a>
+    </p>
+  );
+}
+
+function asFact([term, value]: [string, string]): VNode {
+  return (
+    <p style={{ margin: 0, padding: '12px 0', borderBottom: rule, whiteSpace: 'pre-line' }}>
+      <span style={{ color: muted, fontSize: '13px' }}>{term}</span>
+      <br />
+      {value}
     </p>
   );
 }

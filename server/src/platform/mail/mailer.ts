@@ -11,6 +11,9 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** Further headers, such as `List-Unsubscribe`. */
+  headers?: Record<string, string>;
+  attachments?: { filename: string; contentType: string; content: string; encoding: 'base64' }[];
 }
 
 export interface Mailer {

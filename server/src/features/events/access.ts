@@ -1,0 +1,76 @@
+import { notAllowed, notFound } from '@coulisses/contract/core/problem';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { isAdmin } from '../organisations/access.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import type { EventRow, EventWithRun, RunRow } from './tables.ts';
+
+// Events are public and blocks are between people, so only a removal hides one.
+export const standingDate = visibleTo(undefined, 'events.id');
+export const standingRun = visibleTo(undefined, 'runs.id', 'runs.orgId');
+
+const dateById = ({ db }: Reading, id: string) => db.selectFrom('events').selectAll().where('id', '=', id);
+
+async function withRun({ db }: Reading, date: EventRow | undefined, evenIfRemoved = false): Promise<EventWithRun> {
+  const event = found(date);
+  const run = db.selectFrom('runs').selectAll().where('id', '=', event.runId);
+  return { ...event, run: found(await (evenIfRemoved ? run : run.where(standingRun)).executeTakeFirst()) };
+}
+
+export async function visibleEvent(read: Reading, id: string): Promise<EventWithRun> {
+  return withRun(read, await dateById(read, id).where(standingDate).executeTakeFirst());
+}
+
+/** For taking places. Until the transaction ends, nothing else can change this date, its run or its orders. */
+export async function lockVisibleEvent(tx: Transaction, id: string): Promise<EventWithRun> {
+  return withRun(tx, await dateById(tx, id).where(standingDate).forNoKeyUpdate().executeTakeFirst());
+}
+
+/** The date of an order, which a removal does not take from its buyer. */
+export async function bookedEvent(read: Reading, id: string): Promise<EventWithRun> {
+  return withRun(read, await dateById(read, id).executeTakeFirst(), true);
+}
+
+export async function lockBookedEvent(tx: Transaction, id: string): Promise<EventWithRun> {
+  return withRun(tx, await dateById(tx, id).forNoKeyUpdate().executeTakeFirst(), true);
+}
+
+/** For reading what only its admins may see. */
+export async function managedEvent(read: Reading, viewer: Viewer, id: string): Promise<EventWithRun> {
+  const event = await visibleEvent(read, id);
+  if (!(await isAdmin(read, viewer, event.run.orgId))) throw new Refusal(notFound);
+  return event;
+}
+
+export async function lockManagedEvent(tx: Transaction, viewer: Viewer, id: string): Promise<EventWithRun> {
+  const event = await lockVisibleEvent(tx, id);
+  if (!(await isAdmin(tx, viewer, event.run.orgId))) throw new Refusal(notAllowed);
+  return event;
+}
+
+export interface LockedRun {
+  run: RunRow;
+  /** The date that the request named. */
+  event: EventRow;
+  dates: EventRow[];
+}
+
+/** For changing what the dates share, or which dates there are. */
+export async function lockManagedRun(tx: Transaction, viewer: Viewer, eventId: string): Promise<LockedRun> {
+  const { run: seen } = await visibleEvent(tx, eventId);
+  if (!(await isAdmin(tx, viewer, seen.orgId))) throw new Refusal(notAllowed);
+  const run = found(
+    await tx.db.selectFrom('runs').selectAll().where('id', '=', seen.id).forUpdate().executeTakeFirst(),
+  );
+  const dates = await lockDatesOf(tx, [run.id]);
+  return { run, dates, event: found(dates.find(({ id }) => id === eventId)) };
+}
+
+export function lockDatesOf({ db }: Transaction, runIds: string[]): Promise<EventRow[]> {
+  return db.selectFrom('events').selectAll().where('runId', 'in', runIds).orderBy('id').forUpdate().execute();
+}
+
+export async function runIdsOf({ db }: Reading, orgId: string): Promise<string[]> {
+  return (await db.selectFrom('runs').select('id').where('orgId', '=', orgId).execute()).map(({ id }) => id);
+}

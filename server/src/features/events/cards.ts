@@ -1,0 +1,122 @@
+import type { EventCard, EventDate } from '@coulisses/contract/events';
+import { priceRange } from '@coulisses/contract/rules/ticket-price';
+import { toInstant } from '../../platform/clock.ts';
+import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
+import { citySummary } from '../cities/gazetteer.ts';
+import { organisationsById } from '../summaries/queries.ts';
+import { standingDate, standingRun } from './access.ts';
+import { hasRoomFor, placesRemaining, statusOf } from './places.ts';
+import type { EventRow, RunRow } from './tables.ts';
+
+// `origin` is the server's public address, throughout.
+
+export const eventPath = (id: string): string => `/e/${id}`;
+
+const cardColumns = [
+  'id',
+  'orgId',
+  'title',
+  'field',
+  'imageId',
+  'cityId',
+  'timeZone',
+  'venueName',
+  'address',
+  'boxOffice',
+  'ticketTypes',
+  'outsidePrice',
+  'createdAt',
+] as const;
+type CardRun = Pick<RunRow, (typeof cardColumns)[number]>;
+
+/** One card for each run, by the run's id. Ids of other things, and runs with every date cancelled, are left out. */
+export async function cardsByRun(read: Reading, origin: string, runIds: string[]): Promise<Map<string, EventCard>> {
+  const runs = await read.db
+    .selectFrom('runs')
+    .select(cardColumns)
+    .where('id', 'in', runIds)
+    .where(standingRun)
+    .execute();
+  const cards = await shapeCards(read, origin, runs, (dates) => leadingDate(dates, read.now));
+  return new Map(cards.map((card) => [card.runId, card]));
+}
+
+/** One card for each of these dates, by the date's id. The caller has checked that they may be shown. */
+export async function cardsByDate(read: Reading, origin: string, ids: string[]): Promise<Map<string, EventCard>> {
+  const { db } = read;
+  const runIds = db.selectFrom('events').select('runId').where('id', 'in', ids);
+  const runs = await db.selectFrom('runs').select(cardColumns).where('id', 'in', runIds).execute();
+  const cards = await shapeCards(read, origin, runs, (dates) => dates.filter(({ id }) => ids.includes(id)), ids);
+  return new Map(cards.map((card) => [card.id, card]));
+}
+
+/** In order. A removed date is left out, unless it is among `kept`. */
+export function datesOf({ db }: Reading, runIds: string[], kept: string[] = []): Promise<EventRow[]> {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where('runId', 'in', runIds)
+    .where((eb) => eb.or([standingDate, eb('id', 'in', kept)]))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+}
+
+/** The next date with places; or else the next, one under way, or the last. */
+function leadingDate(dates: EventRow[], now: number): EventRow[] {
+  const standing = dates.filter(({ cancelledAt }) => cancelledAt === null);
+  const upcoming = standing.filter(({ startsAt }) => startsAt > now);
+  const date = upcoming.find((candidate) => hasRoomFor(candidate, 1)) ?? upcoming[0] ?? standing.at(-1);
+  return date ? [date] : [];
+}
+
+async function shapeCards(
+  read: Reading,
+  origin: string,
+  runs: CardRun[],
+  choose: (dates: EventRow[]) => EventRow[],
+  kept: string[] = [],
+): Promise<EventCard[]> {
+  if (runs.length === 0) return [];
+  const [dates, organisations] = await Promise.all([
+    datesOf(
+      read,
+      runs.map(({ id }) => id),
+      kept,
+    ),
+    organisationsById(
+      read,
+      runs.map(({ orgId }) => orgId),
+    ),
+  ]);
+  const datesByRun = Map.groupBy(dates, ({ runId }) => runId);
+  return runs.flatMap(({ orgId, cityId, ticketTypes, outsidePrice, ...run }) => {
+    const organisation = organisations.get(orgId);
+    if (!organisation) return [];
+    const own = datesByRun.get(run.id) ?? [];
+    return choose(own).map((date) => ({
+      ...run,
+      ...shapeDate(date, run, read.now),
+      runId: run.id,
+      organisation,
+      city: citySummary(cityId, read.language),
+      ticketed: run.boxOffice !== 'none',
+      priceLabel: outsidePrice ?? priceRange(fromJson(ticketTypes), read.language),
+      url: origin + eventPath(date.id),
+      upcomingDates: own.filter((other) => statusOf(other, read.now) === 'upcoming').length,
+      createdAt: toInstant(run.createdAt),
+    }));
+  });
+}
+
+export function shapeDate(date: EventRow, { boxOffice }: Pick<RunRow, 'boxOffice'>, now: number): EventDate {
+  return {
+    id: date.id,
+    startsAt: toInstant(date.startsAt),
+    endsAt: toInstant(date.endsAt),
+    status: statusOf(date, now),
+    capacity: date.capacity,
+    placesRemaining: boxOffice === 'none' ? null : placesRemaining(date),
+  };
+}

@@ -1,0 +1,38 @@
+import type { EventStatus } from '@coulisses/contract/events';
+import type { Transaction } from '../../platform/db/database.ts';
+import type { EventRow } from './tables.ts';
+
+export function placesRemaining({ capacity, sold, held }: Pick<EventRow, 'capacity' | 'sold' | 'held'>): number | null {
+  // An outside box office can report more than the capacity.
+  return capacity === null ? null : Math.max(0, capacity - sold - held);
+}
+
+export function hasRoomFor(event: EventRow, places: number): boolean {
+  return (placesRemaining(event) ?? places) >= places;
+}
+
+export function statusOf(event: Pick<EventRow, 'startsAt' | 'endsAt' | 'cancelledAt'>, now: number): EventStatus {
+  if (event.cancelledAt !== null) return 'cancelled';
+  if (now < event.startsAt) return 'upcoming';
+  return now < event.endsAt ? 'started' : 'over';
+}
+
+type Counts = Pick<EventRow, 'sold' | 'held' | 'lastSerial'>;
+
+/** Adds to the counts of a date that the caller has locked, and gives the new ones. */
+export function addToCounts(
+  { db }: Transaction,
+  eventId: string,
+  { sold = 0, held = 0, lastSerial = 0 }: Partial<Counts>,
+): Promise<Counts> {
+  return db
+    .updateTable('events')
+    .set((eb) => ({
+      sold: eb('sold', '+', sold),
+      held: eb('held', '+', held),
+      lastSerial: eb('lastSerial', '+', lastSerial),
+    }))
+    .where('id', '=', eventId)
+    .returning(['sold', 'held', 'lastSerial'])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,105 @@
+import type { Page, Query } from '@coulisses/contract/core/endpoint';
+import type { EventCard, EventDetail, listEvents, listManagedEvents, ManagedEvent } from '@coulisses/contract/events';
+import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
+import { mapPage } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { found } from '../../platform/refusal.ts';
+import { isAdmin } from '../organisations/access.ts';
+import { inOrder, projectsById } from '../summaries/queries.ts';
+import { attachmentsByHolder } from '../uploads/queries.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import { standingDate, standingRun } from './access.ts';
+import { byStart } from './by-start.ts';
+import { cardsByDate, cardsByRun, datesOf, shapeDate } from './cards.ts';
+import type { EventWithRun } from './tables.ts';
+
+const standingEvents = ({ db }: Reading) =>
+  db.selectFrom('events').innerJoin('runs', 'runs.id', 'events.runId').where(standingDate).where(standingRun);
+
+const stillOn = (read: Reading) =>
+  standingEvents(read).where('events.endsAt', '>', read.now).where('events.cancelledAt', 'is', null);
+
+/** Each run once, in the order of its first date that is not over. */
+export async function whatsOn(
+  read: Reading,
+  origin: string,
+  { cursor, ...filters }: Query<typeof listEvents>,
+): Promise<Page<EventCard>> {
+  const firstDates = stillOn(read)
+    .select('runId')
+    .where((eb) => eb.and(filters))
+    .where('events.id', '=', (eb) =>
+      eb
+        .selectFrom('events as first')
+        .select('first.id')
+        .whereRef('first.runId', '=', 'events.runId')
+        .where('first.endsAt', '>', read.now)
+        .where('first.cancelledAt', 'is', null)
+        .where(visibleTo(undefined, 'first.id'))
+        .orderBy('first.startsAt')
+        .orderBy('first.id')
+        .limit(1),
+    );
+  return mapPage(await byStart(firstDates, { id: 'events.id', direction: 'asc', cursor }), async (rows) => {
+    const runIds = rows.map(({ runId }) => runId);
+    return inOrder(runIds, await cardsByRun(read, origin, runIds));
+  });
+}
+
+export async function citiesWithEvents(read: Reading): Promise<string[]> {
+  return (await stillOn(read).select('cityId').distinct().execute()).map(({ cityId }) => cityId);
+}
+
+export async function managedEvents(
+  read: Reading,
+  origin: string,
+  orgId: string,
+  { when, cursor }: Query<typeof listManagedEvents>,
+): Promise<Page<ManagedEvent>> {
+  const dates = standingEvents(read)
+    .select(['events.id', 'sold', 'held'])
+    .where('orgId', '=', orgId)
+    .where('endsAt', when === 'past' ? '<=' : '>', read.now);
+  const page = await byStart(dates, { id: 'events.id', direction: when === 'past' ? 'desc' : 'asc', cursor });
+  return mapPage(page, async (rows) => {
+    const cards = await cardsByDate(
+      read,
+      origin,
+      rows.map(({ id }) => id),
+    );
+    return rows.map(({ id, sold, held }) => ({ ...found(cards.get(id)), sold, held }));
+  });
+}
+
+export async function loadCard(read: Reading, origin: string, id: string): Promise<EventCard> {
+  return found((await cardsByDate(read, origin, [id])).get(id));
+}
+
+/** The website passes no viewer. */
+export async function loadEvent(
+  read: Reading,
+  origin: string,
+  viewer: Viewer | undefined,
+  { id, run }: EventWithRun,
+): Promise<EventDetail> {
+  const [card, dates, images, projects, viewerIsAdmin] = await Promise.all([
+    loadCard(read, origin, id),
+    datesOf(read, [run.id]),
+    attachmentsByHolder(read, run.imageId ? [run.id] : []),
+    projectsById(read, viewer, run.projectId ? [run.projectId] : []),
+    viewer ? isAdmin(read, viewer, run.orgId) : false,
+  ]);
+  return {
+    ...card,
+    description: run.description,
+    image: images.get(run.id)?.[0] ?? null,
+    project: projects.get(run.projectId ?? '') ?? null,
+    bookingUrl: run.boxOffice === 'website' ? `${card.url}/book` : run.outsideUrl,
+    calendarUrl: `${card.url}/calendar.ics`,
+    ticketTypes: fromJson(run.ticketTypes),
+    dates: dates.map((date) => shapeDate(date, run, read.now)),
+    viewerIsAdmin,
+    viewerKeepsDoor: viewerIsAdmin,
+  };
+}

@@ -1,0 +1,92 @@
+import { fillPath } from '@coulisses/contract/core/endpoint';
+import {
+  cancelEvent,
+  createEvent,
+  deleteEvent,
+  type EventDetail,
+  getEvent,
+  getReportKey,
+  listEvents,
+  listManagedEvents,
+  renewReportKey,
+  replaceEvent,
+  reportBooking,
+  setPlacesRemaining,
+} from '@coulisses/contract/events';
+import { type Call, type Route, route } from '../../platform/http/route.ts';
+import { managedOrganisation, representedOrganisation } from '../organisations/access.ts';
+import { lockManagedEvent, lockManagedRun, lockVisibleEvent, managedEvent, visibleEvent } from './access.ts';
+import { checkSignature, correctPlaces, recordReport, reportKeyOf, retireReportKey } from './outside-sales.ts';
+import { loadEvent, managedEvents, whatsOn } from './queries.ts';
+import { addRun, cancelDate, removeDate, rewriteRun } from './save-run.ts';
+
+type Showing = Pick<Call<typeof getEvent>, 'read' | 'viewer' | 'services'>;
+
+export async function showEvent({ read, viewer, services }: Showing, id: string): Promise<EventDetail> {
+  return loadEvent(read, services.config.publicUrl, viewer, await visibleEvent(read, id));
+}
+
+async function showReportKey(
+  { read, viewer, services }: Showing,
+  id: string,
+): Promise<{ key: string; reportUrl: string }> {
+  const { run } = await managedEvent(read, viewer, id);
+  const reportUrl = `${services.config.publicUrl}/api${fillPath(reportBooking.path, { id })}`;
+  return { key: reportKeyOf(services.keys, run), reportUrl };
+}
+
+export const routes: Route[] = [
+  route(listEvents, ({ query, read, services }) => whatsOn(read, services.config.publicUrl, query)),
+
+  route(listManagedEvents, async ({ params, query, viewer, read, services }) => {
+    const organisation = await managedOrganisation(read, viewer, params.id);
+    return managedEvents(read, services.config.publicUrl, organisation.id, query);
+  }),
+
+  route(getEvent, (call) => showEvent(call, call.params.id)),
+
+  route(createEvent, async (call) => {
+    const { body, viewer, create } = call;
+    const id = await create(async (tx) =>
+      addRun(tx, viewer, await representedOrganisation(tx, viewer, body.orgId), body),
+    );
+    return showEvent(call, id);
+  }),
+
+  route(replaceEvent, async (call) => {
+    const { params, body, viewer, write } = call;
+    await write(async (tx) => rewriteRun(tx, viewer, await lockManagedRun(tx, viewer, params.id), body));
+    return showEvent(call, params.id);
+  }),
+
+  route(cancelEvent, async (call) => {
+    const { params, viewer, write } = call;
+    await write(async (tx) => cancelDate(tx, await lockManagedRun(tx, viewer, params.id)));
+    return showEvent(call, params.id);
+  }),
+
+  route(deleteEvent, ({ params, viewer, write }) =>
+    write(async (tx) => removeDate(tx, await lockManagedRun(tx, viewer, params.id))),
+  ),
+
+  route(setPlacesRemaining, async (call) => {
+    const { params, body, viewer, write } = call;
+    await write(async (tx) => correctPlaces(tx, await lockManagedEvent(tx, viewer, params.id), body.placesRemaining));
+    return showEvent(call, params.id);
+  }),
+
+  route(getReportKey, (call) => showReportKey(call, call.params.id)),
+
+  route(renewReportKey, async (call) => {
+    const { params, viewer, write } = call;
+    await write(async (tx) => retireReportKey(tx, (await lockManagedRun(tx, viewer, params.id)).run));
+    return showReportKey(call, params.id);
+  }),
+
+  route(reportBooking, async ({ params, body, read, write, services }) => {
+    checkSignature(services.keys, read.now, await visibleEvent(read, params.id), body);
+    return {
+      placesRemaining: await write(async (tx) => recordReport(tx, await lockVisibleEvent(tx, params.id), body)),
+    };
+  }),
+];
