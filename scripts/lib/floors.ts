@@ -5,8 +5,8 @@ import { fail, root } from './terminal.mjs';
 /** The server's features, lowest first. A feature imports only from floors below its own. */
 const floors = [
   ['trades', 'cities', 'sessions', 'visibility'],
-  ['summaries'],
-  ['uploads', 'notifications', 'search-index', 'timelines', 'sockets'],
+  ['summaries', 'sockets'],
+  ['uploads', 'notifications', 'search-index', 'timelines'],
   ['profiles'],
   ['organisations'],
   ['projects'],
