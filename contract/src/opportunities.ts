@@ -6,7 +6,7 @@ import { amount, currency, date, id, instant, line, paragraphs } from './core/va
 import { field } from './fields.ts';
 import { applicationStatuses } from './rules/application-status.ts';
 import { searchQuery } from './search.ts';
-import { organisationSummary } from './summaries.ts';
+import { organisationSummary, projectSummary } from './summaries.ts';
 import { tradeId } from './trades.ts';
 
 export const contractTypes = [
@@ -47,6 +47,7 @@ export type OpportunityStatus = (typeof opportunityStatuses)[number];
 
 export const opportunityCard = z.object({
   id: z.string(),
+  /** That of an archived opportunity may no longer exist. */
   organisation: organisationSummary,
   title: z.string(),
   field,
@@ -73,6 +74,7 @@ export type ManagedOpportunity = z.infer<typeof managedOpportunity>;
 const opportunity = opportunityCard.extend({
   description: z.string(),
   requirements: z.string(),
+  project: projectSummary.nullable(),
   publishedAt: instant.nullable(),
   viewerIsAdmin: z.boolean(),
   /** For admins only. */
@@ -85,6 +87,7 @@ export const opportunityInput = z
     title: line({ min: 2, max: 120 }),
     description: paragraphs({ min: 1, max: 8000 }),
     requirements: paragraphs({ max: 4000 }).default(''),
+    projectId: id.nullable().default(null),
     field,
     tradeId,
     contractType: z.enum(contractTypes),
@@ -124,7 +127,11 @@ export const listOpportunities = endpoint({
   path: '/opportunities',
   summary: 'List open opportunities, newest first',
   audience: 'member',
-  query: searchQuery.extend({ contractType: z.enum(contractTypes).optional(), orgId: id.optional() }),
+  query: searchQuery.extend({
+    contractType: z.enum(contractTypes).optional(),
+    orgId: id.optional(),
+    projectId: id.optional(),
+  }),
   reply: pageOf(opportunityCard),
 });
 

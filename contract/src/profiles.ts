@@ -3,8 +3,9 @@ import { citySummary } from './cities.ts';
 import { endpoint } from './core/endpoint.ts';
 import { saying } from './core/problem.ts';
 import { id, line, paragraphs, setOf, webAddress, year } from './core/values.ts';
+import { diplomaSummary } from './diplomas.ts';
 import { field, fieldChoice } from './fields.ts';
-import { organisationSummary } from './summaries.ts';
+import { organisationSummary, projectSummary } from './summaries.ts';
 import { tradeForm, tradeId } from './trades.ts';
 import { image, imageDescriptions } from './uploads.ts';
 
@@ -20,6 +21,8 @@ const careerEntry = z.object({
   employer: z.string(),
   startYear: z.number(),
   endYear: z.number().nullable(),
+  /** Until its school has confirmed it, only its holder sees this. */
+  diploma: diplomaSummary.nullable(),
 });
 export type CareerEntry = z.infer<typeof careerEntry>;
 
@@ -32,6 +35,7 @@ const work = z.object({
   description: z.string(),
   link: z.string().nullable(),
   images: z.array(image),
+  project: projectSummary.nullable(),
 });
 export type Work = z.infer<typeof work>;
 
@@ -118,7 +122,7 @@ export const addCareerEntry = endpoint({
 export const replaceCareerEntry = endpoint({
   method: 'PUT',
   path: '/me/career/:id',
-  summary: 'Rewrite a career entry',
+  summary: 'Rewrite a career entry; a school that confirmed it is asked again',
   audience: 'member',
   body: careerEntryInput,
   reply: careerEntry,
@@ -137,6 +141,7 @@ export const workInput = z.object({
   role: line({ min: 1, max: 80 }),
   description: paragraphs({ max: 1000 }).default(''),
   link: webAddress.nullable().default(null),
+  projectId: id.nullable().default(null),
   imageIds: setOf(id).max(profileLimits.workImages).default([]),
   imageDescriptions: imageDescriptions.default({}),
 });

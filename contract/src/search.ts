@@ -1,7 +1,9 @@
+import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
 import { id, searchText } from './core/values.ts';
 import { field } from './fields.ts';
-import { organisationSummary, personSummary } from './summaries.ts';
+import { projectCard } from './projects.ts';
+import { organisationSummary, organisationTypes, personSummary } from './summaries.ts';
 import { tradeId } from './trades.ts';
 
 export const searchQuery = pageQuery.extend({
@@ -25,6 +27,15 @@ export const searchOrganisations = endpoint({
   path: '/search/organisations',
   summary: 'Find organisations; a trade finds those with a member or an open opportunity in it',
   audience: 'member',
-  query: searchQuery,
+  query: searchQuery.extend({ type: z.enum(organisationTypes).optional() }),
   reply: pageOf(organisationSummary),
+});
+
+export const searchProjects = endpoint({
+  method: 'GET',
+  path: '/search/projects',
+  summary: 'Find projects by title and summary',
+  audience: 'member',
+  query: searchQuery.omit({ tradeId: true, cityId: true }),
+  reply: pageOf(projectCard),
 });

@@ -1,4 +1,4 @@
-// No route changes an organisation's team yet, so these write its rows.
+// Shortcuts for tests that need a team and no more. Those about teams go through the routes, with teams.ts.
 
 export const join = (world, orgId, person, role = 'admin') =>
   world.services.database.write(({ db, now }) =>

@@ -2,8 +2,9 @@ import { notFound } from '@coulisses/contract/core/problem';
 import type { Reading } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
-import { visibleOpportunity } from '../opportunities/access.ts';
+import { managedOpportunity } from '../opportunities/access.ts';
 import type { OpportunityRow } from '../opportunities/tables.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import type { ApplicationRow } from './tables.ts';
 
 export interface SeenApplication {
@@ -12,15 +13,26 @@ export interface SeenApplication {
   side: 'applicant' | 'admin';
 }
 
-/** An application is for its author and for the current admins of the organisation. */
+/** An application is for its author and for the current admins of the organisation, except across a block. */
 export async function visibleApplication(read: Reading, viewer: Viewer, id: string): Promise<SeenApplication> {
+  const { db } = read;
   const application = found(
-    await read.db.selectFrom('applications').selectAll().where('id', '=', id).executeTakeFirst(),
+    await db
+      .selectFrom('applications')
+      .selectAll()
+      .where('id', '=', id)
+      .where(visibleTo(viewer, 'applications.applicantId'))
+      .executeTakeFirst(),
   );
-  const opportunity = await visibleOpportunity(read, viewer, application.opportunityId);
-  if (application.applicantId === viewer.id) return { application, opportunity, side: 'applicant' };
-  if (!opportunity.viewerIsAdmin) throw new Refusal(notFound);
-  return { application, opportunity, side: 'admin' };
+  const { applicantId, opportunityId } = application;
+  if (applicantId !== viewer.id) {
+    return { application, opportunity: await managedOpportunity(read, viewer, opportunityId), side: 'admin' };
+  }
+  // Its author keeps their history, and can still withdraw, whatever became of the opportunity.
+  const opportunity = found(
+    await db.selectFrom('opportunities').selectAll().where('id', '=', opportunityId).executeTakeFirst(),
+  );
+  return { application, opportunity, side: 'applicant' };
 }
 
 /** Withdrawing takes the note and the document back from the organisation. */

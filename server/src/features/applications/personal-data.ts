@@ -1,6 +1,7 @@
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
 import { shapeApplications } from './queries.ts';
+import { retireOpportunity } from './retire-opportunity.ts';
 
 export const applicationsData: PersonalData = {
   // The organisation keeps a nameless, empty row, so that its list does not change without a trace.
@@ -12,6 +13,18 @@ export const applicationsData: PersonalData = {
       tx,
       emptied.map(({ id }) => id),
     );
+  },
+
+  async eraseOrganisation(tx, orgId) {
+    const standing = await tx.db
+      .selectFrom('opportunities')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .where('status', '!=', 'archived')
+      .orderBy('id')
+      .forUpdate()
+      .execute();
+    for (const opportunity of standing) await retireOpportunity(tx, opportunity);
   },
 
   async export(read, userId) {

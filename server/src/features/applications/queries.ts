@@ -6,6 +6,7 @@ import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { cardsById } from '../opportunities/queries.ts';
 import { peopleById } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import { mayReadContents } from './access.ts';
 import type { ApplicationRow } from './tables.ts';
 
@@ -20,7 +21,8 @@ export async function applicationsWhere(
   const matching = read.db
     .selectFrom('applications')
     .selectAll()
-    .where((eb) => eb.and(filter));
+    .where((eb) => eb.and(filter))
+    .where(visibleTo({ id: viewerId }, 'applications.applicantId'));
   return mapPage(await newestFirst(matching, 'id', cursor), (rows) => shapeApplications(read, viewerId, rows));
 }
 

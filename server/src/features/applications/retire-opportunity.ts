@@ -2,7 +2,6 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { dropNotificationsAbout, notify } from '../notifications/notify.ts';
 import { removeOpportunity } from '../opportunities/save-opportunity.ts';
 import type { OpportunityRow } from '../opportunities/tables.ts';
-import { visibleOrganisation } from '../organisations/access.ts';
 import { opportunityRemoved } from './notices.ts';
 
 /** Deletes a locked opportunity, and tells its applicants. */
@@ -16,6 +15,10 @@ export async function retireOpportunity(tx: Transaction, opportunity: Opportunit
   await dropNotificationsAbout(tx, [opportunity.id]);
 
   const concerned = applications.flatMap(({ applicantId, status }) => (status !== 'withdrawn' && applicantId) || []);
-  const { name } = await visibleOrganisation(tx, opportunity.orgId);
+  const { name } = await tx.db
+    .selectFrom('organisations')
+    .select('name')
+    .where('id', '=', opportunity.orgId)
+    .executeTakeFirstOrThrow();
   await notify(tx, concerned, opportunityRemoved(opportunity, name));
 }

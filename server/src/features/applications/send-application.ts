@@ -3,12 +3,12 @@ import type { Body } from '@coulisses/contract/core/endpoint';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/notify.ts';
 import { holdOpportunity } from '../opportunities/access.ts';
 import { acceptsApplications } from '../opportunities/deadline.ts';
-import { adminIdsOf } from '../organisations/queries.ts';
-import { peopleById } from '../summaries/queries.ts';
+import { reachableAdminIds } from '../organisations/queries.ts';
+import { personById } from '../summaries/queries.ts';
 import { setAttachments } from '../uploads/attachments.ts';
 import { newApplicant } from './notices.ts';
 
@@ -40,7 +40,7 @@ export async function sendApplication(
       field: 'documentId',
     });
   }
-  const applicant = found((await peopleById(tx, [viewer.id])).get(viewer.id));
-  await notify(tx, await adminIdsOf(tx, opportunity.orgId), newApplicant(applicant, opportunity));
+  const applicant = await personById(tx, viewer.id);
+  await notify(tx, await reachableAdminIds(tx, viewer, opportunity.orgId), newApplicant(applicant, opportunity));
   return id;
 }

@@ -7,6 +7,7 @@ import { eventsData } from '../events/personal-data.ts';
 import { followsData } from '../follows/personal-data.ts';
 import { messagesData } from '../messages/personal-data.ts';
 import { notificationsData } from '../notifications/personal-data.ts';
+import { opportunitiesData } from '../opportunities/personal-data.ts';
 import { ordersData } from '../orders/personal-data.ts';
 import { organisationsData } from '../organisations/personal-data.ts';
 import { postsData } from '../posts/personal-data.ts';
@@ -23,6 +24,7 @@ export const personalData: Record<string, PersonalData> = {
   messages: messagesData,
   posts: postsData,
   applications: applicationsData,
+  opportunities: opportunitiesData,
   events: eventsData,
   follows: followsData,
   projects: projectsData,

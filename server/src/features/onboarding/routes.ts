@@ -1,19 +1,21 @@
 import { alreadyOnboarded, completeOnboarding } from '@coulisses/contract/onboarding';
 import { type Route, route } from '../../platform/http/route.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { foundOrganisation } from '../organisations/save-organisation.ts';
 import { createProfile } from '../profiles/save-profile.ts';
-import { organisationsById, peopleById } from '../summaries/queries.ts';
+import { organisationsById, personById } from '../summaries/queries.ts';
 
 export const routes: Route[] = [
   route(completeOnboarding, async ({ body, viewer, read, create }) => {
     const { organisation, cityId, fields } = body;
     const createdId = await create(async (tx) => {
       if (!(await createProfile(tx, viewer.id, body))) throw new Refusal(alreadyOnboarded);
-      return organisation ? foundOrganisation(tx, viewer.id, { ...organisation, cityId, fields }) : viewer.id;
+      return organisation
+        ? foundOrganisation(tx, viewer.id, { ...organisation, cityId, fields, logoId: null })
+        : viewer.id;
     });
     return {
-      user: found((await peopleById(read, [viewer.id])).get(viewer.id)),
+      user: await personById(read, viewer.id),
       organisation: (await organisationsById(read, [createdId])).get(createdId),
     };
   }),

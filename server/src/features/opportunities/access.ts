@@ -3,6 +3,8 @@ import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { isAdmin } from '../organisations/access.ts';
+import { holdProject } from '../projects/access.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import type { OpportunityRow } from './tables.ts';
 
 export interface SeenOpportunity extends OpportunityRow {
@@ -11,7 +13,10 @@ export interface SeenOpportunity extends OpportunityRow {
 
 /** A draft is for its admins, an archived opportunity for those who applied, and the rest for every member. */
 export async function visibleOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
-  const row = found(await read.db.selectFrom('opportunities').selectAll().where('id', '=', id).executeTakeFirst());
+  const standing = visibleTo(undefined, 'opportunities.id', 'opportunities.orgId');
+  const row = found(
+    await read.db.selectFrom('opportunities').selectAll().where('id', '=', id).where(standing).executeTakeFirst(),
+  );
   if (row.status === 'archived') {
     const applied = read.db.selectFrom('applications').select('id').where('applicantId', '=', viewer.id);
     found(await applied.where('opportunityId', '=', id).executeTakeFirst());
@@ -41,4 +46,15 @@ export async function lockManagedOpportunity(tx: Transaction, viewer: Viewer, id
 export async function holdOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
   await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forKeyShare().execute();
   return visibleOpportunity(tx, viewer, id);
+}
+
+/** A project's page lists its opportunities, so only someone who runs it may recruit for it. */
+export async function checkRecruitingFor(
+  tx: Transaction,
+  viewer: Viewer,
+  projectId: string | null,
+  linkedId?: string | null,
+): Promise<void> {
+  if (!projectId || projectId === linkedId) return;
+  if (!(await holdProject(tx, viewer, projectId)).viewerRuns) throw new Refusal(notAllowed, { field: 'projectId' });
 }

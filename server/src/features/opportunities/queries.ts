@@ -5,6 +5,7 @@ import type {
   Opportunity,
   OpportunityCard,
 } from '@coulisses/contract/opportunities';
+import type { OrganisationSummary } from '@coulisses/contract/summaries';
 import { sql } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
@@ -13,7 +14,8 @@ import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { hasWords } from '../search-index/find.ts';
-import { organisationsById } from '../summaries/queries.ts';
+import { organisationsById, projectsById } from '../summaries/queries.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import type { SeenOpportunity } from './access.ts';
 import { acceptsApplications } from './deadline.ts';
 import type { OpportunityRow } from './tables.ts';
@@ -21,6 +23,7 @@ import type { OpportunityRow } from './tables.ts';
 const cardColumns = [
   'id',
   'orgId',
+  'formerOrganisation',
   'title',
   'field',
   'tradeId',
@@ -46,7 +49,8 @@ export async function openOpportunities(
     .selectFrom('opportunities')
     .select(cardColumns)
     .where((eb) => eb.and({ ...filters, status: 'open' }))
-    .where('closesAt', '>', read.now);
+    .where('closesAt', '>', read.now)
+    .where(visibleTo(undefined, 'opportunities.id', 'opportunities.orgId'));
   if (q.trim() !== '') {
     const [id, orgId] = [sql.ref<string>('opportunities.id'), sql.ref<string>('opportunities.orgId')];
     open = open.where(hasWords(read, q, { kind: 'opportunity', id }, { kind: 'organisation', id: orgId }));
@@ -68,6 +72,7 @@ export async function managedOpportunities(
   return mapPage(await newestFirst(kept, 'id', cursor), async (rows) => {
     const counts = await applicantCounts(
       read,
+      viewerId,
       rows.map(({ id }) => id),
     );
     return (await shapeCards(read, viewerId, rows)).map((card) => ({
@@ -78,14 +83,16 @@ export async function managedOpportunities(
 }
 
 export async function loadOpportunity(read: Reading, viewerId: string, row: SeenOpportunity): Promise<Opportunity> {
-  const { id, description, requirements, publishedAt, viewerIsAdmin } = row;
+  const { id, description, requirements, projectId, publishedAt, viewerIsAdmin } = row;
+  const [project = null] = (await projectsById(read, { id: viewerId }, projectId ? [projectId] : [])).values();
   return {
     ...found((await shapeCards(read, viewerId, [row]))[0]),
     description,
     requirements,
+    project,
     publishedAt: publishedAt === null ? null : toInstant(publishedAt),
     viewerIsAdmin,
-    applicantCount: viewerIsAdmin ? ((await applicantCounts(read, [id])).get(id) ?? 0) : null,
+    applicantCount: viewerIsAdmin ? ((await applicantCounts(read, viewerId, [id])).get(id) ?? 0) : null,
   };
 }
 
@@ -112,7 +119,7 @@ async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Pro
       .execute(),
   ]);
   return rows.flatMap((row) => {
-    const organisation = organisations.get(row.orgId);
+    const organisation = organisations.get(row.orgId) ?? formerOrganisation(read, row);
     if (!organisation) return [];
     const application = applications.find(({ opportunityId }) => opportunityId === row.id);
     return {
@@ -128,12 +135,19 @@ async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Pro
   });
 }
 
-async function applicantCounts({ db }: Reading, ids: string[]): Promise<Map<string, number>> {
+function formerOrganisation({ language }: Reading, row: CardRow): OrganisationSummary | undefined {
+  if (!row.formerOrganisation) return undefined;
+  const { name, type, cityId } = fromJson(row.formerOrganisation);
+  return { id: row.orgId, name, type, logoId: null, city: citySummary(cityId, language) };
+}
+
+async function applicantCounts({ db }: Reading, viewerId: string, ids: string[]): Promise<Map<string, number>> {
   const rows = await db
     .selectFrom('applications')
     .select((eb) => ['opportunityId', eb.fn.countAll<number>().as('count')])
     .where('opportunityId', 'in', ids)
     .where('status', '!=', 'withdrawn')
+    .where(visibleTo({ id: viewerId }, 'applications.applicantId'))
     .groupBy('opportunityId')
     .execute();
   return new Map(rows.map(({ opportunityId, count }) => [opportunityId, count]));

@@ -10,7 +10,7 @@ import {
 import type { Reading } from '../../platform/db/database.ts';
 import { type Route, route, type Viewer } from '../../platform/http/route.ts';
 import { managedOrganisation, representedOrganisation } from '../organisations/access.ts';
-import { lockManagedOpportunity, visibleOpportunity } from './access.ts';
+import { checkRecruitingFor, lockManagedOpportunity, visibleOpportunity } from './access.ts';
 import { loadOpportunity, managedOpportunities, openOpportunities } from './queries.ts';
 import { addOpportunity, changeStatus, rewriteOpportunity } from './save-opportunity.ts';
 
@@ -29,14 +29,20 @@ export const routes: Route[] = [
   route(getOpportunity, ({ params, viewer, read }) => show(read, viewer, params.id)),
 
   route(createOpportunity, async ({ body: { orgId, ...input }, viewer, read, create }) => {
-    const id = await create(async (tx) =>
-      addOpportunity(tx, (await representedOrganisation(tx, viewer, orgId)).id, input),
-    );
+    const id = await create(async (tx) => {
+      const organisation = await representedOrganisation(tx, viewer, orgId);
+      await checkRecruitingFor(tx, viewer, input.projectId);
+      return addOpportunity(tx, organisation.id, input);
+    });
     return show(read, viewer, id);
   }),
 
   route(replaceOpportunity, async ({ params, body, viewer, read, write }) => {
-    await write(async (tx) => rewriteOpportunity(tx, await lockManagedOpportunity(tx, viewer, params.id), body));
+    await write(async (tx) => {
+      const opportunity = await lockManagedOpportunity(tx, viewer, params.id);
+      await checkRecruitingFor(tx, viewer, body.projectId, opportunity.projectId);
+      await rewriteOpportunity(tx, opportunity, body);
+    });
     return show(read, viewer, params.id);
   }),
 

@@ -15,7 +15,10 @@ import { indexEntry, unindexEntries } from '../search-index/entries.ts';
 import { endOfDay } from './deadline.ts';
 import type { OpportunityRow } from './tables.ts';
 
-type Content = Omit<OpportunityRow, 'id' | 'orgId' | 'status' | 'publicationId' | 'publishedAt' | 'createdAt'>;
+type Content = Omit<
+  OpportunityRow,
+  'id' | 'orgId' | 'formerOrganisation' | 'status' | 'publicationId' | 'publishedAt' | 'createdAt'
+>;
 
 export async function addOpportunity(
   tx: Transaction,

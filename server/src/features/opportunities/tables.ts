@@ -1,10 +1,14 @@
 import type { Field } from '@coulisses/contract/fields';
 import type { ContractType, EmploymentKind, EntryFee, OpportunityStatus, Pay } from '@coulisses/contract/opportunities';
+import type { OrganisationType } from '@coulisses/contract/summaries';
 import type { Json } from '../../platform/db/json.ts';
 
 export interface OpportunityRow {
   id: string;
   orgId: string;
+  /** The byline of an archived opportunity whose organisation is deleted. */
+  formerOrganisation: Json<{ name: string; type: OrganisationType; cityId: string }> | null;
+  projectId: string | null;
   title: string;
   field: Field;
   tradeId: string;

@@ -1,9 +1,19 @@
+import { getMe } from '@coulisses/contract/account';
+import { unknownCity } from '@coulisses/contract/cities';
 import { createOpportunity, listManagedOpportunities } from '@coulisses/contract/opportunities';
-import { getOrganisation } from '@coulisses/contract/organisations';
+import {
+  contactNotAdmin,
+  createOrganisation,
+  getOrganisation,
+  replaceOrganisation,
+} from '@coulisses/contract/organisations';
 import { getProfile } from '@coulisses/contract/profiles';
+import { searchOrganisations } from '@coulisses/contract/search';
 import { expect } from 'vitest';
-import { cities, opportunityInput } from '../../../test/cast.ts';
+import { idsOf, refusal, times } from '../../../test/answers.ts';
+import { cities, opportunityInput, uploadImage } from '../../../test/cast.ts';
 import { join, leave } from '../../../test/memberships.ts';
+import { organisationInput, recruit, school } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 
 test('an organisation takes its founder’s city and fields, and shows on their profile', async ({ world }) => {
@@ -33,4 +43,39 @@ test('admin rights are lost at once, and a plain member has none', async ({ worl
   expect(await attempts()).toEqual([403, 404]);
   await join(world, orgId, person, 'member');
   expect(await attempts()).toEqual([403, 404]);
+});
+
+test('a person creates organisations at any time, and belongs to several', async ({ world }) => {
+  const [person, other] = await times(2, () => world.admin());
+  world.travel(1000);
+  const created = await person.call(createOrganisation, { body: organisationInput });
+  world.travel(1000);
+  await recruit(other, person);
+
+  expect(created).toMatchObject({ viewerRole: 'admin', contactId: person.id });
+  expect(idsOf((await person.call(getMe)).organisations)).toEqual([person.orgId, created.id, other.orgId]);
+});
+
+test('an admin edits the page, logo, city, fields and contact, and search follows', async ({ world }) => {
+  const admin = await world.admin();
+  const [colleague, member] = [
+    await recruit(admin, await world.member(), 'admin'),
+    await recruit(admin, await world.member()),
+  ];
+  const body = { ...organisationInput, ...school, cityId: cities.paris, logoId: (await uploadImage(admin)).id };
+  const edit = (by, changes) =>
+    by.send(replaceOrganisation, { params: { id: admin.orgId }, body: { ...body, ...changes } });
+  const found = async (query) => idsOf((await member.call(searchOrganisations, { query })).items);
+
+  expect(await edit(admin, { contactId: member.id })).toMatchObject(refusal(contactNotAdmin, 'contactId'));
+  expect(await edit(admin, { cityId: 'nowhere' })).toMatchObject(refusal(unknownCity, 'cityId'));
+  await edit(admin, { contactId: colleague.id });
+
+  expect((await edit(colleague, {})).body).toMatchObject({
+    logoId: body.logoId,
+    city: { name: 'Paris' },
+    contactId: colleague.id,
+  });
+  expect(await found({ q: 'cintres', field: 'cinema', cityId: cities.paris, type: 'school' })).toEqual([admin.orgId]);
+  expect([await found({ q: 'passage' }), await found({ type: 'company' })]).toEqual([[], []]);
 });

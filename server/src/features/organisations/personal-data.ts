@@ -1,12 +1,17 @@
 import { lastAdmin } from '@coulisses/contract/account';
 import type { PersonalData } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { adminIdsOf, organisationsOf } from './queries.ts';
+import { dropNotificationsAbout } from '../notifications/notify.ts';
+import { unindexEntries } from '../search-index/entries.ts';
+import { dropAttachments } from '../uploads/attachments.ts';
+import { handOver } from './change-team.ts';
+import { dropDiplomas } from './diplomas.ts';
+import { organisationsOf } from './queries.ts';
+import { invitationsWhere } from './team-queries.ts';
 
 export const organisationsData: PersonalData = {
   async erase(tx, userId) {
     const { db } = tx;
-    // Every change of membership locks the organisation, so two last admins cannot both see the other stay.
     const joined = await db
       .selectFrom('organisations')
       .select(['id', 'name'])
@@ -16,19 +21,28 @@ export const organisationsData: PersonalData = {
       .execute();
     await db.deleteFrom('memberships').where('userId', '=', userId).execute();
     const abandoned: string[] = [];
-    for (const { id, name } of joined) {
-      const [contactId] = await adminIdsOf(tx, id);
-      if (!contactId) abandoned.push(name);
-      else
-        await db
-          .updateTable('organisations')
-          .set({ contactId })
-          .where('id', '=', id)
-          .where('contactId', '=', userId)
-          .execute();
-    }
+    for (const { id, name } of joined) if (!(await handOver(tx, id, userId))) abandoned.push(name);
     if (abandoned.length > 0) throw new Refusal(lastAdmin, { values: { names: abandoned.join(', ') } });
+
+    await db.deleteFrom('invitations').where('userId', '=', userId).execute();
+    await dropDiplomas(tx, { userId });
+    await db.updateTable('diplomas').set({ confirmedById: null }).where('confirmedById', '=', userId).execute();
   },
 
-  export: organisationsOf,
+  async eraseOrganisation(tx, orgId) {
+    const { db } = tx;
+    const invitations = await db.deleteFrom('invitations').where('orgId', '=', orgId).returning('id').execute();
+    await dropNotificationsAbout(tx, [orgId, ...invitations.map(({ id }) => id)]);
+    await dropDiplomas(tx, { schoolId: orgId });
+    await db.deleteFrom('memberships').where('orgId', '=', orgId).execute();
+    await db.deleteFrom('organisations').where('id', '=', orgId).execute();
+    await dropAttachments(tx, [orgId]);
+    await unindexEntries(tx, [orgId]);
+  },
+
+  // Diplomas are exported with the career that they confirm.
+  export: async (read, userId) => ({
+    memberships: await organisationsOf(read, userId),
+    invitations: await invitationsWhere(read, { id: userId }, { userId }),
+  }),
 };

@@ -4,7 +4,7 @@ import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { citySummary } from '../cities/gazetteer.ts';
-import { organisationsById } from '../summaries/queries.ts';
+import { organisationsById, visiblePeopleById } from '../summaries/queries.ts';
 import { roleIn } from './access.ts';
 import type { OrganisationRow } from './tables.ts';
 
@@ -34,14 +34,22 @@ export async function organisationsOf(read: Reading, userId: string): Promise<Me
   });
 }
 
+/** Longest-standing first. */
 export async function adminIdsOf({ db }: Reading, orgId: string): Promise<string[]> {
   const admins = await db
     .selectFrom('memberships')
     .select('userId')
     .where('orgId', '=', orgId)
     .where('role', '=', 'admin')
+    .orderBy('createdAt')
+    .orderBy('userId')
     .execute();
   return admins.map(({ userId }) => userId);
+}
+
+/** The admins who hear of what a person sends to the organisation: a block holds here too. */
+export async function reachableAdminIds(read: Reading, person: { id: string }, orgId: string): Promise<string[]> {
+  return [...(await visiblePeopleById(read, person, await adminIdsOf(read, orgId))).keys()];
 }
 
 /** The organisations that a person runs. */

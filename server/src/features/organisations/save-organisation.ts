@@ -1,35 +1,42 @@
-import type { Field } from '@coulisses/contract/fields';
-import type { organisationBasics } from '@coulisses/contract/organisations';
-import type * as z from 'zod';
+import { contactNotAdmin, type OrganisationInput } from '@coulisses/contract/organisations';
 import type { Transaction } from '../../platform/db/database.ts';
-import { fromJson, toJson } from '../../platform/db/json.ts';
+import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { chosenCity, cityNames } from '../cities/gazetteer.ts';
 import { indexEntry } from '../search-index/entries.ts';
-import type { OrganisationRow } from './tables.ts';
+import { setAttachments } from '../uploads/attachments.ts';
+import { isAdmin } from './access.ts';
+import { addMember } from './change-team.ts';
 
-type Founding = z.infer<typeof organisationBasics> & { cityId: string; fields: Field[] };
-
-export async function foundOrganisation(tx: Transaction, founderId: string, founding: Founding): Promise<string> {
-  chosenCity(founding.cityId);
-  const row = {
-    ...founding,
-    id: newId(tx.now),
-    fields: toJson(founding.fields),
-    logoId: null,
-    contactId: founderId,
-    createdAt: tx.now,
-  };
-  await tx.db.insertInto('organisations').values(row).execute();
+export async function foundOrganisation(tx: Transaction, founderId: string, input: OrganisationInput): Promise<string> {
+  const id = newId(tx.now);
   await tx.db
-    .insertInto('memberships')
-    .values({ orgId: row.id, userId: founderId, role: 'admin', createdAt: tx.now })
+    .insertInto('organisations')
+    .values({ ...input, id, fields: toJson(input.fields), contactId: founderId, createdAt: tx.now })
     .execute();
-  await indexOrganisation(tx, row);
-  return row.id;
+  await addMember(tx, id, founderId, 'admin');
+  await rewriteOrganisation(tx, founderId, id, input);
+  return id;
 }
 
-function indexOrganisation(tx: Transaction, { id, name, description, cityId, fields }: OrganisationRow): Promise<void> {
-  const facets = { field: fromJson(fields), city: cityId };
-  return indexEntry(tx, { id, kind: 'organisation', name, texts: [description, ...cityNames(cityId)], facets });
+export async function rewriteOrganisation(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  input: OrganisationInput & { contactId?: string },
+): Promise<void> {
+  const { name, type, description, cityId, fields, logoId, contactId } = input;
+  chosenCity(cityId);
+  if (contactId && !(await isAdmin(tx, { id: contactId }, id))) {
+    throw new Refusal(contactNotAdmin, { field: 'contactId' });
+  }
+  await tx.db
+    .updateTable('organisations')
+    .set({ ...input, fields: toJson(fields) })
+    .where('id', '=', id)
+    .execute();
+  await setAttachments(tx, { holderId: id, userId, kind: 'image', uploadIds: logoId ? [logoId] : [], field: 'logoId' });
+  const facets = { field: fields, city: cityId, type };
+  await indexEntry(tx, { id, kind: 'organisation', name, texts: [description, ...cityNames(cityId)], facets });
 }

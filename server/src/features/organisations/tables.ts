@@ -1,3 +1,4 @@
+import type { DiplomaSummary } from '@coulisses/contract/diplomas';
 import type { Field } from '@coulisses/contract/fields';
 import type { Role } from '@coulisses/contract/organisations';
 import type { OrganisationType } from '@coulisses/contract/summaries';
@@ -16,9 +17,30 @@ export interface OrganisationRow {
   createdAt: number;
 }
 
+/** Apart from memberships, so that no reader of those can take an invitation for a right. */
+export interface InvitationRow {
+  id: string;
+  orgId: string;
+  userId: string;
+  role: Role;
+  invitedById: string;
+}
+
+export interface DiplomaRow {
+  id: string;
+  careerEntryId: string;
+  userId: string;
+  schoolId: string;
+  status: DiplomaSummary['status'];
+  /** Null too once they have deleted their account. */
+  confirmedById: string | null;
+}
+
 declare module '../../platform/db/database.ts' {
   interface Tables {
     organisations: OrganisationRow;
+    invitations: InvitationRow;
+    diplomas: DiplomaRow;
     memberships: { orgId: string; userId: string; role: Role; createdAt: number };
   }
 }

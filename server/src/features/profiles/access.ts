@@ -1,10 +1,9 @@
 import { notAllowed } from '@coulisses/contract/core/problem';
-import type { CareerEntry } from '@coulisses/contract/profiles';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import type { UserRow, WorkRow } from './tables.ts';
+import type { CareerEntryRow, UserRow, WorkRow } from './tables.ts';
 
 export async function visibleUser({ db }: Reading, viewer: Viewer, id: string): Promise<UserRow> {
   const user = db.selectFrom('users').selectAll().where('id', '=', id);
@@ -24,18 +23,19 @@ export async function lockOwnProfile({ db }: Transaction, viewer: Viewer): Promi
   );
 }
 
-export async function visibleWork({ db }: Reading, id: string): Promise<WorkRow> {
-  return found(await db.selectFrom('works').selectAll().where('id', '=', id).executeTakeFirst());
+export async function visibleWork({ db }: Reading, viewer: Viewer, id: string): Promise<WorkRow> {
+  const work = db.selectFrom('works').selectAll().where('id', '=', id);
+  return found(await work.where(visibleTo(viewer, 'works.userId')).executeTakeFirst());
 }
 
 export async function lockOwnWork(tx: Transaction, viewer: Viewer, id: string): Promise<WorkRow> {
   await lockOwnProfile(tx, viewer);
-  const work = await visibleWork(tx, id);
+  const work = await visibleWork(tx, viewer, id);
   if (work.userId !== viewer.id) throw new Refusal(notAllowed);
   return work;
 }
 
-export async function ownCareerEntry({ db }: Reading, viewer: Viewer, id: string): Promise<CareerEntry> {
+export async function ownCareerEntry({ db }: Reading, viewer: Viewer, id: string): Promise<CareerEntryRow> {
   return found(
     await db
       .selectFrom('careerEntries')
@@ -44,4 +44,9 @@ export async function ownCareerEntry({ db }: Reading, viewer: Viewer, id: string
       .where('userId', '=', viewer.id)
       .executeTakeFirst(),
   );
+}
+
+export async function lockOwnCareerEntry(tx: Transaction, viewer: Viewer, id: string): Promise<CareerEntryRow> {
+  await lockOwnProfile(tx, viewer);
+  return ownCareerEntry(tx, viewer, id);
 }

@@ -16,6 +16,6 @@ export const profileData: PersonalData = {
 
   async export(read, userId) {
     const user = await read.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-    return user ? { ...(await loadProfile(read, user)), termsAcceptedAt: toInstant(user.termsAcceptedAt) } : null;
+    return user ? { ...(await loadProfile(read, user, user)), termsAcceptedAt: toInstant(user.termsAcceptedAt) } : null;
   },
 };

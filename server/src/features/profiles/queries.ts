@@ -3,11 +3,13 @@ import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
-import { inOrder, organisationsById } from '../summaries/queries.ts';
+import { inOrder, organisationsById, projectsById } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
-import type { UserRow, WorkRow } from './tables.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import { diplomasSeenBy, shapeDiplomas } from './diplomas.ts';
+import type { CareerEntryRow, UserRow, WorkRow } from './tables.ts';
 
-export async function loadProfile(read: Reading, user: UserRow): Promise<Profile> {
+export async function loadProfile(read: Reading, viewer: { id: string }, user: UserRow): Promise<Profile> {
   const { db } = read;
   const [career, works, memberships] = await Promise.all([
     db.selectFrom('careerEntries').selectAll().where('userId', '=', user.id).execute(),
@@ -18,7 +20,13 @@ export async function loadProfile(read: Reading, user: UserRow): Promise<Profile
       .orderBy('year', 'desc')
       .orderBy('id', 'desc')
       .execute(),
-    db.selectFrom('memberships').select('orgId').where('userId', '=', user.id).orderBy('createdAt').execute(),
+    db
+      .selectFrom('memberships')
+      .select('orgId')
+      .where('userId', '=', user.id)
+      .where(visibleTo(viewer, 'memberships.orgId'))
+      .orderBy('createdAt')
+      .execute(),
   ]);
   const orgIds = memberships.map(({ orgId }) => orgId);
   return {
@@ -28,22 +36,54 @@ export async function loadProfile(read: Reading, user: UserRow): Promise<Profile
     skills: fromJson(user.skills),
     links: fromJson(user.links),
     city: citySummary(user.cityId, read.language),
-    career: career.sort(latestFirst),
-    works: await withImages(read, works),
+    career: (await shapeCareer(read, viewer, career)).sort(latestFirst),
+    works: await shapeWorks(read, viewer, works),
     organisations: inOrder(orgIds, await organisationsById(read, orgIds)),
   };
 }
 
-export async function loadWork(read: Reading, row: WorkRow): Promise<Work> {
-  return found((await withImages(read, [row]))[0]);
+export async function loadWork(read: Reading, viewer: { id: string }, row: WorkRow): Promise<Work> {
+  return found((await shapeWorks(read, viewer, [row]))[0]);
 }
 
-async function withImages(read: Reading, works: WorkRow[]): Promise<Work[]> {
-  const images = await attachmentsByHolder(
-    read,
-    works.map(({ id }) => id),
-  );
-  return works.map((work) => ({ ...work, images: images.get(work.id) ?? [] }));
+/** As its holder sees it. */
+export async function loadCareerEntry(read: Reading, row: CareerEntryRow): Promise<CareerEntry> {
+  return found((await shapeCareer(read, { id: row.userId }, [row]))[0]);
+}
+
+async function shapeWorks(read: Reading, viewer: { id: string }, works: WorkRow[]): Promise<Work[]> {
+  const [images, projects] = await Promise.all([
+    attachmentsByHolder(
+      read,
+      works.map(({ id }) => id),
+    ),
+    projectsById(
+      read,
+      viewer,
+      works.flatMap(({ projectId }) => projectId ?? []),
+    ),
+  ]);
+  return works.map((work) => ({
+    ...work,
+    images: images.get(work.id) ?? [],
+    project: projects.get(work.projectId ?? '') ?? null,
+  }));
+}
+
+async function shapeCareer(read: Reading, viewer: { id: string }, entries: CareerEntryRow[]): Promise<CareerEntry[]> {
+  const rows = await diplomasSeenBy(read, viewer)
+    .where(
+      'careerEntryId',
+      'in',
+      entries.map(({ id }) => id),
+    )
+    .where((eb) => eb('status', '=', 'confirmed').or('diplomas.userId', '=', viewer.id))
+    .execute();
+  const diplomas = await shapeDiplomas(read, viewer, rows);
+  return entries.map((entry) => ({
+    ...entry,
+    diploma: diplomas.find(({ careerEntryId }) => careerEntryId === entry.id) ?? null,
+  }));
 }
 
 /** What is still going on comes first. */

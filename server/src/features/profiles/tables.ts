@@ -19,12 +19,14 @@ export interface UserRow {
   termsAcceptedAt: number;
 }
 
+export type CareerEntryRow = Omit<CareerEntry, 'diploma'> & { userId: string };
+
 export type WorkRow = Omit<Work, 'images' | 'project'> & { projectId: string | null };
 
 declare module '../../platform/db/database.ts' {
   interface Tables {
     users: UserRow;
-    careerEntries: CareerEntry & { userId: string };
+    careerEntries: CareerEntryRow;
     works: WorkRow;
   }
 }

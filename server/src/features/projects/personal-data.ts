@@ -6,6 +6,7 @@ import { unindexEntries } from '../search-index/entries.ts';
 import { projectYear } from '../summaries/queries.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
+import { creditsWhere } from './credit-queries.ts';
 
 export const projectsData: PersonalData = {
   // The person's own projects have already gone, through `eraseProject`.
@@ -41,6 +42,9 @@ export const projectsData: PersonalData = {
       read,
       own.map(({ id }) => id),
     );
-    return { own: own.map((project) => ({ ...project, images: images.get(project.id) ?? [] })) };
+    return {
+      own: own.map((project) => ({ ...project, images: images.get(project.id) ?? [] })),
+      credits: await creditsWhere(read, { id: userId }, { userId }),
+    };
   },
 };

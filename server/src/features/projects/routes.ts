@@ -1,3 +1,4 @@
+import { createProjectOrganisation } from '@coulisses/contract/organisations';
 import {
   createProject,
   getProject,
@@ -8,8 +9,11 @@ import {
 } from '@coulisses/contract/projects';
 import type { Reading } from '../../platform/db/database.ts';
 import { type Route, route, type Viewer } from '../../platform/http/route.ts';
-import { representedOrganisation } from '../organisations/access.ts';
+import { representedOrganisation, visibleOrganisation } from '../organisations/access.ts';
+import { loadOrganisation } from '../organisations/queries.ts';
+import { lockOwnProfile } from '../profiles/access.ts';
 import { lockManagedProject, visibleProject } from './access.ts';
+import { incorporateProject } from './incorporate-project.ts';
 import { loadProject, projectsOfTeamMember, projectsOwnedBy } from './queries.ts';
 import { addProject, rewriteProject } from './save-project.ts';
 
@@ -33,6 +37,13 @@ export const routes: Route[] = [
       rewriteProject(tx, viewer.id, (await lockManagedProject(tx, viewer, params.id)).id, body),
     );
     return show(read, viewer, params.id);
+  }),
+
+  route(createProjectOrganisation, async ({ params, viewer, read, create }) => {
+    const id = await create(async (tx) =>
+      incorporateProject(tx, await lockOwnProfile(tx, viewer), await lockManagedProject(tx, viewer, params.id)),
+    );
+    return loadOrganisation(read, viewer, await visibleOrganisation(read, id));
   }),
 
   route(listProjects, ({ query, viewer, read }) => projectsOwnedBy(read, viewer, query.ownerId, query.cursor)),

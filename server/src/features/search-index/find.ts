@@ -2,10 +2,12 @@ import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { badCursor } from '../../platform/db/paging.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import { matching, type Term } from './matching.ts';
 import { type Facets, facetTokens, nameWordToken, wholeNameToken, wordsOf } from './tokens.ts';
 
 interface Search {
+  viewer: { id: string };
   kind: string;
   q: string;
   facets: Facets;
@@ -20,7 +22,7 @@ interface Search {
  */
 export async function findEntries(
   { db, engine }: Reading,
-  { kind, q, facets, cursor, where }: Search,
+  { viewer, kind, q, facets, cursor, where }: Search,
 ): Promise<Page<string>> {
   const tiers = tiersFor(q);
   const filters = facetTokens({ ...facets, kind }).map((token) => ({ token }));
@@ -32,6 +34,7 @@ export async function findEntries(
     if (tier === start.tier && start.seq) query = query.where('seq', '<', start.seq);
     if (where) query = query.where(where(sql.ref('matches.id')));
     const rows = await query
+      .where(visibleTo(viewer, 'matches.id'))
       .select(['seq', 'id'])
       .orderBy('seq', 'desc')
       .limit(pageSize + 1 - hits.length)

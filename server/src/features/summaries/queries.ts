@@ -1,5 +1,6 @@
 import type { OrganisationSummary, PersonSummary, ProjectSummary } from '@coulisses/contract/summaries';
 import type { Reading } from '../../platform/db/database.ts';
+import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
@@ -12,6 +13,29 @@ export async function peopleById({ db, language }: Reading, ids: string[]): Prom
     .where('id', 'in', ids)
     .execute();
   return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, language) }]));
+}
+
+export async function personById(read: Reading, id: string): Promise<PersonSummary> {
+  return found((await peopleById(read, [id])).get(id));
+}
+
+/** For a name given in passing, such as who confirmed something: it is left out across a block. */
+export async function visiblePeopleById(
+  read: Reading,
+  viewer: { id: string },
+  ids: string[],
+): Promise<Map<string, PersonSummary>> {
+  if (ids.length === 0) return new Map();
+  const seen = await read.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', ids)
+    .where(visibleTo(viewer, 'users.id'))
+    .execute();
+  return peopleById(
+    read,
+    seen.map(({ id }) => id),
+  );
 }
 
 export async function organisationsById(
