@@ -9,7 +9,7 @@ import { messagesData } from '../messages/personal-data.ts';
 import { notificationsData } from '../notifications/personal-data.ts';
 import { opportunitiesData } from '../opportunities/personal-data.ts';
 import { ordersData } from '../orders/personal-data.ts';
-import { organisationsData } from '../organisations/personal-data.ts';
+import { invitationsData, organisationsData } from '../organisations/personal-data.ts';
 import { postsData } from '../posts/personal-data.ts';
 import { profileData } from '../profiles/personal-data.ts';
 import { projectsData } from '../projects/personal-data.ts';
@@ -28,6 +28,7 @@ export const personalData: Record<string, PersonalData> = {
   events: eventsData,
   follows: followsData,
   projects: projectsData,
+  invitations: invitationsData,
   organisations: organisationsData,
   profile: profileData,
   alerts: alertsData,

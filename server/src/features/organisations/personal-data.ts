@@ -24,15 +24,13 @@ export const organisationsData: PersonalData = {
     for (const { id, name } of joined) if (!(await handOver(tx, id, userId))) abandoned.push(name);
     if (abandoned.length > 0) throw new Refusal(lastAdmin, { values: { names: abandoned.join(', ') } });
 
-    await db.deleteFrom('invitations').where('userId', '=', userId).execute();
     await dropDiplomas(tx, { userId });
     await db.updateTable('diplomas').set({ confirmedById: null }).where('confirmedById', '=', userId).execute();
   },
 
   async eraseOrganisation(tx, orgId) {
     const { db } = tx;
-    const invitations = await db.deleteFrom('invitations').where('orgId', '=', orgId).returning('id').execute();
-    await dropNotificationsAbout(tx, [orgId, ...invitations.map(({ id }) => id)]);
+    await dropNotificationsAbout(tx, [orgId]);
     await dropDiplomas(tx, { schoolId: orgId });
     await db.deleteFrom('memberships').where('orgId', '=', orgId).execute();
     await db.deleteFrom('organisations').where('id', '=', orgId).execute();
@@ -41,8 +39,22 @@ export const organisationsData: PersonalData = {
   },
 
   // Diplomas are exported with the career that they confirm.
-  export: async (read, userId) => ({
-    memberships: await organisationsOf(read, userId),
-    invitations: await invitationsWhere(read, { id: userId }, { userId }),
-  }),
+  export: organisationsOf,
+};
+
+export const invitationsData: PersonalData = {
+  // Those that the person sent lapse with their rights.
+  async erase({ db }, userId) {
+    await db.deleteFrom('invitations').where('userId', '=', userId).execute();
+  },
+
+  async eraseOrganisation(tx, orgId) {
+    const dropped = await tx.db.deleteFrom('invitations').where('orgId', '=', orgId).returning('id').execute();
+    await dropNotificationsAbout(
+      tx,
+      dropped.map(({ id }) => id),
+    );
+  },
+
+  export: (read, userId) => invitationsWhere(read, { id: userId }, { userId }),
 };
