@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
 
-export const feed: Feature = {};
+export const feed: Feature = { routes };

@@ -1,3 +1,29 @@
+import type { Transaction } from '../../platform/db/database.ts';
 import type { PersonalData } from '../../platform/feature.ts';
+import { dropNotificationsAbout } from '../notifications/notify.ts';
+import { dropTimeline } from '../timelines/entries.ts';
 
-export const followsData: PersonalData = { async erase() {}, async export() {} };
+async function forgetSource(tx: Transaction, sourceId: string): Promise<void> {
+  await tx.db.deleteFrom('follows').where('targetId', '=', sourceId).execute();
+  await dropTimeline(tx, sourceId);
+  await dropNotificationsAbout(tx, [sourceId]);
+}
+
+export const followsData: PersonalData = {
+  async erase(tx, userId) {
+    await tx.db.deleteFrom('follows').where('followerId', '=', userId).execute();
+    await forgetSource(tx, userId);
+  },
+  eraseOrganisation: forgetSource,
+  eraseProject: forgetSource,
+
+  async export({ db }, userId) {
+    const follows = db.selectFrom('follows').orderBy('id');
+    const following = await follows.select('targetId').where('followerId', '=', userId).execute();
+    const followers = await follows.select('followerId').where('targetId', '=', userId).execute();
+    return {
+      followingIds: following.map(({ targetId }) => targetId),
+      followerIds: followers.map(({ followerId }) => followerId),
+    };
+  },
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
 
-export const posts: Feature = {};
+export const posts: Feature = { routes };

@@ -1,3 +1,27 @@
 import type { PersonalData } from '../../platform/feature.ts';
+import { postsSeenBy } from './access.ts';
+import { removeBravos } from './bravos.ts';
+import { shapePosts } from './queries.ts';
+import { removePosts } from './save-post.ts';
 
-export const postsData: PersonalData = { async erase() {}, async export() {} };
+export const postsData: PersonalData = {
+  async erase(tx, userId) {
+    await removeBravos(tx, { userId });
+    await removePosts(tx, { authorId: userId });
+    // What they wrote for an organisation is the organisation's.
+    await tx.db.updateTable('posts').set({ writerId: null }).where('writerId', '=', userId).execute();
+  },
+
+  eraseOrganisation: (tx, orgId) => removePosts(tx, { authorId: orgId }),
+
+  async eraseProject({ db }, projectId) {
+    await db.updateTable('posts').set({ projectId: null }).where('projectId', '=', projectId).execute();
+  },
+
+  async export(read, userId) {
+    const person = { id: userId };
+    const written = await postsSeenBy(read, person).where('writerId', '=', userId).orderBy('id').execute();
+    const bravos = await read.db.selectFrom('bravos').select('postId').where('userId', '=', userId).orderBy('id').execute();
+    return { written: await shapePosts(read, person, written), bravoPostIds: bravos.map(({ postId }) => postId) };
+  },
+};

@@ -7,6 +7,11 @@ export function badCursor(): Refusal {
   return new Refusal(invalidInput, { field: 'cursor' });
 }
 
+/** For a cursor that is the id of the last row read. */
+export function checkIdCursor(cursor: string | undefined): void {
+  if (cursor && !/^\w+$/.test(cursor)) throw badCursor();
+}
+
 /**
  * One page of a query, newest first. `key` is a column holding an id from `newId`, which sorts by time and never
  * changes, so that rows added or removed between pages cause no repeat and no gap.
@@ -16,7 +21,7 @@ export async function newestFirst<Db, Table extends keyof Db, Row>(
   key: Extract<ReferenceExpression<Db, Table>, string>,
   cursor: string | undefined,
 ): Promise<Page<Row>> {
-  if (cursor && !/^\w+$/.test(cursor)) throw badCursor();
+  checkIdCursor(cursor);
   const rows = (await query
     .select((eb) => eb.ref(key).as('pageKey'))
     .$if(Boolean(cursor), (rest) => rest.where((eb) => eb(eb.ref(key), '<', cursor as never)))

@@ -1,0 +1,42 @@
+import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
+import type { FeedItem } from '@coulisses/contract/feed';
+import { type Expression, sql } from 'kysely';
+import type { Reading } from '../../platform/db/database.ts';
+import { checkIdCursor } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { postsWithIds } from '../posts/queries.ts';
+import { inOrder } from '../summaries/queries.ts';
+import { newestItems } from '../timelines/newest-items.ts';
+
+/** One more than a page, which tells whether another follows. */
+const usualBatch = pageSize + 1;
+const batchAfterHiddenItems = 10 * pageSize;
+
+export async function readFeed(read: Reading, viewer: Viewer, cursor: string | undefined): Promise<Page<FeedItem>> {
+  checkIdCursor(cursor);
+  const visible: FeedItem[] = [];
+  let before = cursor;
+  // A block ends follows, so hidden items are rare, and the first batch is nearly always the only one.
+  for (let size = usualBatch; visible.length <= pageSize; size = batchAfterHiddenItems) {
+    const ids = await newestItems(read, sourcesOf(viewer), size, before);
+    visible.push(...(await visibleItems(read, viewer, ids)));
+    if (ids.length < size) break;
+    before = ids.at(-1);
+  }
+  const items = visible.slice(0, pageSize);
+  return { items, nextCursor: visible.length > pageSize ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** What the viewer follows, and what they publish as. */
+function sourcesOf({ id }: Viewer): Expression<{ id: string }> {
+  return sql`(
+    select "targetId" as id from follows where "followerId" = ${id}
+    union all select "orgId" from memberships where "userId" = ${id} and role = 'admin'
+    union all select ${id}
+  )`;
+}
+
+async function visibleItems(read: Reading, viewer: Viewer, ids: string[]): Promise<FeedItem[]> {
+  const items = new Map<string, FeedItem>((await postsWithIds(read, viewer, ids)).map((post) => [post.id, post]));
+  return inOrder(ids, items);
+}

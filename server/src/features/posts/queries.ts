@@ -1,0 +1,82 @@
+import type { Page } from '@coulisses/contract/core/endpoint';
+import type { Source } from '@coulisses/contract/follows';
+import type { Author, Post } from '@coulisses/contract/posts';
+import type { PersonSummary } from '@coulisses/contract/summaries';
+import { toInstant } from '../../platform/clock.ts';
+import type { Reading } from '../../platform/db/database.ts';
+import { mapPage, newestFirst } from '../../platform/db/paging.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { inOrder, organisationsById, peopleById, projectsById } from '../summaries/queries.ts';
+import { attachmentsByHolder } from '../uploads/queries.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import { type SeenPost, visiblePosts } from './access.ts';
+
+/** Only those that the viewer may see, in no order. */
+export async function postsWithIds(read: Reading, viewer: Viewer, ids: string[]): Promise<Post[]> {
+  return shapePosts(read, viewer, await visiblePosts(read, viewer).where('id', 'in', ids).execute());
+}
+
+export async function postsOf(
+  read: Reading,
+  viewer: Viewer,
+  source: Source,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const carried = visiblePosts(read, viewer).where(source.kind === 'project' ? 'projectId' : 'authorId', '=', source.id);
+  return mapPage(await newestFirst(carried, 'id', cursor), (rows) => shapePosts(read, viewer, rows));
+}
+
+export async function shapePosts(read: Reading, viewer: { id: string }, rows: SeenPost[]): Promise<Post[]> {
+  const authorIds = (type: SeenPost['authorType']): string[] =>
+    rows.filter(({ authorType }) => authorType === type).map(({ authorId }) => authorId);
+  const projectIds = rows.flatMap(({ projectId }) => projectId ?? []);
+  const postIds = rows.map(({ id }) => id);
+  const [people, organisations, projects, images] = await Promise.all([
+    peopleById(read, authorIds('user')),
+    organisationsById(read, authorIds('org')),
+    projectsById(read, viewer, projectIds),
+    attachmentsByHolder(read, postIds),
+  ]);
+
+  function authorOf({ authorId }: SeenPost): Author | undefined {
+    const person = people.get(authorId);
+    if (person) return { kind: 'person', ...person };
+    const organisation = organisations.get(authorId);
+    return organisation && { kind: 'organisation', ...organisation };
+  }
+
+  return rows.flatMap((row) => {
+    const author = authorOf(row);
+    if (!author) return [];
+    return {
+      kind: 'post',
+      id: row.id,
+      author,
+      text: row.text,
+      images: images.get(row.id) ?? [],
+      project: projects.get(row.projectId ?? '') ?? null,
+      bravoCount: row.bravoCount,
+      viewerGaveBravo: Boolean(row.viewerGaveBravo),
+      viewerIsAuthor: Boolean(row.viewerIsAuthor),
+      createdAt: toInstant(row.createdAt),
+      editedAt: row.editedAt === null ? null : toInstant(row.editedAt),
+    };
+  });
+}
+
+export async function giversOfBravos(
+  read: Reading,
+  viewer: Viewer,
+  postId: string,
+  cursor: string | undefined,
+): Promise<Page<PersonSummary>> {
+  const givers = read.db
+    .selectFrom('bravos')
+    .select('userId')
+    .where('postId', '=', postId)
+    .where(visibleTo(viewer, 'bravos.userId'));
+  return mapPage(await newestFirst(givers, 'id', cursor), async (rows) => {
+    const ids = rows.map(({ userId }) => userId);
+    return inOrder(ids, await peopleById(read, ids));
+  });
+}
