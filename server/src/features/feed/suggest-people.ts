@@ -14,7 +14,11 @@ const wanted = 8;
 export async function suggestPeople(read: Reading, viewer: Viewer): Promise<PersonSummary[]> {
   const { cityId: city, ...profile } = await visibleUser(read, viewer, viewer.id);
   const fields = fromJson(profile.fields);
-  const circles: Facets[][] = [fields.map((field) => ({ field, city })), fields.map((field) => ({ field })), [{ city }]];
+  const circles: Facets[][] = [
+    fields.map((field) => ({ field, city })),
+    fields.map((field) => ({ field })),
+    [{ city }],
+  ];
 
   const isNew = (id: Expression<string>): Expression<SqlBool> =>
     sql`${id} <> ${viewer.id} and not exists (select 1 from follows where "followerId" = ${viewer.id} and "targetId" = ${id})`;
@@ -23,7 +27,7 @@ export async function suggestPeople(read: Reading, viewer: Viewer): Promise<Pers
   for (const circle of circles) {
     if (suggested.size >= wanted) break;
     const pages = await Promise.all(
-      circle.map((facets) => findEntries(read, viewer, { kind: 'person', q: '', facets, where: isNew })),
+      circle.map((facets) => findEntries(read, { viewer, kind: 'person', q: '', facets, where: isNew })),
     );
     const found = pages.flatMap(({ items }) => items);
     for (const id of await latestToPostFirst(read, found)) suggested.add(id);

@@ -13,7 +13,10 @@ function nameOf(source: Source): string {
   return source.kind === 'organisation' ? source.name : source.title;
 }
 
-export function newFollower(follower: { id: string; displayName: string }, source: Source): Notice & { actorId: string } {
+export function newFollower(
+  follower: { id: string; displayName: string },
+  source: Source,
+): Notice & { actorId: string } {
   return {
     type: 'follower',
     title: { en: 'New follower', fr: 'Nouvel abonnement' },

@@ -43,8 +43,17 @@ export async function stopFollowing({ db }: Transaction, viewer: Viewer, targetI
 
 /** For a block, once its row is written: neither follows the other, or the other's own projects, any longer. */
 export async function endFollowsBetween({ db }: Transaction, oneId: string, otherId: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', 'in', [oneId, otherId]).orderBy('id').forNoKeyUpdate().execute();
-  for (const [followerId, personId] of [[oneId, otherId], [otherId, oneId]] as const) {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', [oneId, otherId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  for (const [followerId, personId] of [
+    [oneId, otherId],
+    [otherId, oneId],
+  ] as const) {
     const projects = db.selectFrom('projects').select('id').where('ownerId', '=', personId);
     await db
       .deleteFrom('follows')

@@ -21,7 +21,12 @@ export const postsData: PersonalData = {
   async export(read, userId) {
     const person = { id: userId };
     const written = await postsSeenBy(read, person).where('writerId', '=', userId).orderBy('id').execute();
-    const bravos = await read.db.selectFrom('bravos').select('postId').where('userId', '=', userId).orderBy('id').execute();
+    const bravos = await read.db
+      .selectFrom('bravos')
+      .select('postId')
+      .where('userId', '=', userId)
+      .orderBy('id')
+      .execute();
     return { written: await shapePosts(read, person, written), bravoPostIds: bravos.map(({ postId }) => postId) };
   },
 };

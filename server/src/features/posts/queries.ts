@@ -22,7 +22,11 @@ export async function postsOf(
   source: Source,
   cursor: string | undefined,
 ): Promise<Page<Post>> {
-  const carried = visiblePosts(read, viewer).where(source.kind === 'project' ? 'projectId' : 'authorId', '=', source.id);
+  const carried = visiblePosts(read, viewer).where(
+    source.kind === 'project' ? 'projectId' : 'authorId',
+    '=',
+    source.id,
+  );
   return mapPage(await newestFirst(carried, 'id', cursor), (rows) => shapePosts(read, viewer, rows));
 }
 
