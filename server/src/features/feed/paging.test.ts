@@ -4,7 +4,7 @@ import { getFeed } from '@coulisses/contract/feed';
 import { unfollow } from '@coulisses/contract/follows';
 import { deletePost } from '@coulisses/contract/posts';
 import { deleteProject } from '@coulisses/contract/projects';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { idsOf, times } from '../../../test/answers.ts';
 import { naming, publishPost, startFollowing, takeDown } from '../../../test/feed.ts';
@@ -83,11 +83,14 @@ async function setScene(world, unfollowed) {
     async play(list) {
       for (const [name, ...choices] of list) await steps[name](...choices);
     },
-    visibleIds: () => idsOf(posts.filter(({ author, project }) => author === reader || followed.has(author) || followed.has(project))),
+    visibleIds: () =>
+      idsOf(posts.filter(({ author, project }) => author === reader || followed.has(author) || followed.has(project))),
   };
 }
 
-test('paging gives exactly the visible items, once each, whatever happens before and between pages', { timeout: 120_000 }, async ({ world }) => {
+test('paging gives exactly the visible items, once each, whatever happens before and between pages', {
+  timeout: 120_000,
+}, async ({ world }) => {
   const pageCounts = [];
   await fc.assert(
     fc.asyncProperty(story, async ({ unfollowed, before, leaver, betweenPages }) => {

@@ -1,7 +1,15 @@
 import { deleteAccount } from '@coulisses/contract/account';
-import { block, unblock } from '@coulisses/contract/blocks';
+import { block } from '@coulisses/contract/blocks';
 import { notFound } from '@coulisses/contract/core/problem';
-import { follow, followingTooMany, getFollowState, listFollowers, listFollowing, maxFollowed, unfollow } from '@coulisses/contract/follows';
+import {
+  follow,
+  followingTooMany,
+  getFollowState,
+  listFollowers,
+  listFollowing,
+  maxFollowed,
+  unfollow,
+} from '@coulisses/contract/follows';
 import { deleteProject } from '@coulisses/contract/projects';
 import { expect } from 'vitest';
 import { idsOf, pagesOf, refusal, statusesOf, times } from '../../../test/answers.ts';
@@ -14,7 +22,11 @@ test('following and unfollowing can be repeated, and the counts equal the lists'
 
   const answers = await times(5, () => startFollowing(anouk, yanis));
   expect(answers).toEqual(Array(5).fill({ viewerFollows: true, followerCount: 1, followingCount: 0 }));
-  expect(await yanis.call(getFollowState, naming(anouk))).toEqual({ viewerFollows: false, followerCount: 0, followingCount: 1 });
+  expect(await yanis.call(getFollowState, naming(anouk))).toEqual({
+    viewerFollows: false,
+    followerCount: 0,
+    followingCount: 1,
+  });
   expect(await pagesOf(yanis, listFollowers, naming(yanis))).toEqual([[anouk.id]]);
 
   await anouk.call(unfollow, naming(yanis));
@@ -46,7 +58,9 @@ test('following again does not notify again, and following one’s own organisat
   await startFollowing(anouk, claire);
   await startFollowing(claire, { id: claire.orgId });
 
-  expect(await noticesOf(claire, 'follower')).toMatchObject([{ body: 'Anouk Verdier vous suit désormais.', path: `/people/${anouk.id}` }]);
+  expect(await noticesOf(claire, 'follower')).toMatchObject([
+    { body: 'Anouk Verdier vous suit désormais.', path: `/people/${anouk.id}` },
+  ]);
 });
 
 test('followers who are blocked or suspended are left out before the page is cut', async ({ world }) => {
@@ -77,14 +91,21 @@ test('a follow made while its target is being deleted leaves no row', async ({ w
   const anouk = await world.member();
   await times(8, async () => {
     const leaver = await world.member();
-    await Promise.all([anouk.send(follow, naming(leaver)), leaver.call(deleteAccount, { body: { confirm: 'DELETE' } })]);
+    await Promise.all([
+      anouk.send(follow, naming(leaver)),
+      leaver.call(deleteAccount, { body: { confirm: 'DELETE' } }),
+    ]);
   });
   expect((await anouk.call(getFollowState, naming(anouk))).followingCount).toBe(0);
 });
 
 test('the last follow under the limit goes to one of two simultaneous requests', async ({ world }) => {
   const [anouk, ...others] = await times(3, () => world.member());
-  const rows = Array.from({ length: maxFollowed - 1 }, (_, n) => ({ id: `f${n}`, followerId: anouk.id, targetId: `t${n}` }));
+  const rows = Array.from({ length: maxFollowed - 1 }, (_, n) => ({
+    id: `f${n}`,
+    followerId: anouk.id,
+    targetId: `t${n}`,
+  }));
   await world.services.database.write(({ db }) => db.insertInto('follows').values(rows).execute());
 
   const answers = await Promise.all(others.map((other) => anouk.send(follow, naming(other))));

@@ -1,7 +1,15 @@
 import { deleteAccount } from '@coulisses/contract/account';
 import { block, unblock } from '@coulisses/contract/blocks';
 import { getFeed } from '@coulisses/contract/feed';
-import { deletePost, getPost, giveBravo, listBravos, listPosts, ownPost, withdrawBravo } from '@coulisses/contract/posts';
+import {
+  deletePost,
+  getPost,
+  giveBravo,
+  listBravos,
+  listPosts,
+  ownPost,
+  withdrawBravo,
+} from '@coulisses/contract/posts';
 import { expect } from 'vitest';
 import { pagesOf, refusal, times } from '../../../test/answers.ts';
 import { applaud, naming, noticesOf, publishPost } from '../../../test/feed.ts';
@@ -59,7 +67,9 @@ test('a Bravo notifies once per person and post, however often it is withdrawn',
   const [first, second] = [await publishPost(author), await publishPost(author)];
 
   await applaud(fan, first);
-  expect(await times(2, () => fan.call(withdrawBravo, naming(first)))).toEqual(Array(2).fill({ bravoCount: 0, viewerGaveBravo: false }));
+  expect(await times(2, () => fan.call(withdrawBravo, naming(first)))).toEqual(
+    Array(2).fill({ bravoCount: 0, viewerGaveBravo: false }),
+  );
   await applaud(fan, first);
   await applaud(fan, second);
 

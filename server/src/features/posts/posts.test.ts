@@ -56,7 +56,9 @@ test('a post takes 1 to 2,000 characters and four images', async ({ world }) => 
 
 test('a post sent twice under one key is published once', async ({ world }) => {
   const anouk = await world.member();
-  const copies = await times(2, () => anouk.call(createPost, { body: { text: 'Once' }, headers: { 'idempotency-key': 'k' } }));
+  const copies = await times(2, () =>
+    anouk.call(createPost, { body: { text: 'Once' }, headers: { 'idempotency-key': 'k' } }),
+  );
   expect(copies[1].id).toBe(copies[0].id);
   expect(await postsOf(anouk, anouk.id)).toEqual([copies[0].id]);
 });
@@ -70,7 +72,12 @@ test('an edit keeps the date and the Bravos, and discards the images that it dro
 
   const edited = await anouk.call(replacePost, { ...naming(post), body: { text: 'Better', imageIds: [kept] } });
 
-  expect(edited).toMatchObject({ text: 'Better', bravoCount: 1, createdAt: post.createdAt, editedAt: '2027-01-15T10:01:00.000Z' });
+  expect(edited).toMatchObject({
+    text: 'Better',
+    bravoCount: 1,
+    createdAt: post.createdAt,
+    editedAt: '2027-01-15T10:01:00.000Z',
+  });
   expect([await imageStatus(world, kept), await imageStatus(world, dropped)]).toEqual([200, 404]);
 });
 
@@ -94,7 +101,9 @@ test('deleting a post takes its images and its notifications with it', async ({ 
   expect(await imageStatus(world, image.id)).toBe(404);
 });
 
-test('an organisation’s post is its current admins’, does not name its writer, and outlives them', async ({ world }) => {
+test('an organisation’s post is its current admins’, does not name its writer, and outlives them', async ({
+  world,
+}) => {
   const [claire, writer] = await Promise.all([world.admin(), world.member()]);
   await join(world, claire.orgId, writer);
   const imageIds = [(await uploadImage(writer)).id];

@@ -1,5 +1,14 @@
 import { block } from '@coulisses/contract/blocks';
-import { createPost, deletePost, getPost, giveBravo, listBravos, listPosts, replacePost, withdrawBravo } from '@coulisses/contract/posts';
+import {
+  createPost,
+  deletePost,
+  getPost,
+  giveBravo,
+  listBravos,
+  listPosts,
+  replacePost,
+  withdrawBravo,
+} from '@coulisses/contract/posts';
 import { uploadImage } from '../../cast.ts';
 import { naming, publishPost } from '../../feed.ts';
 import { startProject } from '../../teams.ts';
@@ -18,9 +27,24 @@ const blocked = { otherAdmin: 404 };
 
 export const rows = [
   { endpoint: createPost, gives: members(201), request: () => ({ body: { text } }) },
-  { endpoint: createPost, about: 'as an organisation', gives: members(403, { admin: 201 }), request: ({ admin }) => ({ body: { text, orgId: admin.orgId } }) },
-  { endpoint: createPost, about: 'on the owner’s project', gives: members(403, { owner: 201 }), request: async ({ owner }) => ({ body: { text, projectId: (await startProject(owner)).id } }) },
-  { endpoint: createPost, about: 'with the owner’s image', gives: members(404, { owner: 201 }), request: async ({ owner }) => ({ body: { text, imageIds: [(await uploadImage(owner)).id] } }) },
+  {
+    endpoint: createPost,
+    about: 'as an organisation',
+    gives: members(403, { admin: 201 }),
+    request: ({ admin }) => ({ body: { text, orgId: admin.orgId } }),
+  },
+  {
+    endpoint: createPost,
+    about: 'on the owner’s project',
+    gives: members(403, { owner: 201 }),
+    request: async ({ owner }) => ({ body: { text, projectId: (await startProject(owner)).id } }),
+  },
+  {
+    endpoint: createPost,
+    about: 'with the owner’s image',
+    gives: members(404, { owner: 201 }),
+    request: async ({ owner }) => ({ body: { text, imageIds: [(await uploadImage(owner)).id] } }),
+  },
   {
     endpoint: listPosts,
     gives: members(200, blocked),
@@ -29,11 +53,25 @@ export const rows = [
       return { query: { sourceId: scene.owner.id } };
     },
   },
-  ...[getPost, withdrawBravo, listBravos].map((endpoint) => ({ endpoint, gives: members(200, blocked), request: ownersPost })),
+  ...[getPost, withdrawBravo, listBravos].map((endpoint) => ({
+    endpoint,
+    gives: members(200, blocked),
+    request: ownersPost,
+  })),
   { endpoint: giveBravo, gives: members(200, { owner: 403, ...blocked }), request: ownersPost },
   { endpoint: giveBravo, about: 'to an organisation', gives: members(200, { admin: 403 }), request: organisationsPost },
   { endpoint: replacePost, gives: members(403, { owner: 200, ...blocked }), request: rewriting(ownersPost) },
-  { endpoint: replacePost, about: 'of an organisation', gives: members(403, { admin: 200 }), request: rewriting(organisationsPost) },
+  {
+    endpoint: replacePost,
+    about: 'of an organisation',
+    gives: members(403, { admin: 200 }),
+    request: rewriting(organisationsPost),
+  },
   { endpoint: deletePost, gives: members(403, { owner: 204, ...blocked }), request: ownersPost },
-  { endpoint: deletePost, about: 'of an organisation', gives: members(403, { admin: 204 }), request: organisationsPost },
+  {
+    endpoint: deletePost,
+    about: 'of an organisation',
+    gives: members(403, { admin: 204 }),
+    request: organisationsPost,
+  },
 ];

@@ -20,7 +20,11 @@ export async function leave({ world, person, marker, photo }) {
   await applaud(other, post);
 
   await join(world, other.orgId, person);
-  await publishPost(person, { orgId: other.orgId, text: marker('organisationPost'), imageIds: [await photo('organisationPostImage')] });
+  await publishPost(person, {
+    orgId: other.orgId,
+    text: marker('organisationPost'),
+    imageIds: [await photo('organisationPostImage')],
+  });
 }
 
 export const stays = ['organisationPost', 'organisationPostImage'].map((label) => ({
