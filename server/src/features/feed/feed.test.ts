@@ -2,11 +2,13 @@ import { deleteAccount } from '@coulisses/contract/account';
 import { block } from '@coulisses/contract/blocks';
 import { invalidInput } from '@coulisses/contract/core/problem';
 import { getFeed, listSuggestions } from '@coulisses/contract/feed';
-import { unfollow } from '@coulisses/contract/follows';
-import { replacePost } from '@coulisses/contract/posts';
+import { getFollowState, unfollow } from '@coulisses/contract/follows';
+import { deleteOrganisation } from '@coulisses/contract/organisations';
+import { getPost, replacePost } from '@coulisses/contract/posts';
 import { expect } from 'vitest';
 import { idsOf, pagesOf, refusal, times } from '../../../test/answers.ts';
 import { cities } from '../../../test/cast.ts';
+import { publishEvent } from '../../../test/events.ts';
 import { naming, publishPost, startFollowing, takeDown, wholeFeedOf } from '../../../test/feed.ts';
 import { join, leave } from '../../../test/memberships.ts';
 import { startProject } from '../../../test/teams.ts';
@@ -88,6 +90,36 @@ test('an edit keeps a post’s place, and moves it to the followers of its new p
 
   expect(await wholeFeedOf(before)).toEqual([]);
   expect(await wholeFeedOf(after)).toEqual([newer.id, older.id]);
+});
+
+test('events share the posts’ order, across pages too', async ({ world }) => {
+  const [reader, claire] = await Promise.all([world.member(), world.admin()]);
+  const project = await startProject(claire, { orgId: claire.orgId });
+  for (const source of [{ id: claire.orgId }, project]) await startFollowing(reader, source);
+  const ids = await publishMany(25, (n) =>
+    n % 5 === 0 ? publishEvent(claire, { projectId: project.id }) : publishPost(claire, { orgId: claire.orgId }),
+  );
+
+  expect(await pagesOf(reader, getFeed)).toEqual([ids.slice(0, 20), ids.slice(20)]);
+  const { items } = await reader.call(getFeed);
+  expect(items[19]).toMatchObject({
+    kind: 'event',
+    organisation: { id: claire.orgId },
+    url: `${world.url}/e/${ids[19]}`,
+  });
+});
+
+test('a deleted organisation leaves the feed, with its posts and its events', async ({ world }) => {
+  const [reader, claire] = await Promise.all([world.member(), world.admin()]);
+  await startFollowing(reader, { id: claire.orgId });
+  const post = await publishPost(claire, { orgId: claire.orgId });
+  await publishEvent(claire);
+
+  await claire.call(deleteOrganisation, naming({ id: claire.orgId }));
+
+  expect(await wholeFeedOf(reader)).toEqual([]);
+  expect((await reader.send(getPost, naming(post))).status).toBe(404);
+  expect((await reader.call(getFollowState, naming(reader))).followingCount).toBe(0);
 });
 
 test('a cursor that is not one is refused', async ({ world }) => {

@@ -1,9 +1,10 @@
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
-import type { FeedItem } from '@coulisses/contract/feed';
+import { type FeedItem, feedPosition } from '@coulisses/contract/feed';
 import { type Expression, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { checkIdCursor } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
+import { cardsByRun } from '../events/cards.ts';
 import { postsWithIds } from '../posts/queries.ts';
 import { inOrder } from '../summaries/queries.ts';
 import { newestItems } from '../timelines/newest-items.ts';
@@ -12,19 +13,25 @@ import { newestItems } from '../timelines/newest-items.ts';
 const usualBatch = pageSize + 1;
 const batchAfterHiddenItems = 10 * pageSize;
 
-export async function readFeed(read: Reading, viewer: Viewer, cursor: string | undefined): Promise<Page<FeedItem>> {
+export async function readFeed(
+  read: Reading,
+  origin: string,
+  viewer: Viewer,
+  cursor: string | undefined,
+): Promise<Page<FeedItem>> {
   checkIdCursor(cursor);
   const visible: FeedItem[] = [];
   let before = cursor;
   // A block ends follows, so hidden items are rare, and the first batch is nearly always the only one.
   for (let size = usualBatch; visible.length <= pageSize; size = batchAfterHiddenItems) {
     const ids = await newestItems(read, sourcesOf(viewer), size, before);
-    visible.push(...(await visibleItems(read, viewer, ids)));
+    visible.push(...(await visibleItems(read, origin, viewer, ids)));
     if (ids.length < size) break;
     before = ids.at(-1);
   }
   const items = visible.slice(0, pageSize);
-  return { items, nextCursor: visible.length > pageSize ? (items.at(-1)?.id ?? null) : null };
+  const last = items.at(-1);
+  return { items, nextCursor: last && visible.length > pageSize ? feedPosition(last) : null };
 }
 
 /** What the viewer follows, and what they publish as. */
@@ -36,7 +43,11 @@ function sourcesOf({ id }: Viewer): Expression<{ id: string }> {
   )`;
 }
 
-async function visibleItems(read: Reading, viewer: Viewer, ids: string[]): Promise<FeedItem[]> {
+async function visibleItems(read: Reading, origin: string, viewer: Viewer, ids: string[]): Promise<FeedItem[]> {
   const items = new Map<string, FeedItem>((await postsWithIds(read, viewer, ids)).map((post) => [post.id, post]));
+  const otherIds = ids.filter((id) => !items.has(id));
+  if (otherIds.length > 0) {
+    for (const [id, card] of await cardsByRun(read, origin, otherIds)) items.set(id, { kind: 'event', ...card });
+  }
   return inOrder(ids, items);
 }

@@ -7,7 +7,6 @@ import { visibleUser } from '../profiles/access.ts';
 import { findEntries } from '../search-index/find.ts';
 import type { Facets } from '../search-index/tokens.ts';
 import { inOrder, peopleById } from '../summaries/queries.ts';
-import { visibleTo } from '../visibility/visible-to.ts';
 
 const wanted = 8;
 
@@ -22,14 +21,14 @@ export async function suggestPeople(read: Reading, viewer: Viewer): Promise<Pers
   ];
 
   const isNew = (id: Expression<string>): Expression<SqlBool> =>
-    sql`${visibleTo(viewer, 'matches.id')} and ${id} <> ${viewer.id} and not exists (select 1 from follows where "followerId" = ${viewer.id} and "targetId" = ${id})`;
-
-  const search = { viewer, kind: 'person', q: '', where: isNew };
+    sql`${id} <> ${viewer.id} and not exists (select 1 from follows where "followerId" = ${viewer.id} and "targetId" = ${id})`;
 
   const suggested = new Set<string>();
   for (const circle of circles) {
     if (suggested.size >= wanted) break;
-    const pages = await Promise.all(circle.map((facets) => findEntries(read, { ...search, facets })));
+    const pages = await Promise.all(
+      circle.map((facets) => findEntries(read, { viewer, kind: 'person', q: '', facets, where: isNew })),
+    );
     const found = pages.flatMap(({ items }) => items);
     for (const id of await latestToPostFirst(read, found)) suggested.add(id);
   }
