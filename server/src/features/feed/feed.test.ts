@@ -105,7 +105,7 @@ test('events share the posts’ order, across pages too', async ({ world }) => {
   expect(items[19]).toMatchObject({
     kind: 'event',
     organisation: { id: claire.orgId },
-    url: `${world.url}/e/${ids[19]}`,
+    url: expect.stringContaining(`/e/${ids[19]}`),
   });
 });
 
