@@ -80,3 +80,14 @@ export function useFormat(): Format {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "vimeo.com", so that a link says where it leads whatever its label. */
+export function hostOf(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}
+
+const currencyByCountry: Record<string, Currency> = { GB: 'GBP', CH: 'CHF', CA: 'CAD', US: 'USD' };
+
+export function localCurrency(countryCode: string): Currency {
+  return currencyByCountry[countryCode] ?? 'EUR';
+}

@@ -11,6 +11,9 @@ import { create } from 'zustand';
 
 export type Translate = (phrase: Phrase, values?: PhraseValues) => string;
 
+/** Each in its own language, so that it can be found from the other. */
+export const languageNames: Record<Language, string> = { fr: 'Français', en: 'English' };
+
 const storageKey = 'language';
 
 const useStore = create<{ language: Language }>(() => ({

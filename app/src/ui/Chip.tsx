@@ -27,6 +27,16 @@ export function Tag({ label, selected, icon, endIcon }: Look): ReactNode {
   );
 }
 
+export function Tags({ labels }: { labels: string[] }): ReactNode {
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: 6 }}>
+      {labels.map((label) => (
+        <Tag key={label} label={label} />
+      ))}
+    </View>
+  );
+}
+
 export function Chip({ label, selected, icon, endIcon, ...props }: Look & ComponentProps<typeof Tappable>): ReactNode {
   return (
     <Tappable aria-label={label} {...props} style={useStyles().target}>

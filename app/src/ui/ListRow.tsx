@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Avatar } from './Avatar';
+import { Icon } from './Icon';
 import { Column, Row } from './layout';
-import { type Destination, Tappable } from './Tappable';
+import { type Action, type Destination, Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
 import { margin } from './theme';
 
@@ -56,6 +57,21 @@ export function ListRow({ title, detail, tone, start, end, inset, href, onPress 
       {end}
     </Row>
   );
+}
+
+export interface ActionRowProps extends Action {
+  icon: string;
+  destroys?: boolean;
+}
+
+export function ActionRow({
+  label,
+  icon,
+  destroys,
+  ...props
+}: ActionRowProps & Pick<Props, 'inset' | 'detail'>): ReactNode {
+  const tone = destroys ? 'accent' : 'ink';
+  return <ListRow {...props} title={label} tone={tone} start={<Icon path={icon} tone={tone} />} />;
 }
 
 type Extras = Pick<Props, 'end' | 'inset' | 'detail' | 'onPress'> & { /** Follows the usual detail. */ note?: string };

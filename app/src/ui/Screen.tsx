@@ -1,7 +1,7 @@
 import { mdiChevronLeft, mdiCloudOffOutline } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -110,6 +110,14 @@ export function Loaded<Data>({
     </>
   );
 }
+
+/** Like `Loaded`, for an editor: a form filled from an old cached copy would undo what changed since. */
+export const Fresh: typeof Loaded = ({ query, children }) => {
+  const [opened, setOpened] = useState(false);
+  if (!opened && hasContent(query) && !query.isFetching) setOpened(true);
+  // Once open, the form stays whatever a reload brings, so that nothing typed is lost.
+  return opened && query.data ? children(query.data) : <Placeholder query={query} />;
+};
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },

@@ -39,3 +39,17 @@ export function Fact({ icon, text, detail }: { icon: string; text: string; detai
     </Row>
   );
 }
+
+/** The title of a page about one thing, under a line that says what kind of thing it is. */
+export function Headline({ eyebrow, title }: { eyebrow: string; title: string }): ReactNode {
+  return (
+    <Column gap={4}>
+      <Text kind="eyebrow" tone="muted">
+        {eyebrow}
+      </Text>
+      <Text kind="headline" level={1}>
+        {title}
+      </Text>
+    </Column>
+  );
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { margin, useColors } from './theme';
 
@@ -36,6 +36,15 @@ export function Row({
         style,
       ]}
     />
+  );
+}
+
+/** Shares the width equally between its children, and stacks them when large text leaves no room. */
+export function Columns({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 20 }}>
+      {Children.map(children, (child) => child && <View style={{ flex: 1, minWidth: 130 }}>{child}</View>)}
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { notFound } from '@coulisses/contract/core/problem';
 import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiEyeOffOutline } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -40,6 +41,10 @@ export function Empty({ icon, title, text, action }: EmptyProps): ReactNode {
       {action && <Button {...action} />}
     </Column>
   );
+}
+
+export function Gone(): ReactNode {
+  return <Empty icon={mdiEyeOffOutline} title={useTranslate()(notFound.message)} />;
 }
 
 export function Skeleton(): ReactNode {

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { QueryCache } from '@/platform/api/QueryCache';
 import { watchConnectivity } from '@/platform/connectivity';
@@ -9,6 +8,7 @@ import { restoreSession, useSession } from '@/platform/session/session';
 import { ConfirmHost } from '@/ui/confirm';
 import { ThemeProvider } from '@/ui/ThemeProvider';
 import { ToastHost } from '@/ui/toast';
+import { Navigator } from './Navigator';
 
 export function RootLayout(): ReactNode {
   const session = useSession();
@@ -22,7 +22,7 @@ export function RootLayout(): ReactNode {
     <KeyboardProvider>
       <QueryCache session={session}>
         <ThemeProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Navigator />
           <ToastHost />
           <ConfirmHost />
         </ThemeProvider>

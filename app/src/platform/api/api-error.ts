@@ -1,3 +1,4 @@
+import type { Phrase } from '@coulisses/contract/core/language';
 import { type ProblemReply, serverError } from '@coulisses/contract/core/problem';
 import type { Translate } from '../language';
 
@@ -24,6 +25,6 @@ export function isWithheld(error: unknown): boolean {
   return error instanceof Refused && (error.status === 403 || error.status === 404);
 }
 
-export function messageFor(error: unknown, t: Translate): string {
-  return error instanceof Refused ? error.message : t(serverError.message);
+export function messageFor(error: unknown, t: Translate, outage: Phrase = serverError.message): string {
+  return error instanceof Refused ? error.message : t(outage);
 }

@@ -24,6 +24,8 @@ type InputOptions = Pick<
   lines?: number;
 };
 
+export const webAddressInput: InputOptions = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false };
+
 interface InputProps extends Labelled, InputOptions {
   value: string;
   onChangeText(text: string): void;

@@ -28,6 +28,8 @@ export interface Form<Values extends FieldValues = FieldValues> {
   unsaved: boolean;
   /** Set by a field that is uploading, so that the form is not sent without its file. */
   setUploading(uploading: boolean): void;
+  /** Navigates away without the question about unsaved changes. */
+  leave(go: () => unknown): unknown;
   /** The frame's way of dropping its guard against leaving, just before `onSaved` navigates. */
   beforeLeaving: { current?: () => void };
 }
@@ -37,7 +39,7 @@ type ValuesOf<E extends Endpoint> = BodyInput<E> & FieldValues;
 interface Options<E extends Endpoint> {
   params?: Record<string, string>;
   defaults: DefaultValues<ValuesOf<E>>;
-  onSaved(reply: Reply<E>): unknown;
+  onSaved?(reply: Reply<E>): unknown;
   /** Replaces the usual message when the server cannot be reached. */
   outage?: Phrase;
 }
@@ -58,19 +60,20 @@ export function useForm<E extends Endpoint>(
   const [saved, setSaved] = useState(false);
   const beforeLeaving = useRef<() => void>(undefined);
 
+  function leave(go: () => unknown): unknown {
+    setSaved(true);
+    beforeLeaving.current?.();
+    return go();
+  }
+
   const write = useWrite(endpoint, {
-    onSuccess(reply) {
-      setSaved(true);
-      beforeLeaving.current?.();
-      return onSaved(reply);
-    },
+    onSuccess: (reply) => leave(() => onSaved?.(reply)),
     onError(error) {
       const refused = error instanceof Refused ? Object.entries(error.fields) : [];
       for (const [name, message] of refused)
         fields.setError(name as Path<ValuesOf<E>>, { message }, { shouldFocus: true });
       const shownBeside = refused.some(([name]) => fields.getValues(name as Path<ValuesOf<E>>) !== undefined);
-      if (shownBeside) setFailure(undefined);
-      else setFailure(outage && !(error instanceof Refused) ? t(outage) : messageFor(error, t));
+      setFailure(shownBeside ? undefined : messageFor(error, t, outage));
     },
   });
 
@@ -90,6 +93,7 @@ export function useForm<E extends Endpoint>(
     failure: failure ?? (crowded && Object.keys(errors).length > 0 ? t(checkFields) : undefined),
     unsaved: isDirty && !saved,
     setUploading,
+    leave,
     beforeLeaving,
   };
 }

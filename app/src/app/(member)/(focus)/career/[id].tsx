@@ -1,0 +1,1 @@
+export { EditCareerEntry as default } from '@/features/profiles/editors/CareerEditor';

@@ -1,0 +1,1 @@
+export { NewCareerEntry as default } from '@/features/profiles/editors/CareerEditor';

@@ -1,0 +1,1 @@
+export { BioEditor as default } from '@/features/profiles/editors/BioEditor';

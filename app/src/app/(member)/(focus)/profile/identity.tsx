@@ -1,0 +1,1 @@
+export { IdentityEditor as default } from '@/features/profiles/editors/IdentityEditor';

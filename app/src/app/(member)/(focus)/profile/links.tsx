@@ -1,0 +1,1 @@
+export { LinksEditor as default } from '@/features/profiles/editors/LinksEditor';

@@ -1,0 +1,1 @@
+export { SkillsEditor as default } from '@/features/profiles/editors/SkillsEditor';

@@ -1,0 +1,1 @@
+export { TradesEditor as default } from '@/features/profiles/editors/TradesEditor';

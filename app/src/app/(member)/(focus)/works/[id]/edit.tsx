@@ -1,0 +1,1 @@
+export { EditWork as default } from '@/features/profiles/editors/WorkEditor';

@@ -1,0 +1,1 @@
+export { ManageOpportunitiesScreen as default } from '@/features/opportunities/ManageOpportunitiesScreen';

@@ -1,0 +1,51 @@
+import { deleteAccount } from '@coulisses/contract/account';
+import type { ReactNode } from 'react';
+import { useTranslate } from '@/platform/language';
+import { signOut } from '@/platform/session/session';
+import { FormBody } from '@/ui/form/FormBody';
+import { TextField } from '@/ui/form/TextField';
+import { useForm } from '@/ui/form/use-form';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+export const deleteAccountLabel = { en: 'Delete account', fr: 'Supprimer le compte' };
+
+const phrases = {
+  goes: { en: 'What is erased', fr: 'Ce qui est effacé' },
+  goesText: {
+    en: 'Your profile, works, projects, credits, posts, Bravos, follows, photos and documents. Your open applications are withdrawn. This cannot be undone.',
+    fr: 'Votre profil, vos réalisations, projets, crédits, publications, bravos, abonnements, photos et documents. Vos candidatures en cours sont retirées. Cette action est définitive.',
+  },
+  stays: { en: 'What stays', fr: 'Ce qui reste' },
+  staysText: {
+    en: 'The text of the messages that you sent, under “Deleted user”; posts that you made for an organisation; and paid orders, which accounting needs and whose tickets stay valid.',
+    fr: 'Le texte des messages que vous avez envoyés, sous la mention « Compte supprimé » ; vos publications au nom d’une structure ; et les commandes payées, nécessaires à la comptabilité, dont les billets restent valables.',
+  },
+  confirm: { en: 'Type DELETE to confirm', fr: 'Saisissez DELETE pour confirmer' },
+  submit: { en: 'Delete my account', fr: 'Supprimer mon compte' },
+};
+
+export function DeleteAccountScreen(): ReactNode {
+  const t = useTranslate();
+  const form = useForm(deleteAccount, { defaults: { confirm: '' }, onSaved: signOut });
+  return (
+    <Screen title={t(deleteAccountLabel)}>
+      <FormBody disposable form={form} submitLabel={t(phrases.submit)}>
+        <Section title={t(phrases.goes)}>
+          <Text>{t(phrases.goesText)}</Text>
+        </Section>
+        <Section title={t(phrases.stays)}>
+          <Text>{t(phrases.staysText)}</Text>
+        </Section>
+        <TextField
+          form={form}
+          name="confirm"
+          label={t(phrases.confirm)}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FormBody>
+    </Screen>
+  );
+}

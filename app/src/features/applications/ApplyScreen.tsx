@@ -1,0 +1,53 @@
+import { apply } from '@coulisses/contract/applications';
+import { getOpportunity } from '@coulisses/contract/opportunities';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRead } from '@/platform/api/hooks';
+import { useTranslate } from '@/platform/language';
+import { useRouteId } from '@/platform/use-route-id';
+import { DocumentField } from '@/ui/form/DocumentField';
+import { FormBody } from '@/ui/form/FormBody';
+import { TextField } from '@/ui/form/TextField';
+import { useForm } from '@/ui/form/use-form';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { applicationPhrases } from './phrases';
+
+const phrases = {
+  ...applicationPhrases,
+  hint: { en: 'Your profile goes with it.', fr: 'Votre profil est joint à la candidature.' },
+  document: { en: 'CV or portfolio', fr: 'CV ou portfolio' },
+  documentHint: { en: 'One PDF, up to 10 MB.', fr: 'Un PDF de 10 Mo au plus.' },
+  send: { en: 'Send my application', fr: 'Envoyer ma candidature' },
+};
+
+export function ApplyScreen(): ReactNode {
+  const t = useTranslate();
+  const params = useRouteId();
+  const opportunity = useRead(getOpportunity, { params }).data;
+  const form = useForm(apply, {
+    defaults: { opportunityId: params.id, note: '', documentId: null },
+    onSaved: () => router.dismissTo(`/opportunities/${params.id}`),
+  });
+  return (
+    <Screen title={t(phrases.apply)}>
+      <FormBody form={form} submitLabel={t(phrases.send)}>
+        {opportunity && (
+          <Column>
+            <Text kind="name">{opportunity.title}</Text>
+            <Text tone="muted">{opportunity.organisation.name}</Text>
+          </Column>
+        )}
+        <TextField form={form} name="note" label={t(phrases.note)} hint={t(phrases.hint)} lines={8} />
+        <DocumentField
+          optional
+          form={form}
+          name="documentId"
+          label={t(phrases.document)}
+          hint={t(phrases.documentHint)}
+        />
+      </FormBody>
+    </Screen>
+  );
+}

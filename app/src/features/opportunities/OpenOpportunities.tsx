@@ -1,0 +1,25 @@
+import { listOpportunities } from '@coulisses/contract/opportunities';
+import type { ReactNode } from 'react';
+import { usePages } from '@/platform/api/hooks';
+import { useTranslate } from '@/platform/language';
+import { PagedSection } from '@/ui/PagedSection';
+import { OpportunityRow } from './OpportunityRow';
+
+const phrases = {
+  title: { en: 'Open opportunities', fr: 'Offres en cours' },
+  none: { en: 'None at the moment.', fr: 'Aucune pour le moment.' },
+  manage: { en: 'Manage', fr: 'Gérer' },
+};
+
+export function OpenOpportunities({ orgId, admin }: { orgId: string; admin: boolean }): ReactNode {
+  const t = useTranslate();
+  return (
+    <PagedSection
+      title={t(phrases.title)}
+      action={admin && { label: t(phrases.manage), href: `/organisations/${orgId}/opportunities` }}
+      pages={usePages(listOpportunities, { query: { orgId } })}
+      empty={t(phrases.none)}
+      renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
+    />
+  );
+}

@@ -1,0 +1,148 @@
+import { fieldLabels } from '@coulisses/contract/fields';
+import {
+  createOpportunity,
+  getOpportunity,
+  type Opportunity,
+  replaceOpportunity,
+} from '@coulisses/contract/opportunities';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useRead } from '@/platform/api/hooks';
+import { localCurrency } from '@/platform/format';
+import { useTranslate } from '@/platform/language';
+import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
+import { useRouteId } from '@/platform/use-route-id';
+import { optionsFrom } from '@/ui/Choices';
+import { ChoiceField } from '@/ui/form/ChoiceField';
+import { FormBody } from '@/ui/form/FormBody';
+import { CityField, DateField, SelectField, TradeField } from '@/ui/form/PickerField';
+import { TextField } from '@/ui/form/TextField';
+import { useForm } from '@/ui/form/use-form';
+import { Columns, Hairline } from '@/ui/layout';
+import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { Gone } from '@/ui/states';
+import { words } from '@/ui/words';
+import { type OpportunityForm, PayFields } from './PayFields';
+import { contractLabels, employmentLabels, opportunityPhrases } from './wording';
+
+const phrases = {
+  ...opportunityPhrases,
+  edit: { en: 'Edit the opportunity', fr: 'Modifier l’offre' },
+  organisation: { en: 'Organisation', fr: 'Structure' },
+  employment: { en: 'Kind of employment', fr: 'Type de contrat' },
+  deadline: { en: 'Deadline to apply', fr: 'Date limite de candidature' },
+  startsOn: { en: 'First day', fr: 'Premier jour' },
+  endsOn: { en: 'Last day', fr: 'Dernier jour' },
+  status: { en: 'Status', fr: 'Statut' },
+};
+
+export function NewOpportunityScreen(): ReactNode {
+  const t = useTranslate();
+  const { orgId } = useLocalSearchParams();
+  const { profile } = useMe();
+  const managed = useManagedOrganisations();
+  const organisation = managed.find(({ id }) => id === orgId) ?? managed[0];
+  const form = useForm(createOpportunity, {
+    defaults: {
+      orgId: organisation?.id,
+      title: '',
+      description: '',
+      requirements: '',
+      field: profile.fields[0],
+      contractType: 'employment',
+      cityId: organisation?.city.id,
+      pay: { kind: 'amount', currency: localCurrency(profile.countryCode), unit: 'day' },
+      entryFee: null,
+      status: 'open',
+    },
+    onSaved: ({ id }) => router.replace(`/opportunities/${id}`),
+  });
+  const choice = managed.length > 1 && (
+    <ChoiceField
+      form={form}
+      name="orgId"
+      label={t(phrases.organisation)}
+      options={managed.map(({ id, name }) => ({ value: id, label: name }))}
+    />
+  );
+  return <Screen title={t(phrases.create)}>{organisation ? <Fields form={form} lead={choice} /> : <Gone />}</Screen>;
+}
+
+export function EditOpportunityScreen(): ReactNode {
+  const query = useRead(getOpportunity, { params: useRouteId() });
+  return (
+    <Screen title={useTranslate()(phrases.edit)}>
+      <Fresh query={query}>{(loaded) => (loaded.viewerIsAdmin ? <Editor opportunity={loaded} /> : <Gone />)}</Fresh>
+    </Screen>
+  );
+}
+
+function Editor({ opportunity: { id, city, pay, status, ...content } }: { opportunity: Opportunity }): ReactNode {
+  const ifAmount = { currency: localCurrency(useMe().profile.countryCode), unit: 'day' as const };
+  const form = useForm(replaceOpportunity, {
+    params: { id },
+    defaults: {
+      ...content,
+      cityId: city.id,
+      pay: { ...ifAmount, ...pay },
+      status: status === 'archived' ? 'closed' : status,
+    },
+    onSaved: goBack,
+  });
+  return <Fields form={form as unknown as OpportunityForm} published={status !== 'draft'} />;
+}
+
+function Fields({
+  form,
+  lead,
+  published,
+}: {
+  form: OpportunityForm;
+  lead?: ReactNode;
+  published?: boolean;
+}): ReactNode {
+  const t = useTranslate();
+  const [contractType, status] = useWatch({ control: form.fields.control, name: ['contractType', 'status'] });
+  const statuses = (['open', published ? 'closed' : 'draft'] as const).map((value) => ({
+    value,
+    label: t(phrases[value]),
+  }));
+  return (
+    <FormBody form={form} submitLabel={t(status === 'open' && !published ? words.publish : words.save)}>
+      {lead}
+      <TextField form={form} name="title" label={t(words.title)} />
+      <TradeField form={form} name="tradeId" label={t(words.trade)} />
+      <Columns>
+        <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
+        <CityField form={form} name="cityId" label={t(words.city)} />
+      </Columns>
+      <TextField form={form} name="description" label={t(words.description)} lines={6} />
+      <TextField optional form={form} name="requirements" label={t(phrases.requirements)} lines={3} />
+      <Hairline />
+      <SelectField
+        form={form}
+        name="contractType"
+        label={t(phrases.contract)}
+        options={optionsFrom(contractLabels, t)}
+      />
+      {contractType === 'employment' && (
+        <ChoiceField
+          optional
+          form={form}
+          name="employmentKind"
+          label={t(phrases.employment)}
+          options={optionsFrom(employmentLabels, t)}
+        />
+      )}
+      <PayFields form={form} />
+      <Hairline />
+      <Columns>
+        <DateField optional form={form} name="startsOn" label={t(phrases.startsOn)} />
+        <DateField optional form={form} name="endsOn" label={t(phrases.endsOn)} />
+      </Columns>
+      <DateField form={form} name="deadline" label={t(phrases.deadline)} />
+      <ChoiceField form={form} name="status" label={t(phrases.status)} options={statuses} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,74 @@
+import { getProfile, type Profile } from '@coulisses/contract/profiles';
+import { mdiCogOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useRead } from '@/platform/api/hooks';
+import { dotted, useFormat } from '@/platform/format';
+import { useTranslate } from '@/platform/language';
+import { useMe } from '@/platform/session/use-me';
+import { useRouteId } from '@/platform/use-route-id';
+import { Button, IconButton } from '@/ui/Button';
+import { OrganisationRow } from '@/ui/ListRow';
+import { Column } from '@/ui/layout';
+import { Masthead } from '@/ui/Masthead';
+import { Body, Loaded, Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { words } from '@/ui/words';
+import { sectionTitles } from './phrases';
+import { Bio, Career, FurtherTrades, Links, Skills } from './sections';
+import { Works } from './Works';
+
+export function OwnProfileScreen(): ReactNode {
+  const t = useTranslate();
+  const profile = useRead(getProfile, { params: { id: useMe().id } });
+  return (
+    <Screen
+      title={t(words.profile)}
+      header="tab"
+      actions={<IconButton icon={mdiCogOutline} label={t(words.settings)} href="/settings" />}
+    >
+      <Loaded query={profile}>{(loaded) => <ProfilePage profile={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const t = useTranslate();
+  const profile = useRead(getProfile, { params: useRouteId() });
+  return (
+    <Screen title={profile.data?.displayName ?? t(words.profile)} header="bare">
+      <Loaded query={profile}>{(loaded) => <ProfilePage profile={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function ProfilePage({ profile }: { profile: Profile }): ReactNode {
+  const t = useTranslate();
+  const format = useFormat();
+  const own = useMe().id === profile.id;
+  const { displayName, tradeId, tradeForm, city, bio, organisations } = profile;
+  const section = { profile, own };
+  return (
+    <Body>
+      <Column gap={12}>
+        <Masthead of={profile} name={displayName} line={dotted(format.trade(tradeId, tradeForm), city.name)} />
+        {!own && bio !== '' && <Text tone="muted">{bio}</Text>}
+        {own && <Button label={t(sectionTitles.identity)} href="/profile/identity" />}
+      </Column>
+      {own && <Bio {...section} />}
+      <Works {...section} />
+      <Career {...section} kind="work" />
+      <Skills {...section} />
+      <FurtherTrades {...section} />
+      <Career {...section} kind="education" />
+      <Links {...section} />
+      {organisations.length > 0 && (
+        <Section title={t(words.organisations)}>
+          {organisations.map((organisation) => (
+            <OrganisationRow key={organisation.id} organisation={organisation} />
+          ))}
+        </Section>
+      )}
+    </Body>
+  );
+}

@@ -1,0 +1,5 @@
+export const signInPhrases = {
+  signIn: { en: 'Sign in', fr: 'Se connecter' },
+  signOut: { en: 'Sign out', fr: 'Se déconnecter' },
+  outage: { en: 'Sign-in unavailable, try again', fr: 'Connexion indisponible, réessayez' },
+};

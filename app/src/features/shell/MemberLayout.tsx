@@ -1,0 +1,26 @@
+import { Stack, useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInAppAlerts } from '@/features/notifications/use-in-app-alerts';
+import { useIsWide } from '@/ui/theme';
+import { NavBar } from './NavBar';
+
+/** The tab bar stays under every screen, except those in `(focus)`, which pin a bar of their own there. */
+export function MemberLayout(): ReactNode {
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide;
+  useInAppAlerts();
+  return (
+    <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
+      {wide && <NavBar rail />}
+      <View style={{ flex: 1 }}>
+        <SafeAreaInsetsContext value={barBelow ? { ...insets, bottom: 0 } : insets}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SafeAreaInsetsContext>
+      </View>
+      {barBelow && <NavBar />}
+    </View>
+  );
+}

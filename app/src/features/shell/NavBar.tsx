@@ -1,0 +1,123 @@
+import type { Phrase } from '@coulisses/contract/core/language';
+import { mdiAccountOutline, mdiBriefcaseOutline, mdiMagnify, mdiMessageOutline, mdiViewDayOutline } from '@mdi/js';
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/platform/language';
+import { Badge } from '@/ui/Badge';
+import { Icon } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { margin, radius, themedStyles, touchTarget } from '@/ui/theme';
+import { words } from '@/ui/words';
+
+interface Tab {
+  href: string;
+  icon: string;
+  label: Phrase;
+}
+
+const tabs: Tab[] = [
+  { href: '/', icon: mdiViewDayOutline, label: words.feed },
+  { href: '/opportunities', icon: mdiBriefcaseOutline, label: words.opportunities },
+  { href: '/search', icon: mdiMagnify, label: words.search },
+  { href: '/messages', icon: mdiMessageOutline, label: words.messages },
+  { href: '/profile', icon: mdiAccountOutline, label: words.profile },
+];
+
+const phrases = {
+  name: { en: 'Main', fr: 'Principale' },
+  unread: { en: '{label}, {count, number} unread', fr: '{label}, {count, plural, one {# non lu} other {# non lus}}' },
+};
+
+/** A pushed screen belongs to the tab that it was opened from. */
+function useCurrentTab(): string {
+  const path = usePathname();
+  const [current, setCurrent] = useState(() => tabs.slice(1).find(({ href }) => path.startsWith(href))?.href ?? '/');
+  if (path !== current && tabs.some(({ href }) => href === path)) setCurrent(path);
+  return current;
+}
+
+export function NavBar({ rail }: { rail?: boolean }): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const { top, bottom } = useSafeAreaInsets();
+  const current = useCurrentTab();
+  return (
+    <View
+      role="navigation"
+      aria-label={t(phrases.name)}
+      style={rail ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }]}
+    >
+      {rail && (
+        <Text kind="headline" style={styles.wordmark}>
+          Coulisses
+        </Text>
+      )}
+      {tabs.map((tab) => (
+        <TabLink key={tab.href} tab={tab} current={tab.href === current} rail={rail} />
+      ))}
+    </View>
+  );
+}
+
+interface TabLinkProps {
+  tab: Tab;
+  current: boolean;
+  rail?: boolean;
+  unread?: number;
+}
+
+function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkProps): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const tone = current ? 'accent' : 'muted';
+  return (
+    <Tappable
+      href={href}
+      onPress={() => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href))}
+      aria-label={unread ? t(phrases.unread, { label: t(label), count: unread }) : t(label)}
+      {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
+      style={rail ? styles.railLink : styles.barLink}
+    >
+      <View>
+        <Icon path={icon} tone={tone} />
+        <Badge count={unread} style={styles.badge} />
+      </View>
+      <Text
+        kind={current ? 'strong' : 'body'}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={!rail && styles.barLabel}
+      >
+        {t(label)}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.background },
+  barLink: { flexGrow: 1, minWidth: 56, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  barLabel: { fontSize: 11, lineHeight: 14 },
+  rail: {
+    width: 220,
+    gap: 4,
+    paddingHorizontal: 12,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.background,
+  },
+  wordmark: { flexShrink: 0, marginHorizontal: 12, marginTop: 24, marginBottom: margin },
+  railLink: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 12,
+    borderRadius: radius,
+  },
+  badge: { position: 'absolute', top: -6, left: 14 },
+}));
