@@ -23,7 +23,7 @@
         background: light-dark(#faf6f0, #141211);
       }
       :focus-visible {
-        outline: 2px solid light-dark(#a8231b, #ff8f7d);
+        outline: 2px solid light-dark(#1c1917, #f4eee6);
         outline-offset: -2px;
       }
     </style>

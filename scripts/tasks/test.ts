@@ -1,7 +1,10 @@
 import { ensureBuilt } from '../build/targets.ts';
+import { ensureChromium } from '../lib/chromium.ts';
 import { run } from '../lib/run.ts';
 import { say } from '../lib/terminal.mjs';
 
-await ensureBuilt();
+await Promise.all([ensureBuilt(), ensureChromium()]);
 say('Testing the contract and the server');
 await run('vitest', ['run', '--project', 'main'], { env: { TEST_DATABASE_URL: '' } });
+say('Testing the app in Chromium');
+await run('playwright', ['test']);

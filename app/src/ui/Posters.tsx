@@ -32,7 +32,7 @@ export function Posters({ posters }: { posters: Poster[] }): ReactNode {
           <Text kind="smallStrong" numberOfLines={2}>
             {title}
           </Text>
-          <Text kind="small" tone="muted" numberOfLines={2}>
+          <Text kind="small" tone="muted">
             {caption}
           </Text>
         </Tappable>

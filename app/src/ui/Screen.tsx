@@ -8,10 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
 import { usePageTitle } from '@/platform/native/page-title';
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { Column, Row } from './layout';
 import { Status } from './Status';
 import { hasContent, Placeholder, ReloadFailure } from './states';
+import type { Action } from './Tappable';
 import { Text } from './Text';
 import { columnWidth, margin, themedStyles } from './theme';
 import { words } from './words';
@@ -64,11 +65,22 @@ export function Screen({ title, header = 'titled', actions, wide, children }: Sc
                 </Text>
               )}
             </Column>
-            {actions}
+            <Row gap={0} style={styles.actions}>
+              {actions}
+            </Row>
           </Row>
         )}
         {children}
       </View>
+    </View>
+  );
+}
+
+/** A worded action in a screen's header. An `IconButton` goes there as it is. */
+export function HeaderButton(action: Action): ReactNode {
+  return (
+    <View style={{ flexShrink: 1, paddingHorizontal: 10 }}>
+      <Button kind="text" {...action} />
     </View>
   );
 }
@@ -125,7 +137,8 @@ const useStyles = themedStyles((colors) => ({
   wide: { maxWidth: 1100 },
   offline: { alignItems: 'center', paddingVertical: 4, backgroundColor: colors.ink },
   header: { minHeight: 56, paddingHorizontal: 8 },
-  tabHeader: { minHeight: 72, paddingTop: 8, paddingLeft: margin, paddingRight: 10 },
+  tabHeader: { minHeight: 72, paddingTop: 8, paddingLeft: margin },
+  actions: { flexShrink: 1, maxWidth: '45%', marginRight: 2 },
   body: { gap: 24, paddingHorizontal: margin, paddingTop: 4, paddingBottom: 40 },
   pinned: {
     gap: 8,

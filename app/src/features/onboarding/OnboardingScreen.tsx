@@ -15,7 +15,7 @@ import { OptionalGroup } from '@/ui/form/OptionalGroup';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Column, Hairline } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
+import { HeaderButton, Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 
 const phrases = {
@@ -42,7 +42,7 @@ export function OnboardingScreen(): ReactNode {
     <Screen
       title={t(phrases.title)}
       header="tab"
-      actions={<Button kind="text" label={t(signInPhrases.signOut)} onPress={signOut} />}
+      actions={<HeaderButton label={t(signInPhrases.signOut)} onPress={signOut} />}
     >
       <FormBody form={form} submitLabel={t(phrases.finish)}>
         <IdentityFields form={form} userId={userId} />

@@ -12,7 +12,7 @@ import { Column, Hairline, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { CommonFilterChips, type CommonFilters, FilterChip } from '@/ui/pickers/FilterChip';
 import { OptionPicker } from '@/ui/pickers/OptionList';
-import { Screen } from '@/ui/Screen';
+import { HeaderButton, Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 import { words } from '@/ui/words';
 import { OpportunityRow } from './OpportunityRow';
@@ -46,7 +46,7 @@ export function OpportunitiesScreen(): ReactNode {
     <Screen
       title={t(words.opportunities)}
       header="tab"
-      actions={<Button kind="text" label={t(phrases.myApplications)} href="/applications" />}
+      actions={<HeaderButton label={t(phrases.myApplications)} href="/applications" />}
     >
       <Column gap={6}>
         <SearchBox label={t(phrases.search)} value={typed} onChange={setTyped} />

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Posters } from '@/ui/Posters';
@@ -21,7 +20,7 @@ export function Works({ profile: { works }, own }: SectionProps): ReactNode {
     href: `/works/${id}`,
     imageId: images[0]?.id,
     title,
-    caption: dotted(String(year), role),
+    caption: `${role}\n${year}`,
   }));
   return (
     <ProfileSection

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Defs, Ellipse, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 const beams = [
@@ -6,10 +7,21 @@ const beams = [
   { id: 'blue', colour: '#7FA8E0', outline: 'M304 -10 L330 -10 L296 300 L150 300 Z' },
 ];
 
-/** A lit stage seen past the curtain, from the wings that give the app its name. */
+/** A lit stage seen past the curtain, from the wings that give the app its name. It fills its parent. */
 export function Stage(): ReactNode {
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 400 360" preserveAspectRatio="xMidYMax slice" aria-hidden>
+    <>
+      <Boards />
+      <Curtain />
+    </>
+  );
+}
+
+const layer = { width: '100%', height: '100%', viewBox: '0 0 400 360', style: StyleSheet.absoluteFill };
+
+function Boards(): ReactNode {
+  return (
+    <Svg {...layer} preserveAspectRatio="xMidYMax slice" aria-hidden>
       <Defs>
         {beams.map(({ id, colour }) => (
           <LinearGradient key={id} id={id} x1="0" y1="0" x2="0" y2="1">
@@ -29,6 +41,13 @@ export function Stage(): ReactNode {
         strokeWidth={5}
         strokeLinecap="round"
       />
+    </Svg>
+  );
+}
+
+function Curtain(): ReactNode {
+  return (
+    <Svg {...layer} preserveAspectRatio="none" aria-hidden>
       <Path d="M0 0 H104 C100 110 78 196 44 246 C58 282 62 322 62 360 H0 Z" fill="#A8231B" />
       <Path
         d="M78 0 C76 104 60 190 34 244 C42 284 44 322 43 360 M50 0 C50 100 42 186 22 242 C26 284 25 322 24 360 M22 0 C23 96 20 180 10 240"

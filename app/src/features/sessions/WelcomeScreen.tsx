@@ -29,9 +29,7 @@ export function WelcomeScreen(): ReactNode {
     <Screen title="Coulisses" header="none">
       <ScrollView contentContainerStyle={{ flexGrow: 1, padding: margin, paddingBottom: bottom + margin, gap: 20 }}>
         <View style={{ flex: 1, minHeight: 200, borderRadius: 16, overflow: 'hidden' }}>
-          <View style={{ position: 'absolute', inset: 0 }}>
-            <Stage />
-          </View>
+          <Stage />
         </View>
         <Column gap={8}>
           <Row spread wrap>
