@@ -1,3 +1,48 @@
 import type { PersonalData } from '../../platform/feature.ts';
+import { sendFrame } from '../sockets/send-frame.ts';
+import { peopleById } from '../summaries/queries.ts';
+import { shapeMessage } from './queries.ts';
 
-export const messagesData: PersonalData = { async erase() {}, async export() {} };
+export const messagesData: PersonalData = {
+  // What was sent stays for the other person, without a sender. It goes once nobody is left to read it.
+  async erase(tx, userId) {
+    const { db } = tx;
+    const left = [];
+    for (const [own, other] of [
+      ['firstId', 'secondId'],
+      ['secondId', 'firstId'],
+    ] as const) {
+      const leaving = db.updateTable('conversations').set(own, null).where(own, '=', userId);
+      left.push(await leaving.returning(['id', 'lastSeq', `${other} as readerId`]).execute());
+    }
+    const pointless = [];
+    for (const { id, lastSeq, readerId } of left.flat()) {
+      if (!readerId || lastSeq === 0) pointless.push(id);
+      if (readerId) sendFrame(tx, [readerId], { type: 'conversation', conversationId: id });
+    }
+    await db.deleteFrom('conversations').where('id', 'in', pointless).execute();
+    await db.updateTable('messages').set({ senderId: null }).where('senderId', '=', userId).execute();
+  },
+
+  async export(read, userId) {
+    const sides = read.db.selectFrom('conversationSides').where('userId', '=', userId).where('lastSeq', '>', 0);
+    const conversations = await sides.select(['id', 'otherId']).orderBy('id').execute();
+    const rows = await read.db
+      .selectFrom('messages')
+      .selectAll()
+      .where('conversationId', 'in', sides.select('id'))
+      .orderBy('conversationId')
+      .orderBy('seq')
+      .execute();
+    const people = await peopleById(
+      read,
+      conversations.flatMap(({ otherId }) => otherId ?? []),
+    );
+    const byConversation = Map.groupBy(rows.map(shapeMessage), ({ conversationId }) => conversationId);
+    return conversations.map(({ id, otherId }) => ({
+      id,
+      with: people.get(otherId ?? '')?.displayName ?? null,
+      messages: byConversation.get(id),
+    }));
+  },
+};

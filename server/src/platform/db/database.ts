@@ -1,5 +1,6 @@
 import type { Language } from '@coulisses/contract/core/language';
 import type { Kysely } from 'kysely';
+import type { Bus, Receive } from './bus.ts';
 
 /**
  * Each feature adds its tables from its own `tables.ts`.
@@ -21,7 +22,7 @@ export interface Reading {
 
 /** What a step needs. It awaits nothing but `db`, and may be run again after a deadlock. */
 export interface Transaction extends Reading {
-  /** Tells the subscribers of a channel, once this transaction has committed. */
+  /** Tells a channel's subscribers in every process, once this transaction has committed. The message is JSON. */
   publish(channel: string, message?: unknown): void;
 }
 
@@ -29,9 +30,9 @@ export interface Database {
   read(language?: Language): Reading;
   /** Resolves once the work is durable. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, language?: Language): Promise<Result>;
-  /** Returns the function that unsubscribes. */
+  /** Returns the function that unsubscribes. A listener must not throw: what it hears of is already committed. */
   subscribe(channel: string, listener: (message: unknown) => void): () => void;
-  /** Leaves nothing of deleted rows in SQLite's file or log. It rewrites the file, and blocks while it does. */
+  /** Leaves nothing of deleted rows in SQLite's file or log. It reads the whole file, while other work goes on. */
   purgeLog(): Promise<void>;
   close(): Promise<void>;
 }
@@ -41,6 +42,8 @@ export interface Connection {
   engine: Engine;
   reader: Db;
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Only an engine that several processes can share has one. */
+  openBus?(receive: Receive): Bus;
   purgeLog(): Promise<void>;
   close(): Promise<void>;
 }

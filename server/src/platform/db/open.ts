@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { join } from 'node:path';
 import type { Clock } from '../clock.ts';
 import type { Config } from '../config.ts';
+import { inProcessBus, type Published } from './bus.ts';
 import type { Database } from './database.ts';
 import { connectPostgres } from './postgres.ts';
 import { connectSqlite } from './sqlite.ts';
@@ -10,16 +11,19 @@ export function openDatabase({ databaseUrl, dataDir }: Config, clock: Clock): Da
   const connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(join(dataDir, 'coulisses.db'));
   const { engine } = connection;
   const subscribers = new EventEmitter().setMaxListeners(0);
+  const bus = (connection.openBus ?? inProcessBus)((published) => {
+    for (const [channel, message] of published) subscribers.emit(channel, message);
+  });
 
   return {
     read: (language = 'en') => ({ db: connection.reader, engine, now: clock(), language }),
     async write(work, language = 'en') {
       const { result, published } = await connection.transact(async (db) => {
-        const published: [string, unknown][] = [];
+        const published: Published[] = [];
         const publish = (channel: string, message?: unknown): void => void published.push([channel, message]);
         return { result: await work({ db, engine, now: clock(), language, publish }), published };
       });
-      for (const [channel, message] of published) subscribers.emit(channel, message);
+      if (published.length > 0) bus.send(published);
       return result;
     },
     subscribe(channel, listener) {
@@ -27,6 +31,6 @@ export function openDatabase({ databaseUrl, dataDir }: Config, clock: Clock): Da
       return () => subscribers.off(channel, listener);
     },
     purgeLog: connection.purgeLog,
-    close: connection.close,
+    close: () => bus.close().then(connection.close),
   };
 }

@@ -10,6 +10,7 @@ import {
 import pg from 'pg';
 import type { Connection, Db } from './database.ts';
 import { listTest } from './list-test.ts';
+import { postgresBus } from './postgres-bus.ts';
 
 const maxPreparedStatements = 1000;
 const deadlockDetected = '40P01';
@@ -79,6 +80,7 @@ export function connectPostgres(connectionString: string): Connection {
     engine: 'postgres',
     reader: db,
     transact: (work) => transact(work, triesPerTransaction),
+    openBus: (receive) => postgresBus(pool, receive),
     purgeLog: async () => undefined,
     close: () => db.destroy(),
   };

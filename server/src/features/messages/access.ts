@@ -1,0 +1,53 @@
+import { notAMember } from '@coulisses/contract/messages';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+import type { Viewer } from '../../platform/http/route.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
+import { type SeenSide, sidesOf } from './queries.ts';
+import type { ConversationRow } from './tables.ts';
+
+/** A block closes a conversation and takes it off the list. Its history stays readable: it may be evidence. */
+export async function ownConversation(read: Reading, viewer: Viewer, id: string): Promise<SeenSide> {
+  const side = await sidesOf(read, viewer).where('id', '=', id).executeTakeFirst();
+  if (!side) throw new Refusal(notAMember);
+  return side;
+}
+
+export interface LockedConversation extends Pick<ConversationRow, 'id' | 'lastSeq'> {
+  viewerName: string;
+  /** The column that holds the viewer's read marker. */
+  marker: 'firstReadSeq' | 'secondReadSeq';
+  readSeq: number;
+  /** Nobody, after a deletion or a block. */
+  recipientId: string | null;
+}
+
+/** The lock gives each message the next sequence number, and waits for a deletion of either account. */
+export async function lockOwnConversation(
+  { db }: Transaction,
+  viewer: Viewer,
+  id: string,
+): Promise<LockedConversation> {
+  const row = await db
+    .selectFrom('conversations')
+    .selectAll()
+    .select((eb) => [
+      eb.selectFrom('users').select('displayName').where('users.id', '=', viewer.id).as('viewerName'),
+      visibleTo(viewer, 'conversations.firstId', 'conversations.secondId').as('visible'),
+    ])
+    .where('id', '=', id)
+    .where((eb) => eb('firstId', '=', viewer.id).or('secondId', '=', viewer.id))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!row) throw new Refusal(notAMember);
+  const [marker, otherId] =
+    row.firstId === viewer.id ? (['firstReadSeq', row.secondId] as const) : (['secondReadSeq', row.firstId] as const);
+  return {
+    id,
+    lastSeq: row.lastSeq,
+    viewerName: row.viewerName ?? '',
+    marker,
+    readSeq: row[marker],
+    recipientId: row.visible ? otherId : null,
+  };
+}

@@ -1,0 +1,62 @@
+import type { IncomingMessage } from 'node:http';
+import { socketPath } from '@coulisses/contract/sockets';
+import websocket, { type WebSocket } from '@fastify/websocket';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { second } from '../../platform/clock.ts';
+import { missedChannel } from '../../platform/db/bus.ts';
+import type { Services } from '../../platform/services.ts';
+import { Hub } from './hub.ts';
+import { Peer, type Rooms, type Venue } from './peer.ts';
+import { type Delivery, deliveriesChannel } from './send-frame.ts';
+import { sessionCheck } from './session-check.ts';
+
+export const heartbeatMs: number = 30 * second;
+/** Twice the bytes of the longest message. */
+const maxFrameBytes = 256 * 1024;
+
+export async function serveSockets(server: FastifyInstance, services: Services, rooms: Rooms): Promise<void> {
+  const { database, config } = services;
+  const hub = new Hub();
+  const venue: Venue = { services, hub, rooms, isLive: sessionCheck(database) };
+  const peers = new Map<WebSocket, Peer>();
+
+  const heartbeat = setInterval(() => {
+    for (const peer of peers.values()) peer.beat();
+  }, heartbeatMs).unref();
+  const subscriptions = [
+    database.subscribe(deliveriesChannel, (delivery) => hub.deliver(delivery as Delivery)),
+    database.subscribe(missedChannel, () => hub.tellEveryone({ type: 'ready' })),
+  ];
+
+  await server.register(websocket, {
+    options: { maxPayload: maxFrameBytes, clientTracking: false },
+    // The library has already closed the socket with the fitting code, and a client's bad frame is not our error.
+    errorHandler: () => undefined,
+    async preClose() {
+      clearInterval(heartbeat);
+      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const [socket, peer] of peers) {
+        peer.close('server_stopping');
+        socket.terminate();
+      }
+    },
+  });
+  // Otherwise any request that offers an upgrade, as some clients do for HTTP/2, would lose its body.
+  Object.assign(server.server, { shouldUpgradeCallback: ({ url }: IncomingMessage) => url === socketPath });
+
+  // React Native sees every refused handshake alike, so the socket is accepted and then closed with a reason.
+  function accept(socket: WebSocket, fromOwnOrigin: boolean): void {
+    const peer = new Peer(socket, venue);
+    peers.set(socket, peer);
+    socket.on('close', () => peers.delete(socket));
+    if (!fromOwnOrigin) peer.close('wrong_origin');
+  }
+  server.get(socketPath, { websocket: true }, (socket, request) =>
+    accept(socket, isOwnOrigin(request, config.publicUrl)),
+  );
+}
+
+/** Only a browser must name an origin, and React Native names the server's own. */
+function isOwnOrigin({ headers: { origin, host } }: FastifyRequest, publicUrl: string): boolean {
+  return origin === undefined || origin === publicUrl || URL.parse(origin)?.host === host;
+}
