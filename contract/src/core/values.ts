@@ -29,6 +29,8 @@ const unstorable = /[\u0000-\u0008\u000e-\u001f\ud800-\udfff]/u;
 // No script piles up this many accents on a letter, and normalising a pile takes time in the square of its height.
 const accentPile = /[\p{M}\uff9e\uff9f]{31}/u;
 
+const visible = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 const phrases = {
   unstorable: {
     en: 'This contains a character that cannot be saved.',
@@ -52,7 +54,7 @@ function measured(tidy: (text: string) => string, { min = 0, max }: Length): z.Z
     .overwrite(tidy)
     .refine((value) => fitsIn(value, max), { ...saying(phrases.tooLong, { max }), abort: true })
     .refine((value) => !unstorable.test(value), saying(phrases.unstorable))
-    .refine((value) => min === 0 || value !== '', saying(required))
+    .refine((value) => min === 0 || visible.test(value), saying(required))
     .refine((value) => min <= 1 || textLength(value) >= min, saying(phrases.tooShort, { min }))
     .meta({ minLength: min, maxLength: max });
 }
@@ -64,12 +66,22 @@ export function paragraphs(length: Length): z.ZodString {
 
 /** Text on one line: a pasted line break or tab becomes a space. */
 export function line(length: Length): z.ZodString {
-  return measured((value) => normaliseText(value).replace(/[\n\t\v\f\u2028\u2029]+/g, ' '), length);
+  return measured(
+    (value) =>
+      normaliseText(value)
+        .replace(/[\n\t\v\f\u0085\u2028\u2029]+/g, ' ')
+        .trim(),
+    length,
+  );
 }
 
 export const searchText = z.string().max(200);
 
-const emailFormat = z.email().max(254);
+// Zod's own pattern refuses an ampersand before the @, and a top-level domain in Punycode.
+const emailFormat = z
+  .string()
+  .max(254)
+  .pipe(z.email({ pattern: /^[\w'+&-]+(\.[\w'+&-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/ }));
 export const email = z
   .string()
   .trim()
@@ -82,13 +94,26 @@ const webAddressFormat = z
   .max(2000)
   .pipe(z.url({ protocol: /^https?$/, hostname: /\./ }));
 
-/** An http or https address. People leave the scheme out, so https is assumed. */
+/** People leave the scheme out, and a phone's keyboard gives it a capital. */
+function withScheme(typed: string): string {
+  const scheme = /^[a-z][a-z\d+-]*:/i.exec(typed)?.[0] ?? '';
+  return (scheme.toLowerCase() || 'https://') + typed.slice(scheme.length);
+}
+
+// What comes before an @ would pass for the site's name. It is also what a pasted e-mail address looks like.
+const plainHost = /^https?:\/\/[^/\\?#@]+([/?#]|$)/;
+
+/** An http or https address. */
 export const webAddress = z
   .string()
   .trim()
-  .overwrite((value) => (/^[a-z][a-z\d+-]*:/i.test(value) ? value : `https://${value}`))
+  .overwrite(withScheme)
   .refine(
-    (value) => webAddressFormat.safeParse(value).success && !/\s/.test(value) && !unstorable.test(value),
+    (value) =>
+      webAddressFormat.safeParse(value).success &&
+      plainHost.test(value) &&
+      !/\s/.test(value) &&
+      !unstorable.test(value),
     saying(phrases.link),
   );
 

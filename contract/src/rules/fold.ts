@@ -8,6 +8,7 @@ const plainLetters: Record<string, string> = {
   ð: 'd',
   þ: 'th',
   ı: 'i',
+  ς: 'σ',
 };
 
 /** The words of a text as search compares them: no case, accents, ligatures or punctuation. */
@@ -15,8 +16,8 @@ export function foldWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(/[œæøłßđðþı]/g, (letter) => plainLetters[letter] ?? letter)
+    .replace(/\p{M}|\u00ad/gu, '')
+    .replace(/[œæøłßđðþıς]/g, (letter) => plainLetters[letter] ?? letter)
     .split(/(?:[^\p{L}\p{N}]|ʼ)+/u)
     .filter((word) => word !== '');
 }

@@ -9,8 +9,8 @@ export type Currency = (typeof currencies)[number];
  * No currency here has three decimals, so a separator before three digits groups thousands.
  */
 export function parseAmount(typed: string): number {
-  const unspaced = typed.trim().replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1');
-  const match = /^(\d+|[1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/.exec(unspaced);
+  const spaced = typed.trim().replace(/[\s'’]/g, ' ');
+  const match = /^(?=[.,]?\d)(\d*|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/.exec(spaced);
   if (!match) return Number.NaN;
   const [, whole = '', grouping, point, cents = ''] = match;
   if (grouping && grouping === point) return Number.NaN;
