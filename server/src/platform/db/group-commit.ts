@@ -19,7 +19,7 @@ export interface CommitQueue {
 }
 
 /** Runs waiting transactions as savepoints of one commit, so that they share its sync to disk. */
-export function groupCommit(writer: DatabaseSync): CommitQueue {
+export function groupCommit(writer: DatabaseSync, elapsedMs: () => number = () => performance.now()): CommitQueue {
   const waiting: Waiting[] = [];
   const alone = pLimit(1);
   let draining: Promise<void> | undefined;
@@ -40,14 +40,14 @@ export function groupCommit(writer: DatabaseSync): CommitQueue {
 
   async function commitBatch(): Promise<void> {
     const answers: (() => void)[] = [];
-    const deadline = performance.now() + batchBudgetMs;
+    const deadline = elapsedMs() + batchBudgetMs;
     let taken = 0;
     try {
       writer.exec('begin immediate');
       for (const transaction of waiting) {
         taken += 1;
         answers.push(await runInSavepoint(transaction));
-        if (performance.now() > deadline) break;
+        if (elapsedMs() > deadline) break;
       }
       writer.exec('commit');
     } catch (error) {

@@ -27,6 +27,7 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
   const byName = new Map(jobs.map((job) => [job.name, job]));
   const running = new Map<Promise<void>, JobRow>();
   let claiming: Promise<void> = Promise.resolve();
+  let ended = 0;
   let wakePending = false;
   let stopWaking: (() => void) | undefined;
   await database.write((tx) => scheduleRecurring(tx, jobs));
@@ -59,6 +60,7 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
             .catch((error) => log.error({ err: error, jobId: row.id }, 'could not record the outcome of a job'))
             .finally(() => {
               running.delete(execution);
+              ended += 1;
               wake();
             });
           running.set(execution, row);
@@ -85,7 +87,11 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
       wake();
     },
     async runDue() {
-      for (await fillSlots(); running.size > 0; await fillSlots()) await Promise.all(running.keys());
+      for (let endedBefore = -1; endedBefore !== ended; ) {
+        endedBefore = ended;
+        await fillSlots();
+        await Promise.all(running.keys());
+      }
     },
     async stop() {
       stopWaking?.();
@@ -147,7 +153,7 @@ async function recordFailure(tx: Transaction, job: Job, row: JobRow, error: unkn
   const waits = error instanceof AwaitingOperator;
   const final = !job.everyMs && !waits && (error instanceof PermanentFailure || row.attempts >= maxAttempts);
   const delay = Math.min(waits ? operatorWaitMs : backoffMs(row.attempts), job.everyMs ?? Number.POSITIVE_INFINITY);
-  await tx.db
+  const recorded = await tx.db
     .updateTable('jobs')
     .set({
       runAt: final ? null : tx.now + delay,
@@ -156,7 +162,11 @@ async function recordFailure(tx: Transaction, job: Job, row: JobRow, error: unkn
       lastError: error instanceof Error ? error.constructor.name : 'unknown',
     })
     .where('id', '=', row.id)
-    .execute();
+    // Once the lease has passed to another runner, the outcome is that one's to record.
+    .where('runAt', '=', row.runAt)
+    .returning('id')
+    .executeTakeFirst();
+  if (!recorded) return false;
   if (final) await job.giveUp?.(tx, fromJson(row.payload));
   return final;
 }
