@@ -4,11 +4,13 @@ import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { endFollowsBetween } from '../follows/set-follow.ts';
 import { inOrder, peopleById } from '../summaries/queries.ts';
 
 export const routes: Route[] = [
   route(block, ({ params, viewer, write }) =>
-    write(async ({ db, now }) => {
+    write(async (tx) => {
+      const { db, now } = tx;
       if (params.id === viewer.id) throw new Refusal(notAllowed);
       const person = await db.selectFrom('users').select('id').where('id', '=', params.id).forKeyShare().execute();
       if (person.length === 0) throw new Refusal(notFound);
@@ -17,6 +19,7 @@ export const routes: Route[] = [
         .values({ id: newId(now), blockerId: viewer.id, blockedId: params.id })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
+      await endFollowsBetween(tx, viewer.id, params.id);
     }),
   ),
 

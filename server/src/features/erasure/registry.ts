@@ -1,5 +1,4 @@
 import type { PersonalData } from '../../platform/feature.ts';
-import { alertsData } from '../alerts/personal-data.ts';
 import { applicationsData } from '../applications/personal-data.ts';
 import { blocksData } from '../blocks/personal-data.ts';
 import { doorData } from '../door/personal-data.ts';
@@ -31,7 +30,6 @@ export const personalData: Record<string, PersonalData> = {
   invitations: invitationsData,
   organisations: organisationsData,
   profile: profileData,
-  alerts: alertsData,
   notifications: notificationsData,
   uploads: uploadsData,
   account: accountData,
