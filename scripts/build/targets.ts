@@ -33,7 +33,7 @@ export function ensureWeb(): Promise<void> {
       '{app,contract}/src/**',
       'app/{public,assets}/**',
       'app/*.*',
-      'scripts/build/{web,expo}.ts',
+      'scripts/build/{web,expo,service-worker}.ts',
       'package-lock.json',
     ],
     make: async (path) => (await import('./web.ts')).buildWeb(path),

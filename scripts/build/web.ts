@@ -4,10 +4,12 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { root } from '../lib/terminal.mjs';
 import { expoExport } from './expo.ts';
+import { buildServiceWorker } from './service-worker.ts';
 
 export async function buildWeb(folder: string): Promise<void> {
   await expoExport(['--platform', 'web', '--output-dir', folder]);
   await copyFonts(folder);
+  await buildServiceWorker(folder);
   await precompress(folder);
 }
 

@@ -4,6 +4,7 @@ import { watchConnectivity } from '@/platform/connectivity';
 import { restoreLanguage } from '@/platform/language';
 import { loadFonts } from '@/platform/native/fonts';
 import { KeyboardProvider } from '@/platform/native/keyboard';
+import { prepareOfflineStart } from '@/platform/native/offline-start';
 import { restoreSession, useSession } from '@/platform/session/session';
 import { ConfirmHost } from '@/ui/confirm';
 import { ThemeProvider } from '@/ui/ThemeProvider';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactNode {
   const [ready, setReady] = useState(false);
   useEffect(() => {
     void Promise.allSettled([loadFonts(), restoreLanguage(), restoreSession()]).then(() => setReady(true));
+    prepareOfflineStart();
     return watchConnectivity();
   }, []);
   if (!ready) return null;

@@ -1,23 +1,32 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache as Queries, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { AxiosError } from 'axios';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { accountStorage } from '../session/account-storage';
 import type { Session } from '../session/session';
 import { isWithheld, Refused } from './api-error';
+import { forgetWithheld, keptMs, serialiseCache } from './saved-cache';
 
-/** Under the 24 days that a timer can count. */
-const keptMs = 14 * 24 * 60 * 60 * 1000;
 /** Raise it when a reply changes shape, so that no screen meets the old one. */
 const cacheVersion = '1';
 
+/** Ten seconds is long enough to wait for the message. */
+function timedOut(error: Error): boolean {
+  return error instanceof AxiosError && error.code === AxiosError.ECONNABORTED;
+}
+
 function cacheFor(session: Session | undefined): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> {
+  const queryCache: Queries = new Queries({
+    onError: (error, query) => isWithheld(error) && forgetWithheld(queryCache, query),
+  });
   const client = new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         gcTime: keptMs,
         staleTime: 2000,
-        retry: (failures, error) => failures < 1 && !(error instanceof Refused),
+        retry: (failures, error) => failures < 1 && !(error instanceof Refused) && !timedOut(error),
       },
       // By default a write made offline would wait, and be sent later without anyone asking.
       mutations: { networkMode: 'always' },
@@ -26,10 +35,14 @@ function cacheFor(session: Session | undefined): Pick<PersistQueryClientProvider
   return {
     client,
     persistOptions: {
-      persister: createAsyncStoragePersister({ storage: session && accountStorage(session), key: 'cache' }),
+      persister: createAsyncStoragePersister({
+        storage: session && accountStorage(session),
+        key: 'cache',
+        serialize: serialiseCache,
+      }),
       maxAge: keptMs,
       buster: cacheVersion,
-      dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isWithheld(state.error) },
+      dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
     },
   };
 }

@@ -1,0 +1,113 @@
+import { block } from '@coulisses/contract/blocks';
+import { expect } from '@playwright/test';
+import { publishOpportunity } from '../server/test/cast.ts';
+import { control, expectAccessible, goToTab, heading, shown, tap } from './support/gestures.ts';
+import { test } from './support/test.ts';
+
+const failure = 'Something went wrong. Try again.';
+const withWorker = { serviceWorkers: 'allow' };
+
+const savedOn = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const expectSaved = (page, text) => expect.poll(() => savedOn(page)).toContain(text);
+const workerInControl = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** A minute on, so that what is cached is due for a reload. */
+async function reopenLater(page) {
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 60_000);
+  await page.reload();
+}
+
+test('offline, what was seen opens after a restart, and posting and applying say why they cannot', async ({
+  world,
+  open,
+}) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member({ fields: ['music'] })]);
+  const opportunity = await publishOpportunity(admin);
+  const page = await open(person, `/people/${admin.id}`, withWorker);
+  await expect(heading(page, 'Claire Aubin')).toBeVisible();
+  await goToTab(page, 'Opportunities');
+  await page.getByRole('link', { name: opportunity.title }).click();
+  await expectSaved(page, opportunity.description);
+  await workerInControl(page);
+
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await expect(shown(page, opportunity.description)).toBeVisible();
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(control(page, 'Apply')).toBeDisabled();
+  await expect(shown(page, 'Applying needs a connection.')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/opportunities');
+  await expect(page.getByRole('link', { name: opportunity.title })).toBeVisible();
+  await page.goto(`/people/${admin.id}`);
+  await expect(heading(page, 'Claire Aubin')).toBeVisible();
+
+  // A screen never visited has its code, says that it has no data, and loads by itself.
+  await page.goto(`/organisations/${admin.orgId}`);
+  await expect(shown(page, 'This has not been saved on your device.', false)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(heading(page, 'Compagnie du Passage')).toBeVisible();
+  await expect(shown(page, 'Offline')).toBeHidden();
+});
+
+test('a 5xx or ten silent seconds show the cached data under the error, and trying again clears it', async ({
+  world,
+  open,
+}) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member({ fields: ['music'] })]);
+  const { id, description } = await publishOpportunity(admin);
+  const page = await open(person, `/opportunities/${id}`, { serviceWorkers: 'block' });
+  await expectSaved(page, description);
+
+  for (const outage of [(route) => route.fulfill({ status: 503 }), () => {}]) {
+    await page.route(`**/api/opportunities/${id}`, outage);
+    await reopenLater(page);
+    await expect(shown(page, description)).toBeVisible();
+    await expect(shown(page, failure)).toBeVisible();
+    await expect(shown(page, description)).toBeVisible();
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await tap(page, 'Try again');
+    await expect(shown(page, failure)).toBeHidden();
+  }
+});
+
+test('a profile that the server now refuses leaves the device, and does not come back offline', async ({
+  world,
+  open,
+}) => {
+  const [other, person] = await Promise.all([world.member({ displayName: 'Basile Roux' }), world.member()]);
+  const page = await open(person, `/people/${other.id}`, withWorker);
+  await expectSaved(page, 'Basile Roux');
+  await workerInControl(page);
+
+  await other.call(block, { params: { id: person.id } });
+  await reopenLater(page);
+  await expect.poll(() => savedOn(page)).not.toContain('Basile Roux');
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(shown(page, 'This has not been saved on your device.', false)).toBeVisible();
+});
+
+test('the service worker gives way to a new release, stands in for a dead server, and leaves the rest alone', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.member(), '/opportunities', withWorker);
+  await workerInControl(page);
+  const answerWith = (reply) => page.context().route('**/opportunities', (route) => route.fulfill(reply), { times: 1 });
+
+  await answerWith({ contentType: 'text/html', body: '<h1>The next release</h1>' });
+  expect((await page.reload()).fromServiceWorker()).toBe(true);
+  await expect(heading(page, 'The next release')).toBeVisible();
+
+  await answerWith({ status: 502, body: 'Bad gateway' });
+  expect((await page.reload()).status()).toBe(200);
+  await expect(heading(page, 'Opportunities')).toBeVisible();
+
+  for (const path of ['/api/trades', '/health', '/whats-on', '/e/1', '/jobs/1', '/@name', '/tickets/1']) {
+    expect((await page.goto(path)).fromServiceWorker(), path).toBe(false);
+  }
+});
