@@ -3,6 +3,7 @@ import { terms } from '@coulisses/contract/legal/terms';
 import { setLanguage } from '@coulisses/contract/sessions';
 import { mdiFileDocumentOutline, mdiLogout, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
 import { signOut } from '@/platform/session/session';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t(words.settings)}>
       <Body>
+        <NotificationSettings />
         <LanguageSection />
         <Section title={t(phrases.account)}>
           <Text tone="muted">{email}</Text>

@@ -1,0 +1,50 @@
+import { registerDevice, unregisterDevice } from '@coulisses/contract/notifications';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { call } from '@/platform/api/client';
+import { useIsOnline } from '@/platform/connectivity';
+import { clearPushes, onPushTap, readPushDevice, setIconBadge } from '@/platform/native/push';
+import { useSession } from '@/platform/session/session';
+import { usePushPermission } from './push-permission';
+
+/** Ties this phone's pushes to whoever is signed in. The app works the same when any of it fails. */
+export function usePush(unreadCount: number | undefined): void {
+  const session = useSession();
+  useDeviceRegistration();
+
+  useEffect(() => {
+    if (unreadCount !== undefined) void Promise.allSettled([setIconBadge(unreadCount)]);
+  }, [unreadCount]);
+
+  useEffect(() => {
+    const stopListening = onPushTap(({ userId, path }) => userId === session?.accountId && router.navigate(path));
+    return () => {
+      stopListening();
+      if (session?.ended) void Promise.allSettled([setIconBadge(0), clearPushes()]);
+    };
+  }, [session]);
+}
+
+/** Tells the server when pushes are off too, so that it writes e-mails instead. */
+function useDeviceRegistration(): void {
+  const permission = usePushPermission();
+  const online = useIsOnline();
+  useEffect(() => {
+    if (!online || !permission || permission === 'unsupported') return;
+    let outdated = false;
+    async function tell(): Promise<void> {
+      const device = permission === 'granted' ? await readPushDevice() : undefined;
+      if (!outdated) await (device ? call(registerDevice, { body: device }) : call(unregisterDevice));
+      focus.remove();
+    }
+    // Until it succeeds, it is tried again whenever the app comes to the front.
+    const attempt = (): unknown => Promise.allSettled([tell()]);
+    const focus = AppState.addEventListener('change', (state) => state === 'active' && attempt());
+    attempt();
+    return () => {
+      outdated = true;
+      focus.remove();
+    };
+  }, [permission, online]);
+}
