@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { changeNotificationSettings, registerDevice } from '@coulisses/contract/notifications';
 import { test as base } from 'vitest';
 import { sendApiUrl } from '../../node_modules/expo-server-sdk/build/ExpoClientValues.js';
 import { startWorld } from './world.ts';
@@ -19,13 +17,3 @@ export const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's needs from this pattern
   world: async ({}, use) => use(await startPushWorld()),
 });
-
-export const newToken = () => `ExponentPushToken[${randomUUID()}]`;
-
-/** Registers a phone for the person's session, and gives its token. */
-export async function carryPhone(person, token = newToken()) {
-  await person.call(registerDevice, { body: { token, platform: 'ios' } });
-  return token;
-}
-
-export const choose = (person, settings) => person.call(changeNotificationSettings, { body: settings });

@@ -6,7 +6,8 @@ import { expect } from 'vitest';
 import { refusal } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity } from '../../../test/cast.ts';
 import { copyMember } from '../../../test/crowd.ts';
-import { carryPhone, test } from '../../../test/push.ts';
+import { carryPhone } from '../../../test/phones.ts';
+import { test } from '../../../test/push.ts';
 import { day, hour, minute, second } from '../../platform/clock.ts';
 
 /** An applicant with a phone. Each call of `decide` changes their application's status. */

@@ -8,11 +8,11 @@ import { fromJson } from '../../platform/db/json.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
 import { spend } from '../../platform/limits.ts';
 import type { Outcome, Push } from '../../platform/push/gateway.ts';
+import { unreadConversations } from '../messages/queries.ts';
 import { sendPushJob, settlePush } from '../notifications/push-queue.ts';
 import { countUnreadNotifications } from '../notifications/queries.ts';
 import type { PushRow } from '../notifications/tables.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { unreadConversations } from './unread.ts';
 
 /** Expo takes 600 a second. Announcements have a share of their own, so that a message never queues behind one. */
 const pushesPerSecond = { announcement: 400, personal: 200 };

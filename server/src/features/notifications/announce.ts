@@ -6,7 +6,7 @@ import { visibleTo } from '../visibility/visible-to.ts';
 import { type Notice, notify } from './notify.ts';
 
 /** How many members one transaction looks at, followers of the field or not. On SQLite, requests wait while it runs. */
-const membersPerBatch = 200;
+const membersPerBatch = 100;
 
 /** Tells the people who follow its field, from the queue. Call it once, when the opportunity first opens. */
 export async function announceOpportunity(tx: Transaction, opportunityId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Tables, Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
+import { sendFrame } from '../sockets/send-frame.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { queuePushes } from './push-queue.ts';
 import { startReminders } from './reminders.ts';
@@ -40,6 +41,7 @@ export async function notify(tx: Transaction, userIds: string[], notice: Notice)
       .map(({ id }) => ({ ...news, id: newId(tx.now), userId: id, read: 0 as const, createdAt: tx.now }));
     await tx.db.insertInto('notifications').values(rows).execute();
   }
+  sendFrame(tx, idsOf(recipients), { type: 'notification' });
   await reachOut(tx, recipients, notice);
 }
 

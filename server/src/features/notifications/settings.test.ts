@@ -11,7 +11,8 @@ import { expect } from 'vitest';
 import { refusal } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity } from '../../../test/cast.ts';
 import { join } from '../../../test/memberships.ts';
-import { carryPhone, choose, test } from '../../../test/push.ts';
+import { carryPhone, choose } from '../../../test/phones.ts';
+import { test } from '../../../test/push.ts';
 
 const allOn = { message: true, bravo: true, follower: true, application: true, opportunity: true, email: true };
 

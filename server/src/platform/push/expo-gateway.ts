@@ -54,6 +54,8 @@ function messageOf({ token, title, body, data, badge, urgent }: Push): ExpoPushM
     body: shortened(body, bodyBytes),
     data,
     badge,
+    // The app makes this Android channel before it asks for a token.
+    channelId: 'default',
     ...(urgent && { priority: 'high', sound: 'default' }),
   };
 }

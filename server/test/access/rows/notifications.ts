@@ -7,7 +7,7 @@ import {
   registerDevice,
   unregisterDevice,
 } from '@coulisses/contract/notifications';
-import { newToken } from '../../push.ts';
+import { newToken } from '../../phones.ts';
 import { members } from '../callers.ts';
 
 export const rows = [

@@ -1,7 +1,7 @@
 import { setApplicationStatus } from '@coulisses/contract/applications';
 import { replaceOpportunity } from '@coulisses/contract/opportunities';
 import { applyTo, opportunityInput, publishOpportunity } from '../../cast.ts';
-import { carryPhone, choose } from '../../push.ts';
+import { carryPhone, choose } from '../../phones.ts';
 
 /** One notification that names the person, and one to them whose marker is nowhere else. */
 export async function leave(scene) {
