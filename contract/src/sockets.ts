@@ -15,7 +15,7 @@ export const createSocketTicket = endpoint({
 });
 
 const roomPrefix = 'conv:';
-export const roomOf = (conversationId: string): string => roomPrefix + conversationId;
+export const roomOf = (conversationId: string): `conv:${string}` => `${roomPrefix}${conversationId}`;
 export const conversationIdOf = (room: string): string => room.slice(roomPrefix.length);
 
 const room = z.templateLiteral([roomPrefix, id]);
