@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Refused } from '@/platform/api/api-error';
-import { readUnsent, type Unsent, type UnsentStorage } from './unsent';
+import type { UnsentStorage } from '@/platform/session/account-storage';
+import { readUnsent, type Unsent } from './unsent';
 
 const maxFailures = 3;
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { UnsentStorage } from '@/platform/session/account-storage';
 
 /** The stored format. A later release must go on reading every version, since people's text waits in it. */
 const stored = z.object({
@@ -15,13 +16,6 @@ const stored = z.object({
 });
 
 export type Unsent = z.infer<typeof stored>;
-
-/** One entry for each message, so that two browser tabs cannot overwrite each other's. */
-export interface UnsentStorage {
-  values(): Promise<string[]>;
-  set(id: string, value: string): Promise<void>;
-  remove(id: string): Promise<void>;
-}
 
 /** An entry that this release cannot read is left where it is. */
 export async function readUnsent(storage: UnsentStorage): Promise<Unsent[]> {

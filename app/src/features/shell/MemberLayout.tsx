@@ -2,12 +2,24 @@ import { Stack, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatProvider } from '@/features/messages/ChatProvider';
 import { useInAppAlerts } from '@/features/notifications/use-in-app-alerts';
+import { SocketProvider } from '@/platform/socket/SocketProvider';
 import { useIsWide } from '@/ui/theme';
 import { NavBar } from './NavBar';
 
-/** The tab bar stays under every screen, except those in `(focus)`, which pin a bar of their own there. */
 export function MemberLayout(): ReactNode {
+  return (
+    <SocketProvider>
+      <ChatProvider>
+        <Frame />
+      </ChatProvider>
+    </SocketProvider>
+  );
+}
+
+/** The tab bar stays under every screen, except those in `(focus)`, which pin a bar of their own there. */
+function Frame(): ReactNode {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide;

@@ -4,6 +4,7 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadMessages } from '@/features/messages/hooks';
 import { useTranslate } from '@/platform/language';
 import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
@@ -44,6 +45,7 @@ export function NavBar({ rail }: { rail?: boolean }): ReactNode {
   const t = useTranslate();
   const { top, bottom } = useSafeAreaInsets();
   const current = useCurrentTab();
+  const unread: Record<string, number | undefined> = { '/messages': useUnreadMessages() };
   return (
     <View
       role="navigation"
@@ -56,7 +58,7 @@ export function NavBar({ rail }: { rail?: boolean }): ReactNode {
         </Text>
       )}
       {tabs.map((tab) => (
-        <TabLink key={tab.href} tab={tab} current={tab.href === current} rail={rail} />
+        <TabLink key={tab.href} tab={tab} current={tab.href === current} rail={rail} unread={unread[tab.href]} />
       ))}
     </View>
   );

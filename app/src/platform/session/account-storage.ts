@@ -6,6 +6,14 @@ export interface AccountStorage {
   removeItem(name: string): Promise<void>;
 }
 
+/** One entry for each message, so that two browser tabs cannot overwrite each other's. */
+export interface UnsentStorage {
+  values(): Promise<string[]>;
+  set(id: string, value: string): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+const unsentPrefixOf = (accountId: string): string => `unsent/${accountId}/`;
 const prefixOf = (accountId: string): string => `account/${accountId}/`;
 
 /** What the device keeps for one account. A write that arrives after the session has ended is dropped. */
@@ -18,7 +26,24 @@ export function accountStorage(session: { accountId: string; ended: boolean }): 
   };
 }
 
+/** Like `accountStorage`, for messages not yet sent. These outlive a forced sign-out, for that account alone. */
+export function unsentStorage(session: { accountId: string; ended: boolean }): UnsentStorage {
+  const prefix = unsentPrefixOf(session.accountId);
+  return {
+    values: async () => (await AsyncStorage.multiGet(await keysUnder(prefix))).flatMap(([, value]) => value ?? []),
+    set: async (id, value) => (session.ended ? undefined : AsyncStorage.setItem(prefix + id, value)),
+    remove: (id) => AsyncStorage.removeItem(prefix + id),
+  };
+}
+
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 export async function clearAccountStorage(accountId: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(accountId))));
+  await AsyncStorage.multiRemove(await keysUnder(prefixOf(accountId)));
+}
+
+export async function clearUnsentStorage(accountId: string): Promise<void> {
+  await AsyncStorage.multiRemove(await keysUnder(unsentPrefixOf(accountId)));
 }

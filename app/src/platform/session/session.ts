@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { isRefusal } from '../api/api-error';
 import { createHttp, send } from '../api/http';
 import { readRefreshToken, saveRefreshToken, useCookie } from '../native/token-vault';
-import { clearAccountStorage } from './account-storage';
+import { clearAccountStorage, clearUnsentStorage } from './account-storage';
 
 const accountKey = 'account';
 const owedSignOutKey = 'owedSignOut';
@@ -82,9 +82,12 @@ export async function signIn({ accountId, accessToken, refreshToken }: Tokens): 
   useStore.setState({ session: new Session(accountId, accessToken) });
 }
 
+/** The person's own choice, so unsent messages go too: `useSignOut` warns about them first. */
 export async function signOut(): Promise<void> {
+  const session = currentSession();
   await AsyncStorage.setItem(owedSignOutKey, 'yes');
-  await forget(currentSession());
+  await forget(session);
+  await clearUnsentStorage(session.accountId);
   await revoke();
 }
 

@@ -13,14 +13,14 @@ export const messagesData: PersonalData = {
       ['secondId', 'firstId'],
     ] as const) {
       const leaving = db.updateTable('conversations').set(own, null).where(own, '=', userId);
-      left.push(await leaving.returning(['id', 'lastSeq', `${other} as readerId`]).execute());
+      left.push(await leaving.returning(['id', `${other} as readerId`]).execute());
     }
-    const pointless = [];
-    for (const { id, lastSeq, readerId } of left.flat()) {
-      if (!readerId || lastSeq === 0) pointless.push(id);
+    const deserted = [];
+    for (const { id, readerId } of left.flat()) {
       if (readerId) sendFrame(tx, [readerId], { type: 'conversation', conversationId: id });
+      else deserted.push(id);
     }
-    await db.deleteFrom('conversations').where('id', 'in', pointless).execute();
+    await db.deleteFrom('conversations').where('id', 'in', deserted).execute();
     await db.updateTable('messages').set({ senderId: null }).where('senderId', '=', userId).execute();
   },
 

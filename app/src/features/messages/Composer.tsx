@@ -1,0 +1,122 @@
+import { issueMessages } from '@coulisses/contract/core/problem';
+import { maxMessageLength, sendMessage } from '@coulisses/contract/messages';
+import { textLength } from '@coulisses/contract/rules/text-length';
+import { mdiArrowUp } from '@mdi/js';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { useLanguage, useTranslate } from '@/platform/language';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { ErrorText } from '@/ui/states';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { themedStyles, touchTarget, typography, useColors, useIsWide } from '@/ui/theme';
+import { useChat } from './ChatProvider';
+import { messagePhrases } from './phrases';
+import { useMessageDraft } from './use-message-draft';
+
+const phrases = {
+  placeholder: { en: 'Write a message', fr: 'Votre message' },
+  send: { en: 'Send', fr: 'Envoyer' },
+  unsaved: {
+    en: 'This device could not save the message. Free some space and try again.',
+    fr: 'L’appareil n’a pas pu enregistrer le message. Libérez de l’espace et réessayez.',
+  },
+};
+
+const inBrowser = Platform.OS === 'web';
+/** A phone's text box grows with its text by itself. */
+const growing = inBrowser && ({ fieldSizing: 'content' } as TextStyle);
+
+export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  const language = useLanguage();
+  const { muted } = useColors();
+  const atDesk = useIsWide() && inBrowser;
+  const { outbox } = useChat();
+  const [text, setText] = useMessageDraft(conversationId);
+  const [error, setError] = useState<string>();
+  const saving = useRef(false);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const blank = text.trim() === '';
+  const length = text.length > maxMessageLength * 0.8 ? textLength(text) : 0;
+
+  async function send(): Promise<void> {
+    if (blank || saving.current) return;
+    const checked = sendMessage.body.shape.text.safeParse(text, { error: issueMessages(language) });
+    setError(checked.error?.issues[0]?.message);
+    if (!checked.success) return;
+    saving.current = true;
+    input.current?.focus();
+    try {
+      await outbox.add(conversationId, checked.data);
+      // What was typed while it was being saved stays.
+      setText((now) => (now.startsWith(text) ? now.slice(text.length) : now));
+    } catch {
+      setError(t(phrases.unsaved));
+    }
+    saving.current = false;
+  }
+
+  const sendOnEnter: TextInputProps['onKeyPress'] = (event) => {
+    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    void send();
+  };
+
+  return (
+    <>
+      <ErrorText message={error} />
+      {length > maxMessageLength * 0.8 && (
+        <Text kind="small" tone={length > maxMessageLength ? 'accent' : 'muted'}>
+          {`${length} / ${maxMessageLength}`}
+        </Text>
+      )}
+      <Row style={{ alignItems: 'flex-end' }}>
+        <TextInput
+          ref={input}
+          multiline
+          value={text}
+          onChangeText={setText}
+          onKeyPress={atDesk ? sendOnEnter : undefined}
+          aria-label={t(messagePhrases.message)}
+          aria-invalid={Boolean(error)}
+          placeholder={t(phrases.placeholder)}
+          placeholderTextColor={muted}
+          style={[styles.input, growing]}
+        />
+        <Tappable aria-label={t(phrases.send)} disabled={blank} onPress={send} style={styles.send}>
+          <Icon path={mdiArrowUp} tone="onAccent" />
+        </Tappable>
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    ...typography.body,
+    // Under 16, Safari zooms in on the box.
+    fontSize: 16,
+    flex: 1,
+    minHeight: touchTarget,
+    maxHeight: 154,
+    paddingVertical: 10,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: touchTarget / 2,
+    borderColor: colors.muted,
+    color: colors.ink,
+    backgroundColor: colors.surface,
+  },
+  send: {
+    width: touchTarget,
+    height: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: touchTarget / 2,
+    backgroundColor: colors.accent,
+  },
+}));

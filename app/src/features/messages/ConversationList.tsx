@@ -1,0 +1,57 @@
+import { getConversation, listConversations } from '@coulisses/contract/messages';
+import { mdiMessageOutline } from '@mdi/js';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { itemsOf, usePages, useRead } from '@/platform/api/hooks';
+import { useTranslate } from '@/platform/language';
+import { Column, Hairline } from '@/ui/layout';
+import { PagedList } from '@/ui/PagedList';
+import { ConversationRow, type RowChoice } from './ConversationRow';
+import { usePolling, useUnsent } from './hooks';
+
+const phrases = {
+  none: { en: 'No conversations yet', fr: 'Aucune conversation pour l’instant' },
+  how: {
+    en: 'Write to someone from their profile, or to an organisation from its page.',
+    fr: 'Écrivez à une personne depuis son profil, ou à une structure depuis sa page.',
+  },
+  find: { en: 'Search for people', fr: 'Chercher des profils' },
+};
+
+export function ConversationList(choice: RowChoice): ReactNode {
+  const t = useTranslate();
+  const pages = usePages(listConversations, usePolling());
+  const listed = new Set(itemsOf(pages.data).map(({ id }) => id));
+  const unlisted = new Set(useUnsent().flatMap(({ conversationId: id }) => (listed.has(id) ? [] : id)));
+  return (
+    <PagedList
+      pages={pages}
+      header={
+        <Column>
+          {[...unlisted].map((id) => (
+            <UnlistedRow key={id} id={id} {...choice} />
+          ))}
+        </Column>
+      }
+      renderItem={(conversation) => <ConversationRow conversation={conversation} {...choice} />}
+      empty={{
+        icon: mdiMessageOutline,
+        title: t(phrases.none),
+        text: t(phrases.how),
+        action: { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
+      }}
+    />
+  );
+}
+
+/** The server lists no conversation before its first message, which may be the one waiting on this device. */
+function UnlistedRow({ id, ...choice }: RowChoice & { id: string }): ReactNode {
+  const conversation = useRead(getConversation, { params: { id } }).data;
+  if (!conversation) return null;
+  return (
+    <>
+      <ConversationRow conversation={conversation} {...choice} />
+      <Hairline inset />
+    </>
+  );
+}

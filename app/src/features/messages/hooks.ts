@@ -1,0 +1,62 @@
+import type { Page } from '@coulisses/contract/core/endpoint';
+import { type Conversation, countUnreadMessages, listConversations } from '@coulisses/contract/messages';
+import {
+  focusManager,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { itemsOf, useRead } from '@/platform/api/hooks';
+import { useIsOnline } from '@/platform/connectivity';
+import { useSocketIsOpen } from '@/platform/socket/SocketProvider';
+import { useChat } from './ChatProvider';
+import { gapFreeSeq, type Thread } from './thread';
+import type { Unsent } from './unsent';
+
+/** With the socket open, a slow poll remains for a fetch that failed or an event that died with its server. */
+export function usePolling(withoutSocketMs: number = 10_000): { refetchInterval: number } {
+  return { refetchInterval: useSocketIsOpen() ? 60_000 : withoutSocketMs };
+}
+
+export function useUnreadMessages(): number | undefined {
+  return useRead(countUnreadMessages, usePolling()).data?.count;
+}
+
+/** Of one conversation, or of all. */
+export function useUnsent(conversationId?: string): Unsent[] {
+  const all = useStore(useChat().outbox.state, ({ unsent }) => unsent);
+  return useMemo(
+    () => (conversationId ? all.filter((one) => one.conversationId === conversationId) : all),
+    [all, conversationId],
+  );
+}
+
+export function useThread(id: string): UseQueryResult<Thread> {
+  const chat = useChat();
+  const onTop = useIsFocused();
+  useEffect(() => (onTop ? chat.watch(id) : undefined), [chat, id, onTop]);
+  return useQuery({ ...chat.threadQuery(id), ...usePolling(3000), subscribed: onTop });
+}
+
+/** Only while someone can be looking. After a failure, the thread's next poll tries again. */
+export function useMarkRead({ id, readSeq }: Conversation, thread: UseQueryResult<Thread>): void {
+  const chat = useChat();
+  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const able = [inFront, useIsFocused(), useIsOnline()].every(Boolean);
+  const seq = gapFreeSeq(thread.data ?? []);
+  const { dataUpdatedAt } = thread;
+  useEffect(() => {
+    if (able && seq > readSeq) chat.markRead(id, seq).catch(() => undefined);
+  }, [chat, id, able, seq, readSeq, dataUpdatedAt]);
+}
+
+/** What the cached list holds, which lets a conversation open offline for the first time. */
+export function listedConversations(cache: QueryClient): Conversation[] {
+  return cache
+    .getQueriesData<InfiniteData<Page<Conversation>>>({ queryKey: [listConversations.path] })
+    .flatMap(([, pages]) => itemsOf(pages));
+}
