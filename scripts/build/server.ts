@@ -8,7 +8,11 @@ export async function buildServer(outdir: string): Promise<void> {
   rmSync(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: { cli: 'server/src/cli.ts', 'seed-demo': 'server/src/demo/seed.ts' },
+    entryPoints: {
+      cli: 'server/src/cli.ts',
+      'seed-demo': 'server/src/demo/seed.ts',
+      'printer-thread': 'server/src/features/orders/mail/printer-thread.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

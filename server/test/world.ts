@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { test as base, onTestFailed, onTestFinished } from 'vitest';
+import { test as base, expect, onTestFailed, onTestFinished } from 'vitest';
 import { startServer } from '../src/main.ts';
 import { readConfig } from '../src/platform/config.ts';
 import { createCast } from './cast.ts';
@@ -30,13 +30,15 @@ export async function emptyStorage() {
 }
 
 /** A real server on a real database, stopped when the test ends. Its clock stands still, and jobs run only when asked. */
-export async function startWorld(settings = {}) {
+export async function startWorld(settings = {}, { stripePort } = {}) {
   const env = { PORT: '0', LOG_LEVEL: 'info', ...(settings.DATA_DIR ? {} : await emptyStorage()), ...settings };
   let time = Date.parse('2027-01-15T10:00:00Z');
   const now = () => time;
   const output = [];
   const server = await startServer(readConfig(env, { local: !env.PUBLIC_URL }), {
     clock: now,
+    // A production world with Stripe's keys must never reach the real service.
+    stripePort: stripePort ?? (() => expect.unreachable('Start a stand-in with `startSellingWorld`')),
     output: { write: (line) => output.push(line) },
   });
   onTestFinished(server.stop);
@@ -54,6 +56,7 @@ export async function startWorld(settings = {}) {
     url: server.url,
     settings: env,
     services: server.services,
+    stripe: server.standIn,
     output,
     mailTo,
     now,

@@ -2,6 +2,8 @@ import { integer, optional, primaryId, reference, type Schema, text } from '../p
 
 export function events(schema: Schema): void {
   runsAndDates(schema);
+  orders(schema);
+  door(schema);
 }
 
 function runsAndDates(schema: Schema): void {
@@ -52,4 +54,93 @@ function runsAndDates(schema: Schema): void {
     { primaryKey: ['eventId', 'reference'] },
   );
   schema.table('sellers', { id: primaryId, accountId: text, canCharge: integer }, { unique: [['accountId']] });
+}
+
+function orders(schema: Schema): void {
+  schema.table(
+    'orders',
+    {
+      id: primaryId,
+      eventId: reference('events'),
+      channel: text,
+      status: text,
+      name: text,
+      email: text,
+      searchKey: text,
+      language: text,
+      lines: text,
+      places: integer,
+      total: integer,
+      dueAtDoor: integer,
+      currency: text,
+      network: optional(text),
+      releaseAt: optional(integer),
+      accountId: optional(text),
+      checkoutId: optional(text),
+      checkoutUrl: optional(text),
+      disowned: integer,
+      createdAt: integer,
+    },
+    {
+      indexes: [
+        ['eventId', 'id'],
+        ['email', 'eventId'],
+      ],
+    },
+  );
+  schema.raw(
+    `create index "orders_held_by_network" on "orders" ("eventId", "network", "places") where "network" is not null`,
+  );
+  schema.raw(`create index "orders_held" on "orders" ("releaseAt") where "releaseAt" is not null`);
+  schema.raw(`create index "orders_lapsed" on "orders" ("createdAt") where "status" = 'lapsed'`);
+  schema.table(
+    'tickets',
+    {
+      id: primaryId,
+      orderId: reference('orders', 'cascade'),
+      eventId: text,
+      serial: integer,
+      code: text,
+      category: text,
+      price: integer,
+      payAtDoor: integer,
+    },
+    { unique: [['code'], ['eventId', 'serial']], indexes: [['orderId']] },
+  );
+  schema.table(
+    'payments',
+    {
+      id: primaryId,
+      orderId: reference('orders', 'cascade'),
+      accountId: text,
+      chargeId: text,
+      amount: integer,
+      currency: text,
+      boughtPlaces: integer,
+      refund: optional(text),
+      failedRefunds: integer,
+      createdAt: integer,
+    },
+    { unique: [['chargeId']], indexes: [['orderId']] },
+  );
+  schema.table(
+    'waitingList',
+    { id: primaryId, eventId: reference('events'), email: text, language: text, calledAt: optional(integer) },
+    { unique: [['email', 'eventId']], indexes: [['eventId', 'id']] },
+  );
+}
+
+function door(schema: Schema): void {
+  schema.table(
+    'admissions',
+    { ticketId: reference('tickets'), scanId: text, outcome: text, at: integer },
+    { primaryKey: ['ticketId', 'scanId'] },
+  );
+  schema.raw(`create unique index "admissions_once" on "admissions" ("ticketId") where "outcome" = 'admitted'`);
+  // No reference to the date, which a lower feature deletes: these rows are swept instead.
+  schema.table(
+    'doorKeepers',
+    { eventId: text, userId: reference('users') },
+    { primaryKey: ['eventId', 'userId'], indexes: [['userId']] },
+  );
 }

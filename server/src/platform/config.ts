@@ -28,6 +28,11 @@ const settings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().includes('@').optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_/, 'expected a key that begins with sk_ or rk_')
+    .optional(),
+  STRIPE_WEBHOOK_SECRET: z.string().startsWith('whsec_', 'expected a secret that begins with whsec_').optional(),
   SECRET_KEY: z.string().min(32).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -51,6 +56,8 @@ export interface Config {
   smtpUrl: string | undefined;
   mailFrom: string;
   expoAccessToken: string | undefined;
+  /** Never set on a local server, whose payments are tests. */
+  stripe: { secretKey: string; webhookSecret: string } | undefined;
   secretKey: string | undefined;
   logLevel: string;
 }
@@ -82,6 +89,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, { local = false, lan 
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Coulisses <coulisses@localhost>',
     expoAccessToken: env.EXPO_ACCESS_TOKEN,
+    stripe: local ? undefined : stripeKeys(env),
     secretKey: env.SECRET_KEY,
     logLevel: env.LOG_LEVEL ?? (local ? 'warn' : 'info'),
   };
@@ -92,6 +100,14 @@ function checkProduction(env: Record<string, unknown>): void {
   if (missing.length === 0) return;
   const lines = missing.map(([name, meaning]) => `  ${name}: ${meaning}`);
   throw new SetupError(['Production needs these settings:', ...lines].join('\n'));
+}
+
+function stripeKeys(env: z.infer<typeof settings>): Config['stripe'] {
+  const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = env;
+  if (secretKey && webhookSecret) return { secretKey, webhookSecret };
+  if (secretKey || webhookSecret)
+    throw new SetupError('Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither.');
+  return undefined;
 }
 
 function lanAddress(): string {

@@ -4,6 +4,7 @@ import type { Database } from './db/database.ts';
 import type { FileStore } from './files/file-store.ts';
 import type { Keys } from './keys.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { Payments } from './payments/payments.ts';
 import type { PushGateway } from './push/gateway.ts';
 
 /** What routes and jobs reach the outside through. `main.ts` builds it. */
@@ -14,5 +15,7 @@ export interface Services {
   keys: Keys;
   mailer: Mailer;
   push: PushGateway;
+  /** Missing on a production server without Stripe's keys. */
+  payments: Payments | undefined;
   files: FileStore;
 }

@@ -1,4 +1,5 @@
 import { notAllowed, notFound } from '@coulisses/contract/core/problem';
+import { day } from '../../platform/clock.ts';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -47,6 +48,16 @@ export async function lockManagedEvent(tx: Transaction, viewer: Viewer, id: stri
   const event = await lockVisibleEvent(tx, id);
   if (!(await isAdmin(tx, viewer, event.run.orgId))) throw new Refusal(notAllowed);
   return event;
+}
+
+/** Long enough after the end for a door that was offline to report. */
+export const doorStaysOpenMs = day;
+
+/** Whether the viewer is a volunteer at this date's door. */
+export async function keepsDoor({ db, now }: Reading, viewer: Viewer, event: EventRow): Promise<boolean> {
+  if (now >= event.endsAt + doorStaysOpenMs) return false;
+  const keeper = db.selectFrom('doorKeepers').select('userId').where('eventId', '=', event.id);
+  return (await keeper.where('userId', '=', viewer.id).executeTakeFirst()) !== undefined;
 }
 
 export interface LockedRun {

@@ -9,7 +9,7 @@ import { isAdmin } from '../organisations/access.ts';
 import { inOrder, projectsById } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { standingDate, standingRun } from './access.ts';
+import { keepsDoor, standingDate, standingRun } from './access.ts';
 import { byStart } from './by-start.ts';
 import { cardsByDate, cardsByRun, datesOf, shapeDate } from './cards.ts';
 import type { EventWithRun } from './tables.ts';
@@ -81,14 +81,16 @@ export async function loadEvent(
   read: Reading,
   origin: string,
   viewer: Viewer | undefined,
-  { id, run }: EventWithRun,
+  event: EventWithRun,
 ): Promise<EventDetail> {
-  const [card, dates, images, projects, viewerIsAdmin] = await Promise.all([
+  const { id, run } = event;
+  const [card, dates, images, projects, viewerIsAdmin, isDoorKeeper] = await Promise.all([
     loadCard(read, origin, id),
     datesOf(read, [run.id]),
     attachmentsByHolder(read, run.imageId ? [run.id] : []),
     projectsById(read, viewer, run.projectId ? [run.projectId] : []),
     viewer ? isAdmin(read, viewer, run.orgId) : false,
+    viewer ? keepsDoor(read, viewer, event) : false,
   ]);
   return {
     ...card,
@@ -100,6 +102,6 @@ export async function loadEvent(
     ticketTypes: fromJson(run.ticketTypes),
     dates: dates.map((date) => shapeDate(date, run, read.now)),
     viewerIsAdmin,
-    viewerKeepsDoor: viewerIsAdmin,
+    viewerKeepsDoor: run.boxOffice === 'website' && (viewerIsAdmin || isDoorKeeper),
   };
 }

@@ -1,15 +1,12 @@
 import { fillPath } from '@coulisses/contract/core/endpoint';
 import {
-  cancelEvent,
   createEvent,
-  deleteEvent,
   type EventDetail,
   getEvent,
   getReportKey,
   listEvents,
   listManagedEvents,
   renewReportKey,
-  replaceEvent,
   reportBooking,
   setPlacesRemaining,
 } from '@coulisses/contract/events';
@@ -18,7 +15,8 @@ import { managedOrganisation, representedOrganisation } from '../organisations/a
 import { lockManagedEvent, lockManagedRun, lockVisibleEvent, managedEvent, visibleEvent } from './access.ts';
 import { checkSignature, correctPlaces, recordReport, reportKeyOf, retireReportKey } from './outside-sales.ts';
 import { loadEvent, managedEvents, whatsOn } from './queries.ts';
-import { addRun, cancelDate, removeDate, rewriteRun } from './save-run.ts';
+import { addRun } from './save-run.ts';
+import { checkCanCharge } from './sellers.ts';
 
 type Showing = Pick<Call<typeof getEvent>, 'read' | 'viewer' | 'services'>;
 
@@ -46,28 +44,14 @@ export const routes: Route[] = [
   route(getEvent, (call) => showEvent(call, call.params.id)),
 
   route(createEvent, async (call) => {
-    const { body, viewer, create } = call;
-    const id = await create(async (tx) =>
-      addRun(tx, viewer, await representedOrganisation(tx, viewer, body.orgId), body),
-    );
+    const { body, viewer, create, services } = call;
+    const id = await create(async (tx) => {
+      const organisation = await representedOrganisation(tx, viewer, body.orgId);
+      await checkCanCharge(tx, services, organisation.id, body);
+      return addRun(tx, viewer, organisation, body);
+    });
     return showEvent(call, id);
   }),
-
-  route(replaceEvent, async (call) => {
-    const { params, body, viewer, write } = call;
-    await write(async (tx) => rewriteRun(tx, viewer, await lockManagedRun(tx, viewer, params.id), body));
-    return showEvent(call, params.id);
-  }),
-
-  route(cancelEvent, async (call) => {
-    const { params, viewer, write } = call;
-    await write(async (tx) => cancelDate(tx, await lockManagedRun(tx, viewer, params.id)));
-    return showEvent(call, params.id);
-  }),
-
-  route(deleteEvent, ({ params, viewer, write }) =>
-    write(async (tx) => removeDate(tx, await lockManagedRun(tx, viewer, params.id))),
-  ),
 
   route(setPlacesRemaining, async (call) => {
     const { params, body, viewer, write } = call;

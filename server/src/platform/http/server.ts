@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { minute } from '../clock.ts';
 import type { Feature } from '../feature.ts';
 import { unguessableId } from '../ids.ts';
+import { serveFonts } from '../pages/fonts.ts';
 import type { Services } from '../services.ts';
 import { serveApiDocs } from './api-docs.ts';
 import { answerError } from './errors.ts';
@@ -61,6 +62,7 @@ export async function createHttpServer(services: Services, gate: Gate, features:
     features.flatMap((feature) => feature.routes ?? []),
   );
   for (const { mount } of features) if (mount) await server.register(async (scope) => mount(scope, services));
+  serveFonts(server);
   await serveWebApp(server);
   return server;
 }

@@ -55,12 +55,14 @@ type SmtpError = Error & { code?: string; responseCode?: number; command?: strin
 
 /** A 5xx is final only when it is about this mail. One about our login or our sender would refuse every mail. */
 function classify(error: SmtpError): Error {
-  const { code, responseCode = 0, command, message } = error;
+  const { code, responseCode = 0, command } = error;
+  // An answer to the content can quote it, code and link included, so only its status goes to the log.
+  const message = command === 'DATA' ? `The mail server answered ${responseCode} to the content` : error.message;
   const aboutThisMail = command === 'RCPT TO' || command === 'DATA';
   if (code === 'EAUTH' || responseCode === 530 || (responseCode >= 500 && !aboutThisMail)) {
     return new AwaitingOperator(`The mail server refuses SMTP_URL or MAIL_FROM: ${message}`);
   }
-  return responseCode >= 500 ? new PermanentFailure(message) : error;
+  return responseCode >= 500 ? new PermanentFailure(message) : new Error(message);
 }
 
 /** Stands in for a mail server: prints each mail and saves it in the data folder. */

@@ -10,12 +10,12 @@ declare module '../db/database.ts' {
   }
 }
 
-/** The mail leaves if, and only if, the transaction commits. */
-export async function queueMail(tx: Transaction, mail: Mail): Promise<void> {
-  const id = newId(tx.now);
+/** The mail leaves if, and only if, the transaction commits. A job that may run twice gives it the same `id` again. */
+export async function queueMail(tx: Transaction, mail: Mail, id: string = newId(tx.now)): Promise<void> {
   await tx.db
     .insertInto('outbox')
     .values({ id, recipient: mail.to, mail: toJson(mail) })
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   await enqueue(tx, deliverMail, id);
 }

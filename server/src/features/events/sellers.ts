@@ -1,0 +1,89 @@
+import { cardsUnavailable, type EventInput, sellerNotReady } from '@coulisses/contract/events';
+import type { SellerStatus } from '@coulisses/contract/orders';
+import { isPaidOnline } from '@coulisses/contract/rules/ticket-price';
+import type { Reading } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
+import { AwaitingOperator, type Job } from '../../platform/jobs/job.ts';
+import { type Payments, ProviderFailure } from '../../platform/payments/payments.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import type { Services } from '../../platform/services.ts';
+import { chosenCity } from '../cities/gazetteer.ts';
+import { visibleOrganisation } from '../organisations/access.ts';
+import type { SellerRow } from './tables.ts';
+
+export function providerOf({ payments }: Services): Payments {
+  if (!payments) throw new AwaitingOperator('Card payments are under way, and STRIPE_SECRET_KEY is not set.');
+  return payments;
+}
+
+export function sellerOf({ db }: Reading, orgId: string): Promise<SellerRow | undefined> {
+  return db.selectFrom('sellers').selectAll().where('id', '=', orgId).executeTakeFirst();
+}
+
+export async function sellerStatus(
+  read: Reading,
+  { config, payments }: Services,
+  orgId: string,
+): Promise<SellerStatus> {
+  if (config.mode === 'local') return 'test';
+  if (!payments) return 'unavailable';
+  const seller = await sellerOf(read, orgId);
+  if (!seller) return 'none';
+  return seller.canCharge ? 'ready' : 'incomplete';
+}
+
+export const takesCards = (status: SellerStatus): boolean => status === 'ready' || status === 'test';
+
+/** A sale by card cannot open before the organiser can be paid. */
+export async function checkCanCharge(
+  read: Reading,
+  services: Services,
+  orgId: string,
+  input: EventInput,
+): Promise<void> {
+  if (!input.ticketed || !input.ticketTypes.some(isPaidOnline)) return;
+  const status = await sellerStatus(read, services, orgId);
+  if (takesCards(status)) return;
+  throw new Refusal(status === 'unavailable' ? cardsUnavailable : sellerNotReady, { field: 'ticketTypes' });
+}
+
+/** The organisation's account at the provider, opened now if it has none. Of two opened at once, one stays empty. */
+export async function ensureSeller(services: Services, orgId: string): Promise<SellerRow> {
+  const read = services.database.read();
+  const known = await sellerOf(read, orgId);
+  if (known) return known;
+  const { name, cityId } = await visibleOrganisation(read, orgId);
+  const country = chosenCity(cityId).countryCode;
+  const account = await providerOf(services).openAccount(newId(read.now), { name, country });
+  return services.database.write(async (tx) => {
+    found(
+      await tx.db.selectFrom('organisations').select('id').where('id', '=', orgId).forKeyShare().executeTakeFirst(),
+    );
+    await tx.db
+      .insertInto('sellers')
+      .values({ id: orgId, accountId: account.id, canCharge: account.canCharge ? 1 : 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return found(await sellerOf(tx, orgId));
+  });
+}
+
+export const refreshSeller: Job<string> = {
+  name: 'refresh-seller',
+  async run(services, accountId) {
+    try {
+      const { canCharge } = await providerOf(services).readAccount(accountId);
+      await services.database.write(({ db }) =>
+        db
+          .updateTable('sellers')
+          .set({ canCharge: canCharge ? 1 : 0 })
+          .where('accountId', '=', accountId)
+          .execute(),
+      );
+    } catch (error) {
+      // The organiser has disconnected that account, and may now open another.
+      if (!(error instanceof ProviderFailure && error.refused)) throw error;
+      await services.database.write(({ db }) => db.deleteFrom('sellers').where('accountId', '=', accountId).execute());
+    }
+  },
+};

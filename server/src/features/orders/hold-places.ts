@@ -1,0 +1,89 @@
+import { tooManyRequests } from '@coulisses/contract/core/problem';
+import { eventCancelled } from '@coulisses/contract/events';
+import {
+  cardsPaused,
+  maxPlacesPerOrder,
+  notSoldHere,
+  type OrderInput,
+  salesEnded,
+  tooManyHolds,
+} from '@coulisses/contract/orders';
+import { sql } from 'kysely';
+import { hour } from '../../platform/clock.ts';
+import type { Transaction } from '../../platform/db/database.ts';
+import { type Limit, spend } from '../../platform/limits.ts';
+import { queueMail } from '../../platform/mail/outbox.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import type { Services } from '../../platform/services.ts';
+import { lockVisibleEvent } from '../events/access.ts';
+import { statusOf } from '../events/places.ts';
+import { sellerStatus, takesCards } from '../events/sellers.ts';
+import type { EventWithRun } from '../events/tables.ts';
+import { confirmationPath, lockOrder } from './access.ts';
+import { confirmationRequest } from './mail/letters.ts';
+import { chosenLines, confirmOrder, isOnHold, openOrder } from './order-status.ts';
+import type { OrderRow } from './tables.ts';
+
+const heldPerAddress = 2 * maxPlacesPerOrder;
+
+/** Half the hall, but enough for a class on one network to book a small one together. */
+const heldPerNetwork = (capacity: number | null): number => (capacity === null ? 400 : Math.max(40, capacity / 2));
+
+const mailsPerAddress: Limit = { name: 'booking-mails-per-address', max: 20, windowMs: hour };
+const mailsPerNetwork: Limit = { name: 'booking-mails-per-network', max: 1000, windowMs: hour };
+
+/** For whatever lets a visitor have mail sent to an address of their choice. */
+export async function spendMail(tx: Transaction, email: string, network: string): Promise<void> {
+  if ((await spend(tx, mailsPerNetwork, network)) < 0 || (await spend(tx, mailsPerAddress, email)) < 0) {
+    throw new Refusal(tooManyRequests);
+  }
+}
+
+export function checkOnSale(event: EventWithRun, now: number): void {
+  if (event.run.boxOffice !== 'website') throw new Refusal(notSoldHere);
+  const status = statusOf(event, now);
+  if (status !== 'upcoming') throw new Refusal(status === 'cancelled' ? eventCancelled : salesEnded);
+}
+
+interface Holding extends OrderInput {
+  eventId: string;
+  network: string;
+}
+
+/** Lock, count, write. The provider is first called later, when the buyer goes to pay. */
+export async function holdPlaces(tx: Transaction, services: Services, holding: Holding): Promise<string> {
+  const { keys, config } = services;
+  const { name, email } = holding;
+  const event = await lockVisibleEvent(tx, holding.eventId);
+  checkOnSale(event, tx.now);
+  const lines = chosenLines(event.run, holding.tickets);
+  const network = keys.hash('network', holding.network);
+  const order = await openOrder(tx, event, { channel: 'website', name, email, lines, network });
+  await checkHoldCaps(tx, event, order);
+  if (order.total === 0) {
+    await spendMail(tx, email, holding.network);
+    await queueMail(tx, confirmationRequest({ order, event }, config.publicUrl + confirmationPath(keys, order.id)));
+  } else if (!takesCards(await sellerStatus(tx, services, event.run.orgId))) {
+    throw new Refusal(cardsPaused, { field: 'tickets' });
+  }
+  return order.id;
+}
+
+async function checkHoldCaps({ db }: Transaction, event: EventWithRun, { email, network }: OrderRow): Promise<void> {
+  const places = db.selectFrom('orders').select(sql<number>`sum(places)`.as('sum')).where('eventId', '=', event.id);
+  const held = await db
+    .selectNoFrom([
+      places.where('email', '=', email).where('status', '=', 'held').as('byAddress'),
+      places.where('network', '=', network).as('byNetwork'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (Number(held.byAddress) > heldPerAddress || Number(held.byNetwork) > heldPerNetwork(event.capacity)) {
+    throw new Refusal(tooManyHolds);
+  }
+}
+
+/** For a reservation with nothing to pay online. It does nothing once the hold has run out. */
+export async function confirmReservation(tx: Transaction, reservation: OrderRow): Promise<void> {
+  const { order, event } = await lockOrder(tx, reservation);
+  if (order.total === 0 && isOnHold(order, tx.now) && event.cancelledAt === null) await confirmOrder(tx, order);
+}

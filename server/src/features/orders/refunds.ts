@@ -1,0 +1,114 @@
+import type { RefundStatus } from '@coulisses/contract/orders';
+import { hour } from '../../platform/clock.ts';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { enqueue, type Job } from '../../platform/jobs/job.ts';
+import { queueMail } from '../../platform/mail/outbox.ts';
+import { type Payments, ProviderFailure, type Refund } from '../../platform/payments/payments.ts';
+import { found } from '../../platform/refusal.ts';
+import { providerOf } from '../events/sellers.ts';
+import { type Booking, lockOrder, orderById } from './access.ts';
+import { type RefundReason, refundFailure, refundNotice } from './mail/letters.ts';
+import { releaseOrder } from './order-status.ts';
+import type { PaymentRow } from './tables.ts';
+
+/** Cancels a confirmed order, refunds it and tells its buyer. On any order, it retries the refunds that failed. */
+export async function cancelOrder(tx: Transaction, booking: Booking, reason: RefundReason): Promise<void> {
+  const { order } = booking;
+  const payments = await tx.db.selectFrom('payments').selectAll().where('orderId', '=', order.id).execute();
+  for (const { id, refund } of payments) if (refund === null || refund === 'failed') await startRefund(tx, id);
+  if (order.status !== 'confirmed') return;
+  await releaseOrder(tx, order);
+  const paid = payments.find(({ boughtPlaces }) => boughtPlaces);
+  if (order.email !== '') await queueMail(tx, refundNotice(booking, reason, paid));
+}
+
+export async function startRefund(tx: Transaction, paymentId: string): Promise<void> {
+  await tx.db.updateTable('payments').set({ refund: 'pending' }).where('id', '=', paymentId).execute();
+  await enqueue(tx, followRefund, paymentId);
+}
+
+const paymentById = ({ db }: Reading, id: string): Promise<PaymentRow | undefined> =>
+  db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst();
+
+interface Standing {
+  refund: RefundStatus | null;
+  failedRefunds: number;
+}
+
+/** Brings a payment and the provider into agreement: makes the refund that is due, or learns how one went. */
+export const followRefund: Job<string> = {
+  name: 'follow-refund',
+  async run(services, paymentId) {
+    const read = services.database.read();
+    const payment = await paymentById(read, paymentId);
+    if (!payment) return;
+    const standing = await standingAtProvider(providerOf(services), payment, read.now).catch((error) => {
+      if (!(error instanceof ProviderFailure && error.refused)) throw error;
+      services.log.warn({ err: error, paymentId }, 'refund refused');
+      return failed(payment);
+    });
+    await services.database.write((tx) => recordStanding(tx, payment, standing));
+  },
+  async giveUp(tx, paymentId) {
+    const payment = await paymentById(tx, paymentId);
+    if (payment) await recordStanding(tx, payment, failed(payment));
+  },
+};
+
+function failed({ refund, failedRefunds }: PaymentRow): Standing {
+  return { refund: refund === 'pending' ? 'failed' : refund, failedRefunds };
+}
+
+async function standingAtProvider(provider: Payments, payment: PaymentRow, now: number): Promise<Standing> {
+  const { accountId, chargeId } = payment;
+  const known = standingOf(payment, await provider.refundsOf(accountId, chargeId));
+  if (known) return known;
+  // A charge cannot be refunded beyond its amount, so a new key each hour is safe, and outlives a replayed 500.
+  const key = `refund-${payment.id}-${payment.failedRefunds}-${Math.floor(now / hour)}`;
+  let refusal: unknown;
+  await provider.refund(key, accountId, chargeId).catch((error) => {
+    refusal = error;
+  });
+  const made = standingOf(payment, await provider.refundsOf(accountId, chargeId));
+  if (made) return made;
+  throw refusal ?? new ProviderFailure('The refund is not listed yet', false);
+}
+
+/** Nothing when a refund is due and has yet to be made. */
+function standingOf(payment: PaymentRow, refunds: Refund[]): Standing | undefined {
+  const sum = (status: RefundStatus): number =>
+    refunds.reduce((all, refund) => all + (refund.status === status ? refund.amount : 0), 0);
+  const failedRefunds = refunds.filter(({ status }) => status === 'failed').length;
+  if (sum('done') >= payment.amount) return { refund: 'done', failedRefunds };
+  if (sum('done') + sum('pending') >= payment.amount) return { refund: 'pending', failedRefunds };
+  // A part refunded from the organiser's own dashboard leaves the tickets valid.
+  if (payment.refund === null) return { refund: null, failedRefunds };
+  const isDue = payment.refund === 'pending' && failedRefunds === payment.failedRefunds;
+  return isDue ? undefined : { refund: 'failed', failedRefunds };
+}
+
+async function recordStanding(tx: Transaction, seen: PaymentRow, standing: Standing): Promise<void> {
+  const booking = await lockOrder(tx, found(await orderById(tx, seen.orderId)));
+  const payment = found(await paymentById(tx, seen.id));
+  if (payment.refund !== seen.refund || payment.failedRefunds !== seen.failedRefunds) {
+    // It changed while the provider was being asked, so this answer may be stale.
+    return enqueue(tx, followRefund, payment.id);
+  }
+  await tx.db.updateTable('payments').set(standing).where('id', '=', payment.id).execute();
+  // In case its webhook is lost.
+  if (standing.refund === 'pending') await enqueue(tx, followRefund, payment.id, tx.now + 6 * hour);
+  if (standing.refund === 'failed' && payment.refund !== 'failed') await warnAdmins(tx, booking, payment);
+  const fromDashboard = payment.refund === null && standing.refund !== null;
+  if (fromDashboard && payment.boughtPlaces) await cancelOrder(tx, booking, 'orderCancelled');
+}
+
+async function warnAdmins(tx: Transaction, booking: Booking, payment: PaymentRow): Promise<void> {
+  const admins = await tx.db
+    .selectFrom('memberships')
+    .innerJoin('accounts', 'accounts.id', 'memberships.userId')
+    .select(['email', 'language'])
+    .where('orgId', '=', booking.event.run.orgId)
+    .where('role', '=', 'admin')
+    .execute();
+  for (const admin of admins) await queueMail(tx, refundFailure(booking, payment, admin));
+}

@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto';
+import type { Language } from '@coulisses/contract/core/language';
+import { palettes } from '@coulisses/contract/core/look';
+import type { FastifyReply } from 'fastify';
+import type { ComponentChildren } from 'preact';
+import { render } from 'preact-render-to-string';
+import { preloadedFonts } from './fonts.ts';
+import { baseStyles } from './styles.ts';
+
+export interface Stylesheet {
+  css: string;
+  policy: string;
+}
+
+/** The shared styles and some more, with the content security policy that allows them, and no script. */
+export function stylesheet(more = ''): Stylesheet {
+  const css = (baseStyles + more).replace(/\s*\n\s*/g, '');
+  const policy = [
+    "default-src 'none'",
+    `style-src 'sha256-${hash('sha256', css, 'base64')}'`,
+    "img-src 'self' data:",
+    "font-src 'self'",
+    // Browsers apply this to where a form's answer redirects, too.
+    "form-action 'self' https://checkout.stripe.com",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ];
+  return { css, policy: policy.join('; ') };
+}
+
+export interface PageFrame {
+  language: Language;
+  title: string;
+  /** A page is kept from search engines and caches unless it says so. */
+  isPublic?: boolean;
+  head?: ComponentChildren;
+  styles?: Stylesheet;
+}
+
+const plain = stylesheet();
+
+const { accent, background } = palettes.light;
+const icon = `data:image/svg+xml,${encodeURIComponent(
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="7" fill="${accent}"/><path d="M16 5 8 27h16z" fill="${background}"/></svg>`,
+)}`;
+
+export function sendPage(reply: FastifyReply, frame: PageFrame, body: ComponentChildren): FastifyReply {
+  const { language, title, isPublic, head, styles = plain } = frame;
+  const page = (
+    <html lang={language}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{`${title} · Coulisses`}</title>
+        {!isPublic && <meta name="robots" content="noindex" />}
+        <link rel="icon" href={icon} />
+        {preloadedFonts.map((href) => (
+          <link rel="preload" as="font" type="font/woff2" crossorigin="anonymous" href={href} />
+        ))}
+        <style dangerouslySetInnerHTML={{ __html: styles.css }} />
+        {head}
+      </head>
+      <body>{body}</body>
+    </html>
+  );
+  return reply
+    .type('text/html; charset=utf-8')
+    .headers({
+      'content-security-policy': styles.policy,
+      'content-language': language,
+      'cache-control': isPublic ? 'no-cache' : 'no-store',
+      vary: 'accept-language, cookie',
+    })
+    .send(`<!doctype html>${render(page)}`);
+}
