@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { itemsOf, type PagedResult } from '@/platform/api/hooks';
+import { itemsOf, type PagedResult, useRestart } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { Column, Hairline } from './layout';
+import { usePullToRefresh } from './use-pull-to-refresh';
 import { Empty, type EmptyProps, hasContent, Placeholder, ReloadFailure } from './states';
 import { useColors } from './theme';
 import { words } from './words';
@@ -32,18 +33,21 @@ export function PagedList<Item extends { id: string }>({
   const t = useTranslate();
   const { muted } = useColors();
   const [pulled, setPulled] = useState(false);
+  const restart = useRestart(pages);
   const shown = hasContent(pages);
   const loaded = pages.data;
   const items = useMemo(() => (shown ? itemsOf(loaded) : []), [shown, loaded]);
 
   function refresh(): void {
     setPulled(true);
-    void pages.refetch().finally(() => setPulled(false));
+    void restart().finally(() => setPulled(false));
   }
+  const pull = usePullToRefresh(refresh, pulled && !pages.isPaused);
 
   return (
-    <Column fill>
+    <Column fill {...pull.frame}>
       <ReloadFailure query={pages} />
+      {pull.indicator}
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
@@ -62,8 +66,7 @@ export function PagedList<Item extends { id: string }>({
           pages.hasNextPage && !pages.isPlaceholderData && pages.fetchNextPage({ cancelRefetch: false })
         }
         onEndReachedThreshold={1}
-        onRefresh={refresh}
-        refreshing={pulled && !pages.isPaused}
+        {...pull.list}
         // New items belong in view at the top, not above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

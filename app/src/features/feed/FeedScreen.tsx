@@ -1,29 +1,75 @@
-import { mdiAccountSearchOutline } from '@mdi/js';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type FeedItem, getFeed } from '@coulisses/contract/feed';
+import { getFollowState } from '@coulisses/contract/follows';
+import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
+import type { InfiniteData } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { EventCard } from '@/features/events/EventCard';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
+import { Byline } from '@/features/posts/Byline';
+import { PostCard } from '@/features/posts/PostCard';
+import { postWords } from '@/features/posts/phrases';
+import { usePages, useRead } from '@/platform/api/hooks';
+import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
-import { Hairline } from '@/ui/layout';
+import { useMe } from '@/platform/session/use-me';
+import { IconButton } from '@/ui/Button';
+import { Column, Hairline } from '@/ui/layout';
+import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
-import { Empty } from '@/ui/states';
 import { words } from '@/ui/words';
+import { Discover } from './Discover';
 
 const phrases = {
-  none: { en: 'You follow no one yet', fr: 'Vous ne suivez encore personne' },
-  advice: {
-    en: 'Use Search to find the people and organisations that you work with.',
-    fr: 'Avec la recherche, retrouvez les personnes et les structures avec qui vous travaillez.',
-  },
-  search: { en: 'Go to Search', fr: 'Ouvrir la recherche' },
+  empty: { en: 'Nothing here yet', fr: 'Rien pour l’instant' },
+  share: { en: 'Share my work', fr: 'Partager mon travail' },
 };
+
+/** Someone far down the feed who looks at a post and comes back keeps their place, and is not sent every page again. */
+function staleTime({ state }: { state: { data: unknown } }): number {
+  const pages = (state.data as InfiniteData<unknown> | undefined)?.pages.length ?? 0;
+  return pages > 1 ? 5 * 60_000 : 2000;
+}
 
 export function FeedScreen(): ReactNode {
   const t = useTranslate();
-  const search = { label: t(phrases.search), onPress: () => router.navigate('/search') };
+  const pages = usePages(getFeed, { staleTime });
+  const followsNoOne = useRead(getFollowState, { params: { id: useMe().id } }).data?.followingCount === 0;
+  const discovering = useUntilLeft(followsNoOne || pages.data?.pages[0]?.items.length === 0);
+  const actions = (
+    <>
+      <NotificationBell />
+      <IconButton icon={mdiSquareEditOutline} label={t(postWords.write)} href="/posts/new" />
+    </>
+  );
   return (
-    <Screen title={t(words.feed)} header="tab" actions={<NotificationBell />}>
+    <Screen title={t(words.feed)} header="tab" actions={actions}>
       <Hairline inset />
-      <Empty icon={mdiAccountSearchOutline} title={t(phrases.none)} text={t(phrases.advice)} action={search} />
+      <PagedList
+        pages={pages}
+        header={discovering ? <Discover followsNoOne={followsNoOne} /> : undefined}
+        renderItem={(item) => <FeedRow item={item} />}
+        empty={{ icon: mdiTextBoxOutline, title: t(phrases.empty), action: { label: t(phrases.share), href: '/posts/new' } }}
+      />
     </Screen>
+  );
+}
+
+/** Once true, stays so until the screen is left: the suggestions must outlast the first follow. */
+function useUntilLeft(condition: boolean): boolean {
+  const [held, setHeld] = useState(false);
+  const next = useIsFocused() && (held || condition);
+  if (next !== held) setHeld(next);
+  return condition || next;
+}
+
+function FeedRow({ item }: { item: FeedItem }): ReactNode {
+  const format = useFormat();
+  if (item.kind === 'post') return <PostCard inset post={item} />;
+  return (
+    <Column role="article" inset style={{ paddingTop: 4, paddingBottom: 16 }}>
+      <Byline author={{ kind: 'organisation', ...item.organisation }} note={format.ago(item.createdAt)} />
+      <EventCard event={item} />
+    </Column>
   );
 }

@@ -20,7 +20,7 @@ import type { AnyRequest } from './http';
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
-  staleTime?: number;
+  staleTime?: number | ((query: { state: { data: unknown } }) => number);
   /** Keeps showing the last result while a new one loads, as a search should. */
   keepPrevious?: boolean;
 }
@@ -71,6 +71,18 @@ export function usePages<E extends Endpoint>(
 
 export function itemsOf<Item>(loaded: InfiniteData<Page<Item>> | undefined): Item[] {
   return loaded?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/** Reloads a list from its first page alone, where `refetch` would read every loaded page again. */
+export function useRestart(list: PagedResult<unknown>): () => Promise<unknown> {
+  const cache = useQueryClient();
+  return () => {
+    cache.setQueriesData<InfiniteData<unknown>>(
+      { predicate: ({ state }) => state.data === list.data },
+      (loaded) => loaded && { pages: loaded.pages.slice(0, 1), pageParams: loaded.pageParams.slice(0, 1) },
+    );
+    return list.refetch();
+  };
 }
 
 export interface WriteOptions<E extends Endpoint> {

@@ -1,5 +1,5 @@
 import { deleteAccount } from '@coulisses/contract/account';
-import { block } from '@coulisses/contract/blocks';
+import { block, unblock } from '@coulisses/contract/blocks';
 import { notFound } from '@coulisses/contract/core/problem';
 import {
   follow,
@@ -112,4 +112,25 @@ test('the last follow under the limit goes to one of two simultaneous requests',
 
   expect(statusesOf(answers)).toEqual([200, 409]);
   expect(answers.find(({ status }) => status === 409)).toMatchObject(refusal(followingTooMany));
+});
+
+test('a block ends follows both ways, with those of their own projects, and undoing it restores none', async ({ world }) => {
+  const [anouk, claire] = await Promise.all([world.member(), world.admin()]);
+  for (const source of [claire, await startProject(claire), { id: claire.orgId }]) await startFollowing(anouk, source);
+  await startFollowing(claire, anouk);
+
+  await claire.call(block, naming(anouk));
+  await claire.call(unblock, naming(anouk));
+
+  expect(await pagesOf(anouk, listFollowing, naming(anouk))).toEqual([[claire.orgId]]);
+  expect(await pagesOf(anouk, listFollowers, naming(anouk))).toEqual([[]]);
+});
+
+test('a follow and a block at the same instant leave no follow', async ({ world }) => {
+  const anouk = await world.member();
+  await times(12, async () => {
+    const other = await world.member();
+    await Promise.all([other.send(follow, naming(anouk)), anouk.call(block, naming(other))]);
+  });
+  expect((await anouk.call(getFollowState, naming(anouk))).followerCount).toBe(0);
 });

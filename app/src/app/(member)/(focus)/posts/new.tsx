@@ -1,0 +1,1 @@
+export { NewPost as default } from '@/features/posts/PostEditor';

@@ -1,0 +1,1 @@
+export { SourcePostsScreen as default } from '@/features/posts/SourcePosts';

@@ -1,0 +1,31 @@
+import { deletePost, type Post } from '@coulisses/contract/posts';
+import { mdiHandClap, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useTranslate } from '@/platform/language';
+import { Menu } from '@/ui/Menu';
+import { goBack } from '@/ui/Screen';
+import { useAction } from '@/ui/use-action';
+import { words } from '@/ui/words';
+import { postWords } from './phrases';
+
+const phrases = {
+  open: { en: 'See the post and its Bravos', fr: 'Voir la publication et ses Bravos' },
+  delete: { en: 'Delete this post?', fr: 'Supprimer cette publication ?' },
+};
+
+/** `alone` is on the post's own screen. */
+export function PostMenu({ post: { id, viewerIsAuthor }, alone }: { post: Post; alone?: boolean }): ReactNode {
+  const t = useTranslate();
+  const remove = useAction(deletePost, alone ? goBack : undefined);
+  const question = { title: t(phrases.delete), text: t(words.irreversible), action: t(words.delete) };
+  return (
+    <Menu
+      title={t(postWords.post)}
+      items={[
+        !alone && { icon: mdiHandClap, label: t(phrases.open), href: `/posts/${id}` },
+        viewerIsAuthor && { icon: mdiPencilOutline, label: t(words.edit), href: `/posts/${id}/edit` },
+        viewerIsAuthor && { icon: mdiTrashCanOutline, label: t(words.delete), destroys: true, onPress: () => remove.run({ params: { id } }, question) },
+      ]}
+    />
+  );
+}

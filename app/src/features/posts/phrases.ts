@@ -1,0 +1,4 @@
+export const postWords = {
+  post: { en: 'Post', fr: 'Publication' },
+  write: { en: 'Write a post', fr: 'Écrire une publication' },
+};
