@@ -4,9 +4,9 @@ import { ActivityIndicator } from 'react-native';
 import { itemsOf, type PagedResult, useRestart } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { Column, Hairline } from './layout';
-import { usePullToRefresh } from './use-pull-to-refresh';
 import { Empty, type EmptyProps, hasContent, Placeholder, ReloadFailure } from './states';
 import { useColors } from './theme';
+import { usePullToRefresh } from './use-pull-to-refresh';
 import { words } from './words';
 
 interface Props<Item> {

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { messageFor } from '@/platform/api/api-error';
 import { flip, type Switch, useWish } from '@/platform/api/switches';
 import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
 import { currentSession } from '@/platform/session/session';
-import { useState } from 'react';
 import { toast } from './toast';
 
 const offline = { en: 'You are offline. Try again later.', fr: 'Vous êtes hors ligne. Réessayez plus tard.' };

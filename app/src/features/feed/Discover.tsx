@@ -34,17 +34,28 @@ export function Discover({ followsNoOne }: { followsNoOne: boolean }): ReactNode
   return (
     <Column gap={16} style={{ paddingTop: 20 }}>
       <Column inset gap={6}>
-        <Text kind="heading" level={2}>{t(followsNoOne ? phrases.none : phrases.more)}</Text>
+        <Text kind="heading" level={2}>
+          {t(followsNoOne ? phrases.none : phrases.more)}
+        </Text>
         <Text tone="muted">{t(phrases.advice)}</Text>
         <Row style={{ marginTop: 6 }}>
-          <Button kind="filled" icon={mdiMagnify} label={t(phrases.search)} onPress={() => router.navigate('/search')} />
+          <Button
+            kind="filled"
+            icon={mdiMagnify}
+            label={t(phrases.search)}
+            onPress={() => router.navigate('/search')}
+          />
         </Row>
       </Column>
       {people.length > 0 && (
         <Column gap={8}>
-          <Text kind="eyebrow" tone="muted" level={3} style={{ marginHorizontal: margin, marginTop: 8 }}>{t(phrases.suggested)}</Text>
+          <Text kind="eyebrow" tone="muted" level={3} style={{ marginHorizontal: margin, marginTop: 8 }}>
+            {t(phrases.suggested)}
+          </Text>
           <ScrollView horizontal contentContainerStyle={styles.cards}>
-            {people.map((person) => <Suggestion key={person.id} person={person} />)}
+            {people.map((person) => (
+              <Suggestion key={person.id} person={person} />
+            ))}
           </ScrollView>
         </Column>
       )}
@@ -60,7 +71,9 @@ function Suggestion({ person }: { person: PersonSummary }): ReactNode {
     <Column gap={12} style={styles.card}>
       <Tappable href={`/people/${id}`} style={styles.person}>
         <Avatar of={person} size={56} />
-        <Text kind="strong" centred style={{ marginTop: 6 }}>{displayName}</Text>
+        <Text kind="strong" centred style={{ marginTop: 6 }}>
+          {displayName}
+        </Text>
         <Text kind="small" tone="muted" centred>{`${useFormat().trade(tradeId, tradeForm)}\n${city.name}`}</Text>
       </Tappable>
       <FollowButton id={id} suggestedName={displayName} />

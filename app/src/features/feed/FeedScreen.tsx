@@ -4,7 +4,6 @@ import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { EventCard } from '@/features/events/EventCard';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { Byline } from '@/features/posts/Byline';
 import { PostCard } from '@/features/posts/PostCard';
@@ -14,6 +13,7 @@ import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { IconButton } from '@/ui/Button';
+import { ListRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
@@ -49,7 +49,11 @@ export function FeedScreen(): ReactNode {
         pages={pages}
         header={discovering ? <Discover followsNoOne={followsNoOne} /> : undefined}
         renderItem={(item) => <FeedRow item={item} />}
-        empty={{ icon: mdiTextBoxOutline, title: t(phrases.empty), action: { label: t(phrases.share), href: '/posts/new' } }}
+        empty={{
+          icon: mdiTextBoxOutline,
+          title: t(phrases.empty),
+          action: { label: t(phrases.share), href: '/posts/new' },
+        }}
       />
     </Screen>
   );
@@ -69,7 +73,7 @@ function FeedRow({ item }: { item: FeedItem }): ReactNode {
   return (
     <Column role="article" inset style={{ paddingTop: 4, paddingBottom: 16 }}>
       <Byline author={{ kind: 'organisation', ...item.organisation }} note={format.ago(item.createdAt)} />
-      <EventCard event={item} />
+      <ListRow title={item.title} detail={item.venueName} href={item.url} />
     </Column>
   );
 }

@@ -26,7 +26,9 @@ export function FollowCounts({ id, person }: { id: string; person?: boolean }): 
       {state && <Count label={t(phrases.followers, { count })} href={`/followers/${id}`} />}
       {state && person && (
         <>
-          <Text aria-hidden kind="small" tone="muted">·</Text>
+          <Text aria-hidden kind="small" tone="muted">
+            ·
+          </Text>
           <Count label={t(phrases.following, { count: state.followingCount })} href={`/people/${id}/following`} />
         </>
       )}
@@ -37,7 +39,9 @@ export function FollowCounts({ id, person }: { id: string; person?: boolean }): 
 function Count({ label, href }: { label: string; href: string }): ReactNode {
   return (
     <Tappable href={href} style={{ minHeight: touchTarget, justifyContent: 'center' }}>
-      <Text kind="small" tone="muted">{label}</Text>
+      <Text kind="small" tone="muted">
+        {label}
+      </Text>
     </Tappable>
   );
 }

@@ -34,7 +34,11 @@ export function FollowersScreen(): ReactNode {
   const pages = usePages(listFollowers, { params: useRouteId() });
   return (
     <Screen title={useTranslate()(phrases.followers)}>
-      <PagedList pages={pages} renderItem={(person) => <PersonRow inset person={person} />} empty={useEmpty('noFollowers')} />
+      <PagedList
+        pages={pages}
+        renderItem={(person) => <PersonRow inset person={person} />}
+        empty={useEmpty('noFollowers')}
+      />
     </Screen>
   );
 }

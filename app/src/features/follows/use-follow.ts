@@ -1,5 +1,12 @@
 import { getFeed, listSuggestions } from '@coulisses/contract/feed';
-import { type FollowState, follow, getFollowState, listFollowers, listFollowing, unfollow } from '@coulisses/contract/follows';
+import {
+  type FollowState,
+  follow,
+  getFollowState,
+  listFollowers,
+  listFollowing,
+  unfollow,
+} from '@coulisses/contract/follows';
 import { useQueryClient } from '@tanstack/react-query';
 import { call } from '@/platform/api/client';
 import { keyOf, useRead } from '@/platform/api/hooks';
@@ -21,7 +28,12 @@ export function useFollow(id: string, { enabled = true } = {}): Following {
 
   async function send(on: boolean): Promise<FollowState> {
     const reply = await call(on ? follow : unfollow, request);
-    const changed = [keyOf(getFeed), keyOf(getFollowState, ownRequest), keyOf(listFollowers, request), keyOf(listFollowing, ownRequest)];
+    const changed = [
+      keyOf(getFeed),
+      keyOf(getFollowState, ownRequest),
+      keyOf(listFollowers, request),
+      keyOf(listFollowing, ownRequest),
+    ];
     for (const queryKey of changed) void cache.invalidateQueries({ queryKey });
     // Not at once: the person just followed would vanish from under the finger.
     void cache.invalidateQueries({ queryKey: keyOf(listSuggestions), refetchType: 'none' });

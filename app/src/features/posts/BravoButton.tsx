@@ -26,7 +26,9 @@ export function BravoButton({ post }: { post: Post }): ReactNode {
     <Tappable role="switch" aria-checked={on} onPress={toggle} style={styles.target}>
       <Row gap={6} style={[styles.pill, on && styles.given]}>
         <Icon path={mdiHandClap} size={22} tone={tone} />
-        <Text kind="strong" tone={tone}>{t(phrases.bravo, { count })}</Text>
+        <Text kind="strong" tone={tone}>
+          {t(phrases.bravo, { count })}
+        </Text>
       </Row>
     </Tappable>
   );
@@ -38,7 +40,9 @@ export function BravoTally({ count, href }: { count: number; href?: string }): R
   const tally = (
     <Row gap={6} style={styles.target}>
       <Icon path={mdiHandClap} size={18} tone="muted" />
-      <Text kind="small" tone="muted">{useTranslate()(phrases.received, { count })}</Text>
+      <Text kind="small" tone="muted">
+        {useTranslate()(phrases.received, { count })}
+      </Text>
     </Row>
   );
   return href ? <Tappable href={href}>{tally}</Tappable> : tally;

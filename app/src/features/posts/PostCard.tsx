@@ -48,7 +48,11 @@ export function PostCard({ post, alone, inset }: Props): ReactNode {
         }
       />
       <Column gap={10}>
-        <PostText text={text} lines={cut ? previewLines : undefined} onPress={href ? () => router.push(href) : undefined} />
+        <PostText
+          text={text}
+          lines={cut ? previewLines : undefined}
+          onPress={href ? () => router.push(href) : undefined}
+        />
         {cut && (
           <Row style={{ marginVertical: -10 }}>
             <Button kind="text" label={t(phrases.readMore)} href={href} />

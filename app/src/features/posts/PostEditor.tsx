@@ -2,7 +2,6 @@ import type { BodyInput } from '@coulisses/contract/core/endpoint';
 import { createPost, getPost, maxPostImages, type Post, replacePost } from '@coulisses/contract/posts';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
@@ -43,7 +42,11 @@ export function NewPost(): ReactNode {
   const draft = { ...blank, ...found, ...((orgId || projectId) && { orgId, projectId }) };
   // The person may have stopped running the organisation since.
   if (!useManagedOrganisations().some(({ id }) => id === draft.orgId)) draft.orgId = null;
-  return <Screen title={useTranslate()(phrases.add)}>{found !== undefined && <DraftForm draft={draft} keep={keep} />}</Screen>;
+  return (
+    <Screen title={useTranslate()(phrases.add)}>
+      {found !== undefined && <DraftForm draft={draft} keep={keep} />}
+    </Screen>
+  );
 }
 
 function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): void }): ReactNode {
@@ -57,7 +60,8 @@ function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): v
     goBack();
   }
   async function discard(): Promise<void> {
-    if (await confirm({ title: t(phrases.discardDraft), text: t(words.irreversible), action: t(phrases.discard) })) close();
+    if (await confirm({ title: t(phrases.discardDraft), text: t(words.irreversible), action: t(phrases.discard) }))
+      close();
   }
 
   return (
@@ -66,7 +70,9 @@ function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): v
       <ContentFields form={form} />
       {hasSubstance(watch() as Draft) && (
         <Row spread>
-          <Text kind="small" tone="muted">{t(phrases.kept)}</Text>
+          <Text kind="small" tone="muted">
+            {t(phrases.kept)}
+          </Text>
           <Button kind="text" label={t(phrases.discard)} onPress={discard} />
         </Row>
       )}
@@ -88,7 +94,7 @@ function RewriteForm({ post: { id, text, images, project } }: { post: Post }): R
   const form = useForm(replacePost, { params: { id }, defaults, onSaved: goBack });
   return (
     <FormBody form={form}>
-      <ContentFields form={form as PostForm} linked={project} />
+      <ContentFields form={form as PostForm} />
     </FormBody>
   );
 }
@@ -99,21 +105,28 @@ function AuthorField({ form }: { form: PostForm }): ReactNode {
   const organisations = useManagedOrganisations();
   const { value, set, error } = useField<string | null, BodyInput<typeof createPost>>(form, 'orgId');
   if (organisations.length === 0) return null;
-  const options = [{ value: ownId, label: profile.displayName }, ...organisations.map(({ id, name }) => ({ value: id, label: name }))];
+  const options = [
+    { value: ownId, label: profile.displayName },
+    ...organisations.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return (
     <Field label={t(phrases.as)} error={error}>
-      <Choices label={t(phrases.as)} options={options} chosen={value ?? ownId} onPick={(id) => set(id === ownId ? null : id)} />
+      <Choices
+        label={t(phrases.as)}
+        options={options}
+        chosen={value ?? ownId}
+        onPick={(id) => set(id === ownId ? null : id)}
+      />
     </Field>
   );
 }
 
-function ContentFields({ form, linked }: { form: PostForm; linked?: Post['project'] }): ReactNode {
+function ContentFields({ form }: { form: PostForm }): ReactNode {
   const t = useTranslate();
   return (
     <>
       <TextField autoFocus form={form} name="text" label={t(phrases.text)} placeholder={t(phrases.prompt)} lines={7} />
       <ImagesField optional form={form} most={maxPostImages} label={t(phrases.images)} />
-      <ProjectField form={form} linked={linked} />
     </>
   );
 }

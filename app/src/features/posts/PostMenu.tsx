@@ -24,7 +24,12 @@ export function PostMenu({ post: { id, viewerIsAuthor }, alone }: { post: Post; 
       items={[
         !alone && { icon: mdiHandClap, label: t(phrases.open), href: `/posts/${id}` },
         viewerIsAuthor && { icon: mdiPencilOutline, label: t(words.edit), href: `/posts/${id}/edit` },
-        viewerIsAuthor && { icon: mdiTrashCanOutline, label: t(words.delete), destroys: true, onPress: () => remove.run({ params: { id } }, question) },
+        viewerIsAuthor && {
+          icon: mdiTrashCanOutline,
+          label: t(words.delete),
+          destroys: true,
+          onPress: () => remove.run({ params: { id } }, question),
+        },
       ]}
     />
   );

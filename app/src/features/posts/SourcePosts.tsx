@@ -37,7 +37,10 @@ export function PostsSection({ sourceId, compose }: Props): ReactNode {
   if (posts.length === 0 && !compose && !pages.error) return null;
   const choices = Object.entries(compose || {}).flatMap(([name, id]) => (id ? `${name}=${id}` : []));
   return (
-    <Section title={t(phrases.posts)} action={compose && { label: t(words.add), href: `/posts/new?${choices.join('&')}` }}>
+    <Section
+      title={t(phrases.posts)}
+      action={compose && { label: t(words.add), href: `/posts/new?${choices.join('&')}` }}
+    >
       {!hasContent(pages) && <Placeholder query={pages} />}
       {hasContent(pages) && posts.length === 0 && <Text tone="muted">{t(phrases.none)}</Text>}
       <Column>
@@ -58,7 +61,11 @@ export function SourcePostsScreen(): ReactNode {
   const pages = usePages(listPosts, { query: { sourceId: useRouteId().id } });
   return (
     <Screen title={t(phrases.posts)}>
-      <PagedList pages={pages} renderItem={(post) => <PostCard inset post={post} />} empty={{ icon: mdiTextBoxOutline, title: t(phrases.none) }} />
+      <PagedList
+        pages={pages}
+        renderItem={(post) => <PostCard inset post={post} />}
+        empty={{ icon: mdiTextBoxOutline, title: t(phrases.none) }}
+      />
     </Screen>
   );
 }

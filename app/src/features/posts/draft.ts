@@ -35,7 +35,10 @@ export function useDraft(): DraftStore {
   return useMemo(
     () => ({
       found,
-      keep: (draft) => void (draft && hasSubstance(draft) ? storage.setItem(storageName, JSON.stringify(draft)) : storage.removeItem(storageName)),
+      keep: (draft) =>
+        void (draft && hasSubstance(draft)
+          ? storage.setItem(storageName, JSON.stringify(draft))
+          : storage.removeItem(storageName)),
     }),
     [found, storage],
   );

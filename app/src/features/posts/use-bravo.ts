@@ -1,6 +1,14 @@
 import type { Page } from '@coulisses/contract/core/endpoint';
 import { getFeed } from '@coulisses/contract/feed';
-import { type BravoState, getPost, giveBravo, listBravos, listPosts, type Post, withdrawBravo } from '@coulisses/contract/posts';
+import {
+  type BravoState,
+  getPost,
+  giveBravo,
+  listBravos,
+  listPosts,
+  type Post,
+  withdrawBravo,
+} from '@coulisses/contract/posts';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { call } from '@/platform/api/client';
 import { keyOf } from '@/platform/api/hooks';
@@ -19,7 +27,9 @@ function storeBravo(cache: QueryClient, id: string, state: BravoState): void {
     // Not `setQueryData`, which would pass a stale list for fresh.
     if (data && 'id' in data) query.setState({ data: change(data) });
     else if (data?.pages.some(holds)) {
-      query.setState({ data: { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(change) })) } });
+      query.setState({
+        data: { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(change) })) },
+      });
     }
   }
 }

@@ -114,7 +114,9 @@ test('the last follow under the limit goes to one of two simultaneous requests',
   expect(answers.find(({ status }) => status === 409)).toMatchObject(refusal(followingTooMany));
 });
 
-test('a block ends follows both ways, with those of their own projects, and undoing it restores none', async ({ world }) => {
+test('a block ends follows both ways, with those of their own projects, and undoing it restores none', async ({
+  world,
+}) => {
   const [anouk, claire] = await Promise.all([world.member(), world.admin()]);
   for (const source of [claire, await startProject(claire), { id: claire.orgId }]) await startFollowing(anouk, source);
   await startFollowing(claire, anouk);
