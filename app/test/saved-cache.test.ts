@@ -34,6 +34,14 @@ test('a profile not seen for two weeks is dropped, and a long list keeps its fir
   expect(savedQueries(client)).toMatchObject([{ state: { data: { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] } } }]);
 });
 
+test('a long conversation keeps its last 150 messages', () => {
+  const client = new QueryClient();
+  const thread = Array.from({ length: 2000 }, (_, index) => ({ seq: index + 1, text: 'a'.repeat(200) }));
+  client.setQueryData(['/conversations/:id/messages', { id: 'c' }, 'thread'], thread, { updatedAt: now });
+
+  expect(savedQueries(client)[0].state.data).toEqual(thread.slice(1850));
+});
+
 test('a failed reload leaves its data in the cache, and not its request', async () => {
   const client = new QueryClient();
   const queryKey = ['/feed', {}, {}];

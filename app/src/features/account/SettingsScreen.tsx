@@ -3,10 +3,10 @@ import { terms } from '@coulisses/contract/legal/terms';
 import { setLanguage } from '@coulisses/contract/sessions';
 import { mdiFileDocumentOutline, mdiLogout, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { useSignOut } from '@/features/messages/use-sign-out';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
-import { signOut } from '@/platform/session/session';
 import { useMe } from '@/platform/session/use-me';
 import { Choices } from '@/ui/Choices';
 import { ActionRow } from '@/ui/ListRow';
@@ -26,6 +26,7 @@ const phrases = {
 export function SettingsScreen(): ReactNode {
   const t = useTranslate();
   const { email } = useMe();
+  const signOut = useSignOut();
   return (
     <Screen title={t(words.settings)}>
       <Body>

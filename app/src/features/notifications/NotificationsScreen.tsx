@@ -8,6 +8,7 @@ import {
   mdiAccountPlusOutline,
   mdiBellOutline,
   mdiBriefcaseOutline,
+  mdiCogOutline,
   mdiHandClap,
   mdiMessageOutline,
   mdiSendOutline,
@@ -16,6 +17,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { itemsOf, usePages, useWrite } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
+import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
@@ -25,6 +27,7 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
+import { words } from '@/ui/words';
 
 const phrases = {
   title: { en: 'Notifications', fr: 'Notifications' },
@@ -59,7 +62,10 @@ export function NotificationsScreen(): ReactNode {
   }, [upToId, markRead]);
 
   return (
-    <Screen title={t(phrases.title)}>
+    <Screen
+      title={t(phrases.title)}
+      actions={<IconButton icon={mdiCogOutline} label={t(words.settings)} href="/settings" />}
+    >
       <PagedList
         pages={pages}
         renderItem={(item) => <NotificationRow notification={item} fresh={freshIds.includes(item.id)} />}

@@ -2,12 +2,16 @@ import { getUnreadNotifications } from '@coulisses/contract/notifications';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRead } from '@/platform/api/hooks';
+import { useFrames, useSocketIsOpen } from '@/platform/socket/SocketProvider';
 import { claim, showAlert } from './alert-once';
 
 /** Shows the newest unread notification once, when the app opens or when it arrives. */
 export function useInAppAlerts(): void {
   const cache = useQueryClient();
-  const newest = useRead(getUnreadNotifications, { refetchInterval: 20_000, staleTime: 0 }).data?.newest;
+  const refetchInterval = useSocketIsOpen() ? 60_000 : 20_000;
+  const { data, refetch } = useRead(getUnreadNotifications, { refetchInterval, staleTime: 0 });
+  useFrames(({ type }) => (type === 'notification' || type === 'ready') && refetch());
+  const newest = data?.newest;
   useEffect(() => {
     if (!newest) return;
     void claim('alertedUpTo', newest.id).then((unseen) => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatProvider } from '@/features/messages/ChatProvider';
-import { useInAppAlerts } from '@/features/notifications/use-in-app-alerts';
+import { Alerts } from '@/features/notifications/Alerts';
 import { SocketProvider } from '@/platform/socket/SocketProvider';
 import { useIsWide } from '@/ui/theme';
 import { NavBar } from './NavBar';
@@ -13,6 +13,7 @@ export function MemberLayout(): ReactNode {
     <SocketProvider>
       <ChatProvider>
         <Frame />
+        <Alerts />
       </ChatProvider>
     </SocketProvider>
   );
@@ -23,7 +24,6 @@ function Frame(): ReactNode {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide;
-  useInAppAlerts();
   return (
     <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
       {wide && <NavBar rail />}

@@ -6,6 +6,7 @@ export const keptMs = 14 * 24 * 60 * 60 * 1000;
 /** Android cannot read back a stored value of 2 MB, and a browser gives the whole site 5. */
 export const mostCharacters = 600_000;
 const mostPages = 3;
+const mostEntries = 150;
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
@@ -34,17 +35,18 @@ function opensTheApp({ queryKey: [, params, query] }: SavedQuery): boolean {
 
 /** A failure is left out: it would be stale at the next launch, and axios puts the access token in it. */
 function asSaved({ state, ...query }: SavedQuery): SavedQuery {
-  const data = isPaged(state.data) ? firstPages(state.data) : state.data;
   const settled = { status: 'success', error: null, fetchFailureReason: null, fetchFailureCount: 0 } as const;
-  return { ...query, state: { ...state, ...settled, data } };
+  return { ...query, state: { ...state, ...settled, data: newestPart(state.data) } };
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 }
 
-function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
-  return { pages: pages.slice(0, mostPages), pageParams: pageParams.slice(0, mostPages) };
+/** Pages run from the newest. A bare list is a conversation, which runs from the oldest. */
+function newestPart(data: unknown): unknown {
+  if (isPaged(data)) return { pages: data.pages.slice(0, mostPages), pageParams: data.pageParams.slice(0, mostPages) };
+  return Array.isArray(data) ? data.slice(-mostEntries) : data;
 }
 
 /** Empties a read that the server refused and those under it, such as a profile's posts, so that no outage brings them back. */
