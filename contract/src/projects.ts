@@ -100,6 +100,7 @@ export const listMyProjects = endpoint({
   path: '/me/projects',
   summary: 'List the projects whose team you are in, and so can link to, newest first',
   audience: 'member',
-  query: pageQuery,
-  reply: pageOf(projectCard.extend({ viewerRuns: z.boolean() })),
+  /** `only=run` leaves out those on which you are merely credited. */
+  query: pageQuery.extend({ only: z.literal('run').optional() }),
+  reply: pageOf(projectCard),
 });

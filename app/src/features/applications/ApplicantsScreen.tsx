@@ -122,7 +122,7 @@ function ApplicantRow({
       </Row>
       {note !== '' && (
         <Text kind="small" numberOfLines={2}>
-          {note}
+          {note.replace(/\s+/g, ' ')}
         </Text>
       )}
     </Tappable>

@@ -2,6 +2,7 @@ import { terms } from '@coulisses/contract/legal/terms';
 import { completeOnboarding } from '@coulisses/contract/onboarding';
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
+import { organisationPhrases } from '@/features/organisations/wording';
 import { IdentityFields } from '@/features/profiles/editors/IdentityFields';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { useTranslate } from '@/platform/language';
@@ -20,13 +21,10 @@ import { words } from '@/ui/words';
 
 const phrases = {
   title: { en: 'Your profile', fr: 'Votre profil' },
-  organisation: { en: 'Create an organisation', fr: 'Créer une structure' },
   organisationHint: {
     en: 'For a company, a production or a school that recruits.',
     fr: 'Pour une compagnie, une production ou une école qui recrute.',
   },
-  name: { en: 'Organisation name', fr: 'Nom de la structure' },
-  type: { en: 'Type', fr: 'Type' },
   accept: { en: 'I accept the terms of use', fr: 'J’accepte les conditions d’utilisation' },
   finish: { en: 'Enter Coulisses', fr: 'Entrer en coulisses' },
 };
@@ -50,16 +48,16 @@ export function OnboardingScreen(): ReactNode {
         <OptionalGroup
           form={form}
           name="organisation"
-          label={t(phrases.organisation)}
+          label={t(organisationPhrases.create)}
           hint={t(phrases.organisationHint)}
           blank={{ name: '', type: 'company', description: '' }}
           absent={undefined}
         >
-          <TextField form={form} name="organisation.name" label={t(phrases.name)} />
+          <TextField form={form} name="organisation.name" label={t(organisationPhrases.name)} />
           <ChoiceField
             form={form}
             name="organisation.type"
-            label={t(phrases.type)}
+            label={t(organisationPhrases.type)}
             options={optionsFrom(organisationTypeLabels, t)}
           />
           <TextField optional form={form} name="organisation.description" label={t(words.description)} lines={4} />

@@ -1,4 +1,5 @@
 import { listOpportunities } from '@coulisses/contract/opportunities';
+import type { Project } from '@coulisses/contract/projects';
 import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
@@ -8,6 +9,7 @@ import { OpportunityRow } from './OpportunityRow';
 const phrases = {
   title: { en: 'Open opportunities', fr: 'Offres en cours' },
   none: { en: 'None at the moment.', fr: 'Aucune pour le moment.' },
+  recruit: { en: 'Recruit', fr: 'Recruter' },
   manage: { en: 'Manage', fr: 'Gérer' },
 };
 
@@ -19,6 +21,20 @@ export function OpenOpportunities({ orgId, admin }: { orgId: string; admin: bool
       action={admin && { label: t(phrases.manage), href: `/organisations/${orgId}/opportunities` }}
       pages={usePages(listOpportunities, { query: { orgId } })}
       empty={t(phrases.none)}
+      renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
+    />
+  );
+}
+
+export function ProjectOpportunities({ project: { id, owner, viewerRuns } }: { project: Project }): ReactNode {
+  const t = useTranslate();
+  const publisher = owner.type === 'org' ? `&orgId=${owner.organisation.id}` : '';
+  return (
+    <PagedSection
+      title={t(phrases.title)}
+      action={viewerRuns && { label: t(phrases.recruit), href: `/opportunities/new?projectId=${id}${publisher}` }}
+      pages={usePages(listOpportunities, { query: { projectId: id } })}
+      empty={viewerRuns && t(phrases.none)}
       renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}
     />
   );

@@ -8,6 +8,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { localCurrency } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -24,12 +25,12 @@ import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
 import { words } from '@/ui/words';
 import { type OpportunityForm, PayFields } from './PayFields';
+import { RecruiterFields } from './RecruiterFields';
 import { contractLabels, employmentLabels, opportunityPhrases } from './wording';
 
 const phrases = {
   ...opportunityPhrases,
   edit: { en: 'Edit the opportunity', fr: 'Modifier l’offre' },
-  organisation: { en: 'Organisation', fr: 'Structure' },
   employment: { en: 'Kind of employment', fr: 'Type de contrat' },
   deadline: { en: 'Deadline to apply', fr: 'Date limite de candidature' },
   startsOn: { en: 'First day', fr: 'Premier jour' },
@@ -39,34 +40,31 @@ const phrases = {
 
 export function NewOpportunityScreen(): ReactNode {
   const t = useTranslate();
-  const { orgId } = useLocalSearchParams();
+  const { orgId, projectId } = useLocalSearchParams<{ orgId?: string; projectId?: string }>();
   const { profile } = useMe();
   const managed = useManagedOrganisations();
   const organisation = managed.find(({ id }) => id === orgId) ?? managed[0];
   const form = useForm(createOpportunity, {
     defaults: {
       orgId: organisation?.id,
+      projectId,
       title: '',
       description: '',
       requirements: '',
       field: profile.fields[0],
       contractType: 'employment',
-      cityId: organisation?.city.id,
+      cityId: (organisation ?? profile).city.id,
       pay: { kind: 'amount', currency: localCurrency(profile.countryCode), unit: 'day' },
       entryFee: null,
       status: 'open',
     },
     onSaved: ({ id }) => router.replace(`/opportunities/${id}`),
   });
-  const choice = managed.length > 1 && (
-    <ChoiceField
-      form={form}
-      name="orgId"
-      label={t(phrases.organisation)}
-      options={managed.map(({ id, name }) => ({ value: id, label: name }))}
-    />
+  return (
+    <Screen title={t(phrases.create)}>
+      <Fields form={form} lead={<RecruiterFields form={form} />} />
+    </Screen>
   );
-  return <Screen title={t(phrases.create)}>{organisation ? <Fields form={form} lead={choice} /> : <Gone />}</Screen>;
 }
 
 export function EditOpportunityScreen(): ReactNode {
@@ -78,30 +76,28 @@ export function EditOpportunityScreen(): ReactNode {
   );
 }
 
-function Editor({ opportunity: { id, city, pay, status, ...content } }: { opportunity: Opportunity }): ReactNode {
+function Editor({
+  opportunity: { id, city, project, pay, status, ...content },
+}: {
+  opportunity: Opportunity;
+}): ReactNode {
   const ifAmount = { currency: localCurrency(useMe().profile.countryCode), unit: 'day' as const };
   const form = useForm(replaceOpportunity, {
     params: { id },
     defaults: {
       ...content,
       cityId: city.id,
+      projectId: project?.id,
       pay: { ...ifAmount, ...pay },
       status: status === 'archived' ? 'closed' : status,
     },
     onSaved: goBack,
   });
-  return <Fields form={form as unknown as OpportunityForm} published={status !== 'draft'} />;
+  const lead = <ProjectField onlyRun form={form} name="projectId" linked={project} />;
+  return <Fields form={form as unknown as OpportunityForm} lead={lead} published={status !== 'draft'} />;
 }
 
-function Fields({
-  form,
-  lead,
-  published,
-}: {
-  form: OpportunityForm;
-  lead?: ReactNode;
-  published?: boolean;
-}): ReactNode {
+function Fields({ form, lead, published }: { form: OpportunityForm; lead: ReactNode; published?: boolean }): ReactNode {
   const t = useTranslate();
   const [contractType, status] = useWatch({ control: form.fields.control, name: ['contractType', 'status'] });
   const statuses = (['open', published ? 'closed' : 'draft'] as const).map((value) => ({
@@ -113,10 +109,8 @@ function Fields({
       {lead}
       <TextField form={form} name="title" label={t(words.title)} />
       <TradeField form={form} name="tradeId" label={t(words.trade)} />
-      <Columns>
-        <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
-        <CityField form={form} name="cityId" label={t(words.city)} />
-      </Columns>
+      <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
+      <CityField form={form} name="cityId" label={t(words.city)} />
       <TextField form={form} name="description" label={t(words.description)} lines={6} />
       <TextField optional form={form} name="requirements" label={t(phrases.requirements)} lines={3} />
       <Hairline />

@@ -7,6 +7,8 @@ import {
   mdiToolboxOutline,
 } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { ProjectRow } from '@/features/projects/ProjectRow';
+import { projectPhrases } from '@/features/projects/wording';
 import { useRead } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -57,13 +59,18 @@ export function OpportunityScreen(): ReactNode {
 function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
-  const { title, organisation, tradeId, city, deadline, description, requirements } = opportunity;
+  const { title, status, organisation, project, tradeId, city, deadline, description, requirements } = opportunity;
   const { kind, pay, dates, fee, standing } = useWording(opportunity);
   return (
     <Body>
       <Column gap={4}>
         <Headline eyebrow={kind} title={title} />
-        <OrganisationRow organisation={organisation} />
+        {/* The organisation of an archived opportunity may be gone, and its page with it. */}
+        {status === 'archived' ? (
+          <Text tone="muted">{organisation.name}</Text>
+        ) : (
+          <OrganisationRow organisation={organisation} />
+        )}
       </Column>
       <Column gap={12}>
         <Fact icon={mdiToolboxOutline} text={format.trade(tradeId)} />
@@ -81,6 +88,11 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
       {requirements !== '' && (
         <Section title={t(opportunityPhrases.requirements)}>
           <Text selectable>{requirements}</Text>
+        </Section>
+      )}
+      {project && (
+        <Section title={t(projectPhrases.project)}>
+          <ProjectRow project={project} />
         </Section>
       )}
     </Body>

@@ -3,6 +3,7 @@ import { getOrganisation, type Organisation } from '@coulisses/contract/organisa
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
 import { OpenOpportunities } from '@/features/opportunities/OpenOpportunities';
+import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { useRead } from '@/platform/api/hooks';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -13,12 +14,18 @@ import { Masthead } from '@/ui/Masthead';
 import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
+import { OrganisationMenu } from './OrganisationMenu';
+import { Alumni, Team } from './sections';
 
 export function OrganisationScreen(): ReactNode {
   const t = useTranslate();
   const query = useRead(getOrganisation, { params: useRouteId() });
   return (
-    <Screen title={query.data?.name ?? t(words.organisations)} header="bare">
+    <Screen
+      title={query.data?.name ?? t(words.organisations)}
+      header="bare"
+      actions={query.data && <OrganisationMenu organisation={query.data} />}
+    >
       <Loaded query={query}>{(organisation) => <OrganisationPage organisation={organisation} />}</Loaded>
     </Screen>
   );
@@ -27,6 +34,7 @@ export function OrganisationScreen(): ReactNode {
 function OrganisationPage({ organisation }: { organisation: Organisation }): ReactNode {
   const t = useTranslate();
   const { id, name, type, city, description, fields, viewerRole } = organisation;
+  const admin = viewerRole === 'admin';
   return (
     <Body>
       <Column gap={12}>
@@ -38,7 +46,10 @@ function OrganisationPage({ organisation }: { organisation: Organisation }): Rea
         {description !== '' && <Text tone="muted">{description}</Text>}
         <Tags labels={fields.map((field) => t(fieldLabels[field]))} />
       </Column>
-      <OpenOpportunities orgId={id} admin={viewerRole === 'admin'} />
+      <OwnedProjects ownerId={id} runs={admin} />
+      <OpenOpportunities orgId={id} admin={admin} />
+      <Team orgId={id} admin={admin} />
+      {type === 'school' && <Alumni orgId={id} admin={admin} />}
     </Body>
   );
 }

@@ -1,21 +1,22 @@
 import { getProfile, type Profile } from '@coulisses/contract/profiles';
 import { mdiCogOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { OwnedProjects } from '@/features/projects/OwnedProjects';
+import { ProfileCredits, WorkedWith } from '@/features/projects/ProfileCredits';
+import { RequestsButton } from '@/features/projects/RequestsScreen';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { Button, IconButton } from '@/ui/Button';
-import { OrganisationRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
 import { Masthead } from '@/ui/Masthead';
 import { Body, Loaded, Screen } from '@/ui/Screen';
-import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { sectionTitles } from './phrases';
-import { Bio, Career, FurtherTrades, Links, Skills } from './sections';
+import { Bio, Career, FurtherTrades, Links, Organisations, Skills } from './sections';
 import { Works } from './Works';
 
 export function OwnProfileScreen(): ReactNode {
@@ -25,7 +26,12 @@ export function OwnProfileScreen(): ReactNode {
     <Screen
       title={t(words.profile)}
       header="tab"
-      actions={<IconButton icon={mdiCogOutline} label={t(words.settings)} href="/settings" />}
+      actions={
+        <>
+          <RequestsButton />
+          <IconButton icon={mdiCogOutline} label={t(words.settings)} href="/settings" />
+        </>
+      }
     >
       <Loaded query={profile}>{(loaded) => <ProfilePage profile={loaded} />}</Loaded>
     </Screen>
@@ -46,7 +52,7 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   const own = useMe().id === profile.id;
-  const { displayName, tradeId, tradeForm, city, bio, organisations } = profile;
+  const { displayName, tradeId, tradeForm, city, bio } = profile;
   const section = { profile, own };
   return (
     <Body>
@@ -57,18 +63,15 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
       </Column>
       {own && <Bio {...section} />}
       <Works {...section} />
+      <ProfileCredits userId={profile.id} own={own} />
+      <OwnedProjects ownerId={profile.id} runs={own} />
       <Career {...section} kind="work" />
       <Skills {...section} />
       <FurtherTrades {...section} />
       <Career {...section} kind="education" />
       <Links {...section} />
-      {organisations.length > 0 && (
-        <Section title={t(words.organisations)}>
-          {organisations.map((organisation) => (
-            <OrganisationRow key={organisation.id} organisation={organisation} />
-          ))}
-        </Section>
-      )}
+      <Organisations {...section} />
+      <WorkedWith userId={profile.id} />
     </Body>
   );
 }

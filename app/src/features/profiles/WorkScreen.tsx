@@ -1,6 +1,8 @@
 import { deleteWork, getProfile, getWork, type Work } from '@coulisses/contract/profiles';
 import { mdiOpenInNew, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { ProjectRow } from '@/features/projects/ProjectRow';
+import { projectPhrases } from '@/features/projects/wording';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, hostOf } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -9,6 +11,7 @@ import { useRouteId } from '@/platform/use-route-id';
 import { Button } from '@/ui/Button';
 import { Gallery } from '@/ui/Gallery';
 import { PersonRow } from '@/ui/ListRow';
+import { Column } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
 import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Headline } from '@/ui/Section';
@@ -46,7 +49,11 @@ export function WorkScreen(): ReactNode {
   );
 }
 
-function WorkPage({ work: { userId, title, year, role, description, link, images } }: { work: Work }): ReactNode {
+function WorkPage({
+  work: { userId, title, year, role, description, link, images, project },
+}: {
+  work: Work;
+}): ReactNode {
   const t = useTranslate();
   const author = useRead(getProfile, { params: { id: userId } }).data;
   return (
@@ -55,7 +62,10 @@ function WorkPage({ work: { userId, title, year, role, description, link, images
       <Gallery images={images} />
       {description !== '' && <Text>{description}</Text>}
       {link && <Button kind="filled" icon={mdiOpenInNew} label={t(phrases.open, { host: hostOf(link) })} href={link} />}
-      {author && <PersonRow person={author} />}
+      <Column>
+        {author && <PersonRow person={author} />}
+        {project && <ProjectRow project={project} byline={t(projectPhrases.project)} />}
+      </Column>
     </Body>
   );
 }

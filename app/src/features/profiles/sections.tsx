@@ -1,12 +1,13 @@
 import type { CareerEntry, CareerKind } from '@coulisses/contract/profiles';
 import { mdiOpenInNew, mdiPencilOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { DiplomaStanding } from '@/features/organisations/DiplomaStanding';
 import { dotted, hostOf, useFormat } from '@/platform/format';
 import { type Translate, useTranslate } from '@/platform/language';
 import { IconButton } from '@/ui/Button';
 import { Tags } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, OrganisationRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
@@ -23,6 +24,10 @@ const prompts = {
   },
   work: { en: 'Where you have worked.', fr: 'Là où vous avez travaillé.' },
   education: { en: 'Where you learned your trade.', fr: 'Là où vous avez appris le métier.' },
+  organisations: {
+    en: 'Run a company, a production or a school? Give it a page.',
+    fr: 'Vous dirigez une compagnie, une production ou une école ? Créez sa page.',
+  },
   links: { en: 'Your reel, your site, your recordings.', fr: 'Votre bande démo, votre site, vos enregistrements.' },
 };
 
@@ -113,9 +118,28 @@ export function Career({ profile, own, kind }: SectionProps & { kind: CareerKind
                 />
               )
             }
-          />
+          >
+            {kind === 'education' && <DiplomaStanding entry={entry} own={own} />}
+          </YearRow>
         ))}
       </Column>
+    </ProfileSection>
+  );
+}
+
+export function Organisations({ profile: { organisations }, own }: SectionProps): ReactNode {
+  return (
+    <ProfileSection
+      adds
+      own={own}
+      title={words.organisations}
+      prompt={prompts.organisations}
+      editor="/organisations/new"
+      empty={organisations.length === 0}
+    >
+      {organisations.map((organisation) => (
+        <OrganisationRow key={organisation.id} organisation={organisation} />
+      ))}
     </ProfileSection>
   );
 }

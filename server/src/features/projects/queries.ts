@@ -1,5 +1,5 @@
-import type { Page } from '@coulisses/contract/core/endpoint';
-import type { Project, ProjectCard } from '@coulisses/contract/projects';
+import type { Page, Query } from '@coulisses/contract/core/endpoint';
+import type { listMyProjects, Project, ProjectCard } from '@coulisses/contract/projects';
 import { agreedStatuses } from '@coulisses/contract/rules/credit-status';
 import type { Reading } from '../../platform/db/database.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
@@ -40,10 +40,11 @@ export async function projectsOwnedBy(
 export async function projectsOfTeamMember(
   read: Reading,
   viewer: Viewer,
-  cursor: string | undefined,
-): Promise<Page<ProjectCard & { viewerRuns: boolean }>> {
+  { only, cursor }: Query<typeof listMyProjects>,
+): Promise<Page<ProjectCard>> {
   const { db } = read;
   const ownerIds = [viewer.id, ...(await administeredIds(read, viewer.id))];
+  const run = db.selectFrom('projects').select('id').where('ownerId', 'in', ownerIds);
   const credited = db
     .selectFrom('credits')
     .select('projectId as id')
@@ -52,14 +53,9 @@ export async function projectsOfTeamMember(
   const joined = db
     .selectFrom('projects')
     .selectAll()
-    .where('id', 'in', credited.union(db.selectFrom('projects').select('id').where('ownerId', 'in', ownerIds)))
+    .where('id', 'in', only ? run : credited.union(run))
     .where(visibleTo(viewer, 'projects.id', 'projects.ownerId'));
-  return mapPage(await newestFirst(joined, 'id', cursor), (rows) =>
-    shapeProjects(
-      read,
-      rows.map((row) => ({ ...row, viewerRuns: ownerIds.includes(row.ownerId) })),
-    ),
-  );
+  return mapPage(await newestFirst(joined, 'id', cursor), (rows) => shapeProjects(read, rows));
 }
 
 /** Those of these projects that the viewer may see. */
@@ -77,7 +73,7 @@ export async function projectCardsById(
   return new Map((await shapeProjects(read, rows)).map((card) => [card.id, card]));
 }
 
-async function shapeProjects<Row extends ProjectRow>(read: Reading, rows: Row[]): Promise<(Row & ProjectCard)[]> {
+async function shapeProjects(read: Reading, rows: ProjectRow[]): Promise<ProjectCard[]> {
   const ownerIds = rows.map(({ ownerId }) => ownerId);
   const [people, organisations] = await Promise.all([peopleById(read, ownerIds), organisationsById(read, ownerIds)]);
   return rows.flatMap((row) => {

@@ -48,5 +48,5 @@ export const routes: Route[] = [
 
   route(listProjects, ({ query, viewer, read }) => projectsOwnedBy(read, viewer, query.ownerId, query.cursor)),
 
-  route(listMyProjects, ({ query, viewer, read }) => projectsOfTeamMember(read, viewer, query.cursor)),
+  route(listMyProjects, ({ query, viewer, read }) => projectsOfTeamMember(read, viewer, query)),
 ];

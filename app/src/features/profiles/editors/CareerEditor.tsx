@@ -8,6 +8,7 @@ import {
 } from '@coulisses/contract/profiles';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { WithdrawDiploma } from '@/features/organisations/DiplomaStanding';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
@@ -19,6 +20,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Columns } from '@/ui/layout';
 import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
+import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { sectionTitles } from '../phrases';
@@ -38,6 +40,10 @@ const phrases = {
   start: { en: 'First year', fr: 'Année de début' },
   end: { en: 'Last year', fr: 'Année de fin' },
   ongoing: { en: 'Empty if ongoing.', fr: 'Vide si c’est en cours.' },
+  askedAgain: {
+    en: 'If you change this entry, {school} is asked to confirm it again.',
+    fr: 'Si vous modifiez cette formation, {school} devra la confirmer de nouveau.',
+  },
   delete: { en: 'Delete this entry?', fr: 'Supprimer cette ligne ?' },
 };
 
@@ -81,6 +87,12 @@ function CareerForm({ kind, entry }: { kind: CareerKind; entry?: CareerEntry }):
         <NumberField form={form} name="startYear" label={t(phrases.start)} />
         <NumberField form={form} name="endYear" label={t(phrases.end)} hint={t(phrases.ongoing)} />
       </Columns>
+      {entry?.diploma && (
+        <Text kind="small" tone="muted">
+          {t(phrases.askedAgain, { school: entry.diploma.school.name })}
+        </Text>
+      )}
+      {entry && <WithdrawDiploma entry={entry} />}
       {params && (
         <Button
           kind="text"

@@ -1,5 +1,6 @@
 import { addWork, getWork, profileLimits, replaceWork, type Work } from '@coulisses/contract/profiles';
 import type { ReactNode } from 'react';
+import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
@@ -41,7 +42,7 @@ function WorkForm({ work }: { work?: Work }): ReactNode {
   const blank = { title: '', year: new Date().getFullYear(), role: '', description: '', link: null };
   const form = useForm(work ? replaceWork : addWork, {
     params: work && { id: work.id },
-    defaults: { ...(work ?? blank), ...imageDefaults(work?.images) },
+    defaults: { ...(work ?? blank), projectId: work?.project?.id ?? null, ...imageDefaults(work?.images) },
     onSaved: goBack,
   });
   return (
@@ -49,6 +50,7 @@ function WorkForm({ work }: { work?: Work }): ReactNode {
       <TextField form={form} name="title" label={t(words.title)} />
       <NumberField form={form} name="year" label={t(phrases.year)} />
       <TextField form={form} name="role" label={t(phrases.role)} />
+      <ProjectField form={form} name="projectId" linked={work?.project} />
       <ImagesField optional form={form} most={profileLimits.workImages} label={t(phrases.images)} />
       <TextField optional form={form} name="description" label={t(words.description)} lines={4} />
       <TextField {...webAddressInput} optional nullable form={form} name="link" label={t(phrases.link)} />

@@ -1,0 +1,1 @@
+export { ClaimCreditScreen as default } from '@/features/projects/NewCreditScreen';

@@ -1,0 +1,1 @@
+export { InviteToProjectScreen as default } from '@/features/projects/NewCreditScreen';

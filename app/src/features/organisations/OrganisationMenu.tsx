@@ -1,0 +1,60 @@
+import { removeMember } from '@coulisses/contract/memberships';
+import { deleteOrganisation, type Organisation } from '@coulisses/contract/organisations';
+import { mdiAccountGroupOutline, mdiExitToApp, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslate } from '@/platform/language';
+import { useMe } from '@/platform/session/use-me';
+import { Menu } from '@/ui/Menu';
+import { useAction } from '@/ui/use-action';
+import { words } from '@/ui/words';
+import { organisationPhrases } from './wording';
+
+const phrases = {
+  team: { en: 'Manage the team', fr: 'Gérer l’équipe' },
+  leave: { en: 'Leave', fr: 'Quitter' },
+  leaveQuestion: { en: 'Leave {name}?', fr: 'Quitter {name} ?' },
+  leaveText: {
+    en: 'Your credits stay. Coming back takes a new invitation.',
+    fr: 'Vos crédits restent. Pour revenir, il faudra une nouvelle invitation.',
+  },
+  deleteQuestion: { en: 'Delete {name}?', fr: 'Supprimer {name} ?' },
+  deleteText: {
+    en: 'Its page, projects, opportunities, posts and events go. Applicants are told and keep their history, and crews keep their credits as plain text. This cannot be undone.',
+    fr: 'Sa page, ses projets, offres, publications et événements disparaissent. Les personnes qui ont postulé sont prévenues et gardent leur historique ; les équipes gardent leurs crédits en simple texte. Cette action est définitive.',
+  },
+};
+
+export function OrganisationMenu({
+  organisation: { id, name, viewerRole },
+}: {
+  organisation: Organisation;
+}): ReactNode {
+  const t = useTranslate();
+  const userId = useMe().id;
+  const leave = useAction(removeMember);
+  const remove = useAction(deleteOrganisation, () => router.dismissTo('/profile'));
+  const admin = viewerRole === 'admin';
+  const leaving = { title: t(phrases.leaveQuestion, { name }), text: t(phrases.leaveText), action: t(phrases.leave) };
+  const deleting = { title: t(phrases.deleteQuestion, { name }), text: t(phrases.deleteText), action: t(words.delete) };
+  return (
+    <Menu
+      title={name}
+      items={[
+        admin && { icon: mdiPencilOutline, label: t(organisationPhrases.edit), href: `/organisations/${id}/edit` },
+        admin && { icon: mdiAccountGroupOutline, label: t(phrases.team), href: `/organisations/${id}/team` },
+        viewerRole !== null && {
+          icon: mdiExitToApp,
+          label: t(phrases.leave),
+          onPress: () => leave.run({ params: { id, userId } }, leaving),
+        },
+        admin && {
+          icon: mdiTrashCanOutline,
+          label: t(words.delete),
+          destroys: true,
+          onPress: () => remove.run({ params: { id } }, deleting),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { listCollaborators, listPersonCredits } from '@coulisses/contract/credits';
+import { mdiAccountMultipleCheckOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { usePages } from '@/platform/api/hooks';
+import { dotted } from '@/platform/format';
+import { useTranslate } from '@/platform/language';
+import { PersonRow } from '@/ui/ListRow';
+import { PagedSection } from '@/ui/PagedSection';
+import { Status } from '@/ui/Status';
+import { YearLine } from '@/ui/YearRow';
+import { CreditMark } from './CreditMark';
+import { ownerName, standingOf } from './wording';
+
+const phrases = {
+  credits: { en: 'Credits', fr: 'Crédits' },
+  prompt: {
+    en: 'Find a project that you worked on in Search, and add your credit: its lead confirms it.',
+    fr: 'Retrouvez dans Recherche un projet auquel vous avez travaillé et ajoutez votre crédit : la personne qui le porte le confirmera.',
+  },
+  workedWith: { en: 'Worked with', fr: 'A travaillé avec' },
+  shared: {
+    en: '{count, plural, one {# project} other {# projects}} together',
+    fr: '{count, plural, one {# projet} other {# projets}} ensemble',
+  },
+  youToo: { en: 'You too', fr: 'Vous aussi' },
+};
+
+export function ProfileCredits({ userId, own }: { userId: string; own: boolean }): ReactNode {
+  const t = useTranslate();
+  return (
+    <PagedSection
+      title={t(phrases.credits)}
+      pages={usePages(listPersonCredits, { params: { id: userId } })}
+      empty={own && t(phrases.prompt)}
+      renderItem={(credit) => (
+        <YearLine
+          year={String(credit.year)}
+          title={credit.title}
+          detail={dotted(credit.role, credit.project && ownerName(credit.project))}
+          note={standingOf(credit, t)}
+          href={credit.project ? `/projects/${credit.project.id}` : undefined}
+          end={<CreditMark credit={credit} name={credit.title} />}
+        />
+      )}
+    />
+  );
+}
+
+export function WorkedWith({ userId }: { userId: string }): ReactNode {
+  const t = useTranslate();
+  return (
+    <PagedSection
+      title={t(phrases.workedWith)}
+      pages={usePages(listCollaborators, { params: { id: userId } })}
+      renderItem={(person) => (
+        <PersonRow
+          person={person}
+          note={t(phrases.shared, { count: person.sharedProjects })}
+          end={
+            person.workedWithViewer && (
+              <Status icon={mdiAccountMultipleCheckOutline} tone="confirmed" label={t(phrases.youToo)} />
+            )
+          }
+        />
+      )}
+    />
+  );
+}
