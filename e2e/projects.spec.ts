@@ -16,7 +16,7 @@ import {
 } from './support/gestures.ts';
 import { test } from './support/test.ts';
 
-const row = (page, name) => page.getByRole('link', { name });
+const row = (page, hasText) => page.getByRole('link').filter({ hasText });
 
 test('a two-person credit flow: invited, accepted, changed, confirmed again and taken back', async ({
   world,
