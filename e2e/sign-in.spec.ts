@@ -5,8 +5,6 @@ import { control, field, fill, goToTab, heading, shown, tap } from './support/ge
 import { askForCode, signInByTapping } from './support/sign-in.ts';
 import { test } from './support/test.ts';
 
-const routable = { serviceWorkers: 'block' };
-
 test('an untidy address, a resend, then the first code with a space in it', async ({ world, open }) => {
   const page = await open();
   await askForCode(page, ' A.B@Example.test ');
@@ -35,7 +33,7 @@ test('the mailed link waits for a tap, and works once', async ({ world, open }) 
 });
 
 test('an unreachable server says so, and keeps the address', async ({ open }) => {
-  const page = await open(undefined, '/', routable);
+  const page = await open();
   await page.route('**/api/**', (route) => route.abort());
   await askForCode(page, 'anouk@example.test');
   await expect(shown(page, 'Sign-in unavailable, try again')).toBeVisible();
@@ -56,7 +54,7 @@ test('after A signs out with a reply on its way and B signs in, nothing of A’s
 }) => {
   const a = await world.member({ displayName: 'Aurore Alpha' });
   const b = await world.member({ displayName: 'Basile Beta' });
-  const page = await open(a, '/', routable);
+  const page = await open(a);
   const slow = Promise.withResolvers();
   const delivered = Promise.withResolvers();
   await page.route(`**/api/users/${a.id}`, async (route) => {

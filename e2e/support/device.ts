@@ -26,6 +26,8 @@ export async function newDevice(browser, world, person, { locale = 'en-GB', ...o
     baseURL: world.url,
     timezoneId: 'Europe/Paris',
     locale,
+    // It would download every route for each test, and hide requests from `page.route`.
+    serviceWorkers: 'block',
     storageState,
     ...options,
   });

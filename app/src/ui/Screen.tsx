@@ -125,10 +125,10 @@ export function Loaded<Data>({
 
 /** Like `Loaded`, for an editor: a form filled from an old cached copy would undo what changed since. */
 export const Fresh: typeof Loaded = ({ query, children }) => {
-  const [opened, setOpened] = useState(false);
-  if (!opened && hasContent(query) && !query.isFetching) setOpened(true);
+  const [opened, setOpened] = useState<typeof query.data>();
+  if (!opened && hasContent(query) && !query.isFetching) setOpened(query.data);
   // Once open, the form stays whatever a reload brings, so that nothing typed is lost.
-  return opened && query.data ? children(query.data) : <Placeholder query={query} />;
+  return opened ? children(query.data ?? opened) : <Placeholder query={query} />;
 };
 
 const useStyles = themedStyles((colors) => ({
