@@ -117,7 +117,7 @@ test('a production log holds no code, link, token or password', async () => {
   await fetch(`${world.url}/api/documents?token=${tokens.accessToken}`);
   await world.visitor.call(requestCode, { body: { email: to } });
   for (const [step, code] of [
-    ['recipient', 451],
+    ['content', 451],
     ['login', 535],
   ]) {
     world.smtp.refuse(step, code);
