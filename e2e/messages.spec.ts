@@ -1,0 +1,186 @@
+import { deleteAccount } from '@coulisses/contract/account';
+import { listMessages } from '@coulisses/contract/messages';
+import { signOut } from '@coulisses/contract/sessions';
+import { expect } from '@playwright/test';
+import { applyTo, publishOpportunity } from '../server/test/cast.ts';
+import { converse, pair, say } from '../server/test/chat.ts';
+import { desk } from './support/device.ts';
+import { control, expectAccessible, field, fill, goToTab, heading, shown, tap } from './support/gestures.ts';
+import { signInByTapping } from './support/sign-in.ts';
+import { test } from './support/test.ts';
+
+const bubble = (page, text) => page.getByRole('group').filter({ has: page.getByText(text, { exact: true }) });
+const row = (page, name) => control(page, new RegExp(`^${name}`));
+
+async function send(page, text) {
+  await fill(page, { Message: text });
+  await tap(page, 'Send');
+  await expect(field(page, 'Message')).toHaveValue('');
+}
+
+async function storedTexts(person, { id }) {
+  const { items } = await person.call(listMessages, { params: { id }, query: { after: 0 } });
+  return items.map(({ text }) => text);
+}
+
+test('acceptance 10, offline message: it shows as pending, and after reconnecting reaches the other device', async ({
+  world,
+  open,
+}) => {
+  const { a, b, conversation } = await pair(world);
+  await say(b, conversation, 'How is the get-in going?');
+  const [phone, other] = await Promise.all([open(a), open(b, `/messages/${conversation.id}`)]);
+  await tap(phone, 'Messages, 1 unread');
+  await row(phone, 'Basile Roux, 1 unread').click();
+  await expect(shown(phone, 'Today')).toBeVisible();
+
+  await phone.context().setOffline(true);
+  await expect(shown(phone, 'Offline')).toBeVisible();
+  const texts = ['No signal down here.', 'Focus at six.', 'Bring gaffer tape.'];
+  for (const text of texts) await send(phone, text);
+  await expect(bubble(phone, texts[2])).toContainText('Pending');
+  await expectAccessible(phone);
+  expect(await storedTexts(b, conversation)).toHaveLength(1);
+
+  await phone.context().setOffline(false);
+  await expect(bubble(other, texts[2])).toBeVisible();
+  await expect(bubble(phone, texts[2])).toContainText('Sent');
+  expect((await storedTexts(b, conversation)).slice(1)).toEqual(texts);
+
+  await send(other, 'On my way.');
+  await expect(bubble(phone, 'On my way.')).toBeVisible();
+  await tap(phone, 'Back');
+  await expect(row(phone, 'Basile Roux, On my way.')).toBeVisible();
+  await expect(control(phone, 'Messages')).toBeVisible();
+});
+
+test('without a socket the app polls, and after three failures a message can be retried from the list', async ({
+  world,
+  open,
+}) => {
+  const { a, b, conversation } = await pair(world);
+  const page = await open(a, '/', { serviceWorkers: 'block' });
+  await page.routeWebSocket('**/api/socket', (socket) => socket.close());
+  await page.route('**/api/conversations/*/messages', (route) =>
+    route.request().method() === 'POST' ? route.fulfill({ status: 503 }) : route.continue(),
+  );
+  await page.goto(`/messages/${conversation.id}`);
+
+  await send(page, 'Are you there?');
+  await expect(bubble(page, 'Are you there?')).toContainText('Not sent');
+  await fill(page, { Message: 'Half a thought' });
+  await page.unrouteAll();
+  await page.goto('/messages');
+  await row(page, 'Basile Roux, Not sent').click();
+  await expect(field(page, 'Message')).toHaveValue('Half a thought');
+  await tap(page, 'Try again');
+  await expect(bubble(page, 'Are you there?')).toContainText('Sent');
+
+  await say(b, conversation, 'Here.');
+  await expect(bubble(page, 'Here.')).toBeVisible();
+});
+
+test('a conversation starts from an applicant, a profile or an organisation, beside the list at a desk', async ({
+  world,
+  open,
+}) => {
+  const [admin, applicant, visitor] = await Promise.all([
+    world.admin(),
+    world.member(),
+    world.member({ displayName: 'Yanis Kerbrat' }),
+  ]);
+  const opportunity = await publishOpportunity(admin);
+  await applyTo(applicant, opportunity);
+  const office = await open(admin, `/opportunities/${opportunity.id}/applicants`, desk);
+  await tap(office, 'Message');
+  await expect(shown(office, `About: ${opportunity.title} · Compagnie du Passage`)).toBeVisible();
+  await fill(office, { Message: 'Could we meet on Tuesday?' });
+  await field(office, 'Message').press('Enter');
+  await expect(row(office, 'Anouk Verdier')).toContainText('You: Could we meet on Tuesday?');
+
+  const phone = await open(visitor, `/organisations/${admin.orgId}`);
+  await tap(phone, 'Message');
+  await expect(heading(phone, 'Claire Aubin')).toBeVisible();
+  await send(phone, 'Do you need a set builder?');
+  await row(office, 'Yanis Kerbrat, 1 unread, Compagnie du Passage').click();
+  await expect(bubble(office, 'Do you need a set builder?')).toBeVisible();
+  await expect(control(office, 'Messages')).toBeVisible();
+  await expectAccessible(office);
+
+  await phone.goto(`/people/${applicant.id}`);
+  await tap(phone, 'Message');
+  await expect(shown(phone, 'Write your first message to Anouk Verdier.')).toBeVisible();
+});
+
+test('a long thread from a deleted user pages back, clears the badge, and has no composer', async ({ world, open }) => {
+  const { a, b, conversation } = await pair(world);
+  for (let cue = 1; cue <= 60; cue++) await say(b, conversation, `Cue ${cue}`);
+  const foreign = await converse(await world.member(), await world.member());
+  await b.call(deleteAccount, { body: { confirm: 'DELETE' } });
+  const page = await open(a);
+
+  await tap(page, 'Messages, 60 unread');
+  await row(page, 'Deleted user').click();
+  await expect(heading(page, 'Deleted user')).toBeVisible();
+  await expect(bubble(page, 'Cue 60')).toBeInViewport();
+  await expect(shown(page, 'This conversation takes no more messages.')).toBeVisible();
+  await expect(field(page, 'Message')).toHaveCount(0);
+  await bubble(page, 'Cue 60').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(bubble(page, 'Cue 1')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await tap(page, 'Back');
+  await expect(control(page, 'Messages')).toBeVisible();
+
+  await page.goto(`/messages/${foreign.id}`);
+  await expect(shown(page, 'This conversation is not open to you.')).toBeVisible();
+});
+
+test('a forced sign-out keeps unsent messages for that account alone; signing out warns, then erases them', async ({
+  world,
+  open,
+}) => {
+  const { a, b, conversation } = await pair(world);
+  const page = await open(a, `/messages/${conversation.id}`);
+  const context = page.context();
+  const keptOnDevice = () => page.evaluate(() => JSON.stringify(localStorage));
+  async function typeOffline(text) {
+    await expect(field(page, 'Message')).toBeVisible();
+    await context.setOffline(true);
+    await send(page, text);
+    await expect(bubble(page, text)).toContainText('Pending');
+  }
+  async function leaveAndSignOut() {
+    await tap(page, 'Back');
+    await goToTab(page, 'Profile');
+    await tap(page, 'Settings');
+    await tap(page, 'Sign out');
+  }
+  async function endSessionElsewhere() {
+    const [{ value: refreshToken }] = await context.cookies();
+    await world.visitor.call(signOut, { body: { refreshToken } });
+  }
+
+  await typeOffline('Kept for me');
+  await endSessionElsewhere();
+  await context.setOffline(false);
+  await signInByTapping(page, world, b.email, 2);
+  await expect(control(page, 'Sign in')).toBeHidden();
+  await page.goto(`/messages/${conversation.id}`);
+  await expect(shown(page, 'Write your first message to Anouk Verdier.')).toBeVisible();
+  await leaveAndSignOut();
+  expect(await storedTexts(b, conversation)).toEqual([]);
+
+  await signInByTapping(page, world, a.email, 3);
+  await expect.poll(() => storedTexts(b, conversation)).toEqual(['Kept for me']);
+
+  await page.goto(`/messages/${conversation.id}`);
+  await typeOffline('Given up');
+  await leaveAndSignOut();
+  await expect(heading(page, 'A message has not been sent')).toBeVisible();
+  expect(await keptOnDevice()).toContain('Given up');
+  await tap(page.getByRole('dialog'), 'Sign out');
+  await expect(control(page, 'Continue with e-mail')).toBeVisible();
+  await expect.poll(keptOnDevice).not.toContain('Given up');
+});
