@@ -29,7 +29,11 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
 }) => {
   const { a, b, conversation } = await pair(world);
   await say(b, conversation, 'How is the get-in going?');
-  const [phone, other] = await Promise.all([open(a), open(b, `/messages/${conversation.id}`)]);
+  const [phone, other] = await Promise.all([
+    open(a, '/', { serviceWorkers: 'allow' }),
+    open(b, `/messages/${conversation.id}`),
+  ]);
+  await phone.waitForFunction(() => navigator.serviceWorker.controller);
   await tap(phone, 'Messages, 1 unread');
   await row(phone, 'Basile Roux, 1 unread').click();
   await expect(shown(phone, 'Today')).toBeVisible();
@@ -40,6 +44,10 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   for (const text of texts) await send(phone, text);
   await expect(bubble(phone, texts[2])).toContainText('Pending');
   await expectAccessible(phone);
+  await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain('thread');
+  await phone.reload();
+  await expect(bubble(phone, 'How is the get-in going?')).toBeVisible();
+  await expect(bubble(phone, texts[2])).toContainText('Pending');
   expect(await storedTexts(b, conversation)).toHaveLength(1);
 
   await phone.context().setOffline(false);
@@ -59,7 +67,7 @@ test('without a socket the app polls, and after three failures a message can be 
   open,
 }) => {
   const { a, b, conversation } = await pair(world);
-  const page = await open(a, '/', { serviceWorkers: 'block' });
+  const page = await open(a);
   await page.routeWebSocket('**/api/socket', (socket) => socket.close());
   await page.route('**/api/conversations/*/messages', (route) =>
     route.request().method() === 'POST' ? route.fulfill({ status: 503 }) : route.continue(),

@@ -4,7 +4,8 @@ import { conversationClosed, listMessages, notAMember, sendMessage } from '@coul
 import { describe, expect } from 'vitest';
 import { times } from '../../../server/test/answers.ts';
 import { converse, pair, say, unreadOf } from '../../../server/test/chat.ts';
-import { test } from '../../../server/test/world.ts';
+import { carryPhone } from '../../../server/test/phones.ts';
+import { test } from '../../../server/test/push.ts';
 import { createDevice, until } from './device.ts';
 
 const textsOf = (messages) => messages.map(({ text }) => text);
@@ -18,6 +19,8 @@ async function scene(world) {
   const [phoneA, phoneB] = [a, b].map((person) => createDevice(() => world.url, person));
   for (const phone of [phoneA, phoneB]) phone.open(conversation);
   await Promise.all([phoneA, phoneB].map(connected));
+  // A fetch still under way could find a message stored, and spare the resend that a test is about.
+  for (const phone of [phoneA, phoneB]) await phone.settled();
   const stored = async () =>
     (await a.call(listMessages, { params: { id: conversation.id }, query: { after: 0 } })).items;
   const shows = (phone, texts) => until(() => expect(textsOf(phone.thread(conversation))).toEqual(texts));
@@ -37,6 +40,21 @@ function overHttp(device) {
 }
 
 describe('sending', () => {
+  test('a message whose reply is lost is sent again, and gives one row, one push and one unread', async ({ world }) => {
+    const { b, conversation, phoneA, stored } = await scene(world);
+    const token = await carryPhone(b);
+    overHttp(phoneA);
+    const sends = sabotage(phoneA, 'dropReply');
+
+    await phoneA.type(conversation, 'Hello');
+
+    await until(() => expect(sends).toHaveLength(2));
+    await allSent(phoneA);
+    await world.runJobs();
+    expect([textsOf(await stored()), await unreadOf(b)]).toEqual([['Hello'], 1]);
+    expect(world.expo.sentTo(token)).toMatchObject([{ title: 'Anouk Verdier', body: 'Hello' }]);
+  });
+
   test('three messages typed offline arrive in order on both devices, though the first meets a 503', async ({
     world,
   }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { countUnreadMessages } from '@coulisses/contract/messages';
 import { createSocketTicket } from '@coulisses/contract/sockets';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { Chat } from '@/features/messages/chat';
 import { LiveSocket } from '@/platform/socket/live-socket';
 import { createNetwork } from './network.ts';
@@ -88,6 +88,10 @@ export function createDevice(serverUrl, person, pace = briskPace) {
       if (!online) return app.socket.stop();
       app.socket.start();
       app.chat.outbox.flush();
+    },
+    async settled() {
+      await app.socket.ask({ type: 'ping' });
+      await until(() => expect(app.cache.isFetching()).toBe(0));
     },
     /** What the screens' timers do. */
     poll: (filters) => app.cache.refetchQueries({ type: 'active', ...filters }),

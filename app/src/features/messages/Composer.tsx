@@ -4,6 +4,7 @@ import { textLength } from '@coulisses/contract/rules/text-length';
 import { mdiArrowUp } from '@mdi/js';
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { offerPush } from '@/features/notifications/push-permission';
 import { useLanguage, useTranslate } from '@/platform/language';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
@@ -53,6 +54,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       await outbox.add(conversationId, checked.data);
       // What was typed while it was being saved stays.
       setText((now) => (now.startsWith(text) ? now.slice(text.length) : now));
+      void offerPush();
     } catch {
       setError(t(phrases.unsaved));
     }

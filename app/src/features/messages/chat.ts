@@ -23,6 +23,9 @@ interface Options extends Omit<OutboxOptions, 'deliver'> {
   call: typeof call;
 }
 
+/** How much of a history stays once its screen is left, so that it fits in the saved cache. */
+const messagesKept = 4 * messagesPerPage;
+
 const threadKey = (id: string): QueryKey => [listMessages.path, { id }, 'thread'];
 
 /** Keeps one account's cached conversations in step with the server. It knows nothing of screens or of the device. */
@@ -54,13 +57,14 @@ export class Chat {
 
   /** Stays in the conversation's room, across reconnections, until the returned function is called. */
   watch(id: string): () => void {
-    const { socket } = this.options;
+    const { socket, cache } = this.options;
     const watcher = { id };
     this.watchers.add(watcher);
     if (socket.isOpen) void this.join(id);
     return () => {
       this.watchers.delete(watcher);
       if ([...this.watchers].some((other) => other.id === id)) return;
+      cache.setQueryData<Thread>(threadKey(id), (thread) => thread?.slice(-messagesKept));
       socket.ask({ type: 'leave', room: roomOf(id) }).catch(() => undefined);
     };
   }

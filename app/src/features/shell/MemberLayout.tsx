@@ -12,6 +12,7 @@ export function MemberLayout(): ReactNode {
   return (
     <SocketProvider>
       <ChatProvider>
+        <Alerts />
         <Frame />
         <Alerts />
       </ChatProvider>
