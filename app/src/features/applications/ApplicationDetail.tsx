@@ -7,6 +7,7 @@ import {
 import { canMove } from '@coulisses/contract/rules/application-status';
 import { mdiFilePdfBox } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { MessageButton } from '@/features/messages/MessageButton';
 import { useRead } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -83,6 +84,7 @@ function Detail({ application }: { application: Application }): ReactNode {
         />
       )}
       <Decisions application={application} side={own ? 'applicant' : 'admin'} />
+      {!own && applicant && <MessageButton to={{ applicationId: id }} />}
     </Body>
   );
 }

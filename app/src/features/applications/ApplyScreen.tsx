@@ -2,6 +2,7 @@ import { apply } from '@coulisses/contract/applications';
 import { getOpportunity } from '@coulisses/contract/opportunities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { offerPush } from '@/features/notifications/push-permission';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
@@ -28,7 +29,10 @@ export function ApplyScreen(): ReactNode {
   const opportunity = useRead(getOpportunity, { params }).data;
   const form = useForm(apply, {
     defaults: { opportunityId: params.id, note: '', documentId: null },
-    onSaved: () => router.dismissTo(`/opportunities/${params.id}`),
+    onSaved() {
+      router.dismissTo(`/opportunities/${params.id}`);
+      void offerPush();
+    },
   });
   return (
     <Screen title={t(phrases.apply)}>

@@ -8,6 +8,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { offerPush } from '@/features/notifications/push-permission';
 import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { localCurrency } from '@/platform/format';
@@ -58,7 +59,10 @@ export function NewOpportunityScreen(): ReactNode {
       entryFee: null,
       status: 'open',
     },
-    onSaved: ({ id }) => router.replace(`/opportunities/${id}`),
+    onSaved({ id }) {
+      router.replace(`/opportunities/${id}`);
+      void offerPush();
+    },
   });
   return (
     <Screen title={t(phrases.create)}>

@@ -2,14 +2,18 @@ import { fieldLabels } from '@coulisses/contract/fields';
 import { getOrganisation, type Organisation } from '@coulisses/contract/organisations';
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
+import { FollowButton } from '@/features/follows/FollowButton';
+import { FollowCounts } from '@/features/follows/FollowCounts';
+import { MessageButton } from '@/features/messages/MessageButton';
 import { OpenOpportunities } from '@/features/opportunities/OpenOpportunities';
+import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { useRead } from '@/platform/api/hooks';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
 import { Tags } from '@/ui/Chip';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Masthead } from '@/ui/Masthead';
 import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -42,14 +46,23 @@ function OrganisationPage({ organisation }: { organisation: Organisation }): Rea
           of={organisation}
           name={name}
           line={dotted(type !== 'other' && t(organisationTypeLabels[type]), city.name)}
-        />
+        >
+          <FollowCounts id={id} />
+        </Masthead>
         {description !== '' && <Text tone="muted">{description}</Text>}
         <Tags labels={fields.map((field) => t(fieldLabels[field]))} />
+        {!admin && (
+          <Row>
+            <FollowButton fill id={id} />
+            <MessageButton fill to={{ orgId: id }} />
+          </Row>
+        )}
       </Column>
       <OwnedProjects ownerId={id} runs={admin} />
       <OpenOpportunities orgId={id} admin={admin} />
       <Team orgId={id} admin={admin} />
       {type === 'school' && <Alumni orgId={id} admin={admin} />}
+      <PostsSection sourceId={id} compose={admin && { orgId: id }} />
     </Body>
   );
 }

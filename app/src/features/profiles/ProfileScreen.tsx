@@ -1,6 +1,10 @@
 import { getProfile, type Profile } from '@coulisses/contract/profiles';
 import { mdiCogOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { FollowButton } from '@/features/follows/FollowButton';
+import { FollowCounts } from '@/features/follows/FollowCounts';
+import { MessageButton } from '@/features/messages/MessageButton';
+import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { ProfileCredits, WorkedWith } from '@/features/projects/ProfileCredits';
 import { RequestsButton } from '@/features/projects/RequestsScreen';
@@ -10,7 +14,7 @@ import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { Button, IconButton } from '@/ui/Button';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Masthead } from '@/ui/Masthead';
 import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -57,21 +61,31 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
   return (
     <Body>
       <Column gap={12}>
-        <Masthead of={profile} name={displayName} line={dotted(format.trade(tradeId, tradeForm), city.name)} />
+        <Masthead of={profile} name={displayName} line={dotted(format.trade(tradeId, tradeForm), city.name)}>
+          <FollowCounts person id={profile.id} />
+        </Masthead>
         {!own && bio !== '' && <Text tone="muted">{bio}</Text>}
-        {own && <Button label={t(sectionTitles.identity)} href="/profile/identity" />}
+        {own ? (
+          <Button label={t(sectionTitles.identity)} href="/profile/identity" />
+        ) : (
+          <Row>
+            <FollowButton fill id={profile.id} />
+            <MessageButton fill to={{ userId: profile.id }} />
+          </Row>
+        )}
       </Column>
       {own && <Bio {...section} />}
       <Works {...section} />
       <ProfileCredits userId={profile.id} own={own} />
       <OwnedProjects ownerId={profile.id} runs={own} />
+      <WorkedWith userId={profile.id} />
       <Career {...section} kind="work" />
       <Skills {...section} />
       <FurtherTrades {...section} />
       <Career {...section} kind="education" />
       <Links {...section} />
       <Organisations {...section} />
-      <WorkedWith userId={profile.id} />
+      <PostsSection sourceId={profile.id} compose={own && {}} />
     </Body>
   );
 }

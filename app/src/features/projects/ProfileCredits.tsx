@@ -2,7 +2,7 @@ import { listCollaborators, listPersonCredits } from '@coulisses/contract/credit
 import { mdiAccountMultipleCheckOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
-import { dotted } from '@/platform/format';
+import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { PersonRow } from '@/ui/ListRow';
 import { PagedSection } from '@/ui/PagedSection';
@@ -19,8 +19,8 @@ const phrases = {
   },
   workedWith: { en: 'Worked with', fr: 'A travaillé avec' },
   shared: {
-    en: '{count, plural, one {# project} other {# projects}} together',
-    fr: '{count, plural, one {# projet} other {# projets}} ensemble',
+    en: '{count, plural, one {# project} other {# projects}}',
+    fr: '{count, plural, one {# projet} other {# projets}}',
   },
   youToo: { en: 'You too', fr: 'Vous aussi' },
 };
@@ -47,6 +47,7 @@ export function ProfileCredits({ userId, own }: { userId: string; own: boolean }
 }
 
 export function WorkedWith({ userId }: { userId: string }): ReactNode {
+  const format = useFormat();
   const t = useTranslate();
   return (
     <PagedSection
@@ -55,7 +56,10 @@ export function WorkedWith({ userId }: { userId: string }): ReactNode {
       renderItem={(person) => (
         <PersonRow
           person={person}
-          note={t(phrases.shared, { count: person.sharedProjects })}
+          detail={dotted(
+            format.trade(person.tradeId, person.tradeForm),
+            t(phrases.shared, { count: person.sharedProjects }),
+          )}
           end={
             person.workedWithViewer && (
               <Status icon={mdiAccountMultipleCheckOutline} tone="confirmed" label={t(phrases.youToo)} />

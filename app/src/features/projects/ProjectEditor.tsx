@@ -15,7 +15,7 @@ import { ImagesField, imageDefaults } from '@/ui/form/ImageFields';
 import { DateField, SelectField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { type FormFor, useForm } from '@/ui/form/use-form';
-import { Columns, Hairline } from '@/ui/layout';
+import { Hairline } from '@/ui/layout';
 import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
 import { words } from '@/ui/words';
@@ -106,10 +106,8 @@ function Fields({ form, children }: PropsWithChildren<{ form: ProjectForm }>): R
       <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
       <TextField optional form={form} name="summary" label={t(phrases.summary)} lines={4} />
       <ChoiceField form={form} name="status" label={t(phrases.status)} options={optionsFrom(statusLabels, t)} />
-      <Columns>
-        <DateField optional form={form} name="startsOn" label={t(phrases.startsOn)} />
-        <DateField optional form={form} name="endsOn" label={t(phrases.endsOn)} />
-      </Columns>
+      <DateField optional form={form} name="startsOn" label={t(phrases.startsOn)} />
+      <DateField optional form={form} name="endsOn" label={t(phrases.endsOn)} />
       <Hairline />
       <CoverField form={form} />
       <ImagesField optional form={form} most={projectLimits.gallery} label={t(phrases.gallery)} />

@@ -2,14 +2,17 @@ import { fieldLabels } from '@coulisses/contract/fields';
 import { deleteProject, getProject, type Project } from '@coulisses/contract/projects';
 import { mdiCalendarBlankOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { FollowButton } from '@/features/follows/FollowButton';
+import { FollowCounts } from '@/features/follows/FollowCounts';
 import { ProjectOpportunities } from '@/features/opportunities/OpenOpportunities';
+import { PostsSection } from '@/features/posts/SourcePosts';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
 import { Gallery } from '@/ui/Gallery';
 import { OrganisationRow, PersonRow } from '@/ui/ListRow';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
 import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Fact, Headline } from '@/ui/Section';
@@ -63,7 +66,8 @@ function ProjectMenu({ project: { id, title, viewerRuns } }: { project: Project 
 
 function ProjectPage({ project }: { project: Project }): ReactNode {
   const t = useTranslate();
-  const { title, field, status, owner, summary, cover, gallery, startsOn, endsOn } = project;
+  const { id, viewerRuns, viewerInTeam, title, field, status, owner, summary, cover, gallery, startsOn, endsOn } =
+    project;
   const dates = useFormat().dateRange(startsOn, endsOn);
   return (
     <Body>
@@ -71,6 +75,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
       <Column gap={12}>
         <Column gap={4}>
           <Headline eyebrow={dotted(t(fieldLabels[field]), t(statusLabels[status]))} title={title} />
+          <FollowCounts id={id} />
           {owner.type === 'user' ? (
             <PersonRow person={owner.person} />
           ) : (
@@ -79,10 +84,16 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
         </Column>
         {dates !== '' && <Fact icon={mdiCalendarBlankOutline} text={dates} />}
         {summary !== '' && <Text selectable>{summary}</Text>}
+        {!viewerRuns && (
+          <Row>
+            <FollowButton fill id={id} />
+          </Row>
+        )}
       </Column>
-      <Gallery images={gallery} />
       <ProjectOpportunities project={project} />
       <ProjectTeam project={project} />
+      <Gallery images={gallery} />
+      <PostsSection sourceId={id} compose={viewerInTeam && { projectId: id }} />
     </Body>
   );
 }

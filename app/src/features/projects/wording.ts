@@ -27,8 +27,10 @@ export function ownerName({ owner }: ProjectCard): string {
   return owner.type === 'user' ? owner.person.displayName : owner.organisation.name;
 }
 
-/** Where a credit stands, when there is more to say than its mark. */
-export function standingOf({ status, confirmedBy }: Credit, t: Translate): string | undefined {
+/** Where a credit stands, for its two sides. */
+export function standingOf({ status, confirmedBy, viewerIsParty }: Credit, t: Translate): string | undefined {
+  if (!viewerIsParty) return undefined;
   if (status === 'invited' || status === 'claimed') return t(projectPhrases[status]);
-  return confirmedBy ? t(projectPhrases.confirmedBy, { name: confirmedBy.displayName }) : undefined;
+  if (status === 'listed') return undefined;
+  return confirmedBy ? t(projectPhrases.confirmedBy, { name: confirmedBy.displayName }) : t(projectPhrases.confirmed);
 }
