@@ -12,7 +12,8 @@ const floors = [
   ['projects'],
   ['follows', 'opportunities', 'events', 'availability'],
   ['posts', 'applications', 'orders', 'messages', 'imports'],
-  ['feed', 'search', 'onboarding', 'hiring', 'door', 'blocks', 'alerts'],
+  ['feed', 'search', 'onboarding', 'hiring', 'door', 'blocks', 'alerts', 'resumes'],
+  ['saved', 'portfolios'],
   ['erasure'],
   ['account', 'moderation'],
 ];

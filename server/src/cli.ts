@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { addModeratorsCommand } from './commands/moderators.ts';
+import { addSourcesCommand } from './commands/sources.ts';
 import { startServer } from './main.ts';
 import { type Flags, readConfig, SetupError } from './platform/config.ts';
 
@@ -21,6 +23,8 @@ program
   .option('--local', 'try it on this machine, with mail printed here instead of sent')
   .option('--lan', 'listen on the local network, for a phone')
   .action(serve);
+addModeratorsCommand(program);
+addSourcesCommand(program);
 
 await program.parseAsync().catch((error) => {
   if (!(error instanceof SetupError)) throw error;

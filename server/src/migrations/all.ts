@@ -10,6 +10,12 @@ import { feed } from './008-feed.ts';
 import { messages } from './009-messages.ts';
 import { alerts } from './010-alerts.ts';
 import { events } from './011-events.ts';
+import { moderation } from './012-moderation.ts';
+import { ownData } from './013-own-data.ts';
+import { finding } from './014-finding.ts';
+import { imports } from './015-imports.ts';
+import { hiring } from './016-hiring.ts';
+import { portfolios } from './017-portfolios.ts';
 
 /** In order. A database records these names, so a released migration is never renamed or edited. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +30,10 @@ export const migrations: Record<string, Migration> = {
   messages,
   alerts,
   events,
+  moderation,
+  ownData,
+  finding,
+  imports,
+  hiring,
+  portfolios,
 };

@@ -5,9 +5,14 @@ import { chosenLanguage, languageCookie } from '../platform/pages/language.ts';
 import type { Refusal } from '../platform/refusal.ts';
 import { bookingPages } from './booking/routes.ts';
 import { eventPages } from './events/routes.ts';
+import { jobPages } from './jobs/routes.ts';
+import { legalPages } from './legal/routes.ts';
 import { showError } from './parts/message-page.tsx';
+import { portfolioPages } from './portfolios/routes.ts';
 import { ticketPages } from './tickets/routes.ts';
 import { checkParams, visitOf } from './visit.ts';
+
+const pages = [...eventPages, ...bookingPages, ...ticketPages, ...jobPages, ...portfolioPages, ...legalPages];
 
 const yearInSeconds = 365 * 24 * 3600;
 
@@ -18,7 +23,7 @@ export const website: Feature = {
     server.setErrorHandler<FastifyError | Refusal>((error, request, reply) =>
       showError(visitOf(services, request, reply), error),
     );
-    for (const { method, path, answer } of [...eventPages, ...bookingPages, ...ticketPages]) {
+    for (const { method, path, answer } of pages) {
       server.route({
         method,
         url: path,
