@@ -11,6 +11,7 @@ export function feed(schema: Schema): void {
     { followerId: reference('users'), targetId: text, id: text },
     { primaryKey: ['followerId', 'targetId'], indexes: [['targetId', 'id']] },
   );
+  schema.table('followerCounts', { id: text, count: integer }, { primaryKey: ['id'] });
   schema.table(
     'posts',
     {

@@ -87,6 +87,22 @@ test('a deleted account or project leaves the lists and the counts', async ({ wo
   expect(await anouk.send(follow, naming(project))).toMatchObject(refusal(notFound));
 });
 
+test('the follower count equals the list after many people follow, unfollow, block and leave at once', async ({
+  world,
+}) => {
+  const [star, ...fans] = await times(9, () => world.member());
+
+  const answers = await times(80, (n) => {
+    if (n === 40) return fans[0].send(deleteAccount, { body: { confirm: 'DELETE' } });
+    if (n === 41) return fans[1].send(block, naming(star));
+    return fans[n % 8].send(n % 3 ? follow : unfollow, naming(star));
+  });
+
+  expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  const [followerIds] = await pagesOf(star, listFollowers, naming(star));
+  expect((await star.call(getFollowState, naming(star))).followerCount).toBe(followerIds.length);
+});
+
 test('a follow made while its target is being deleted leaves no row', async ({ world }) => {
   const anouk = await world.member();
   await times(8, async () => {

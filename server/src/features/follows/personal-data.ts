@@ -2,16 +2,17 @@ import type { Transaction } from '../../platform/db/database.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 import { dropTimeline } from '../timelines/entries.ts';
+import { deleteFollowsBy, deleteFollowsOf } from './rows.ts';
 
 async function forgetSource(tx: Transaction, sourceId: string): Promise<void> {
-  await tx.db.deleteFrom('follows').where('targetId', '=', sourceId).execute();
+  await deleteFollowsOf(tx, sourceId);
   await dropTimeline(tx, sourceId);
   await dropNotificationsAbout(tx, [sourceId]);
 }
 
 export const followsData: PersonalData = {
   async erase(tx, userId) {
-    await tx.db.deleteFrom('follows').where('followerId', '=', userId).execute();
+    await deleteFollowsBy(tx, userId);
     await forgetSource(tx, userId);
   },
   eraseOrganisation: forgetSource,

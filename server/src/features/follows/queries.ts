@@ -32,12 +32,12 @@ export async function countFollows({ db }: Reading, filter: Partial<FollowRow>):
 }
 
 export async function followStateOf(read: Reading, viewer: Viewer, id: string): Promise<FollowState> {
-  const [own, followerCount, followingCount] = await Promise.all([
+  const [own, followers, followingCount] = await Promise.all([
     countFollows(read, { followerId: viewer.id, targetId: id }),
-    countFollows(read, { targetId: id }),
+    read.db.selectFrom('followerCounts').select('count').where('id', '=', id).executeTakeFirst(),
     countFollows(read, { followerId: id }),
   ]);
-  return { viewerFollows: own > 0, followerCount, followingCount };
+  return { viewerFollows: own > 0, followerCount: followers?.count ?? 0, followingCount };
 }
 
 export async function followersOf(

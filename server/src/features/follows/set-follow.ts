@@ -1,7 +1,6 @@
 import { followingOneself, followingTooMany, maxFollowed, type Source } from '@coulisses/contract/follows';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
-import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notifyOnce } from '../notifications/notify-once.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
@@ -10,19 +9,14 @@ import { visibleProject } from '../projects/access.ts';
 import { holdSource } from './access.ts';
 import { newFollower } from './notices.ts';
 import { countFollows } from './queries.ts';
+import { deleteFollowsBy, insertFollow } from './rows.ts';
 
 export async function startFollowing(tx: Transaction, viewer: Viewer, targetId: string): Promise<void> {
   if (targetId === viewer.id) throw new Refusal(followingOneself);
   // The follower's profile is the lock for their limit, and against a block made at the same instant.
   const follower = await lockOwnProfile(tx, viewer);
   const source = await holdSource(tx, viewer, targetId);
-  const inserted = await tx.db
-    .insertInto('follows')
-    .values({ id: newId(tx.now), followerId: viewer.id, targetId })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!inserted) return;
+  if (!(await insertFollow(tx, viewer.id, targetId))) return;
   if ((await countFollows(tx, { followerId: viewer.id })) > maxFollowed) {
     throw new Refusal(followingTooMany, { values: { limit: maxFollowed } });
   }
@@ -37,12 +31,13 @@ async function keepersOf(tx: Transaction, viewer: Viewer, { kind, id }: Source):
   return ownerType === 'user' ? [ownerId] : adminIdsOf(tx, ownerId);
 }
 
-export async function stopFollowing({ db }: Transaction, viewer: Viewer, targetId: string): Promise<void> {
-  await db.deleteFrom('follows').where('followerId', '=', viewer.id).where('targetId', '=', targetId).execute();
+export function stopFollowing(tx: Transaction, viewer: Viewer, targetId: string): Promise<void> {
+  return deleteFollowsBy(tx, viewer.id, (eb) => eb('targetId', '=', targetId));
 }
 
 /** For a block, once its row is written: neither follows the other, or the other's own projects, any longer. */
-export async function endFollowsBetween({ db }: Transaction, oneId: string, otherId: string): Promise<void> {
+export async function endFollowsBetween(tx: Transaction, oneId: string, otherId: string): Promise<void> {
+  const { db } = tx;
   await db
     .selectFrom('users')
     .select('id')
@@ -55,10 +50,6 @@ export async function endFollowsBetween({ db }: Transaction, oneId: string, othe
     [otherId, oneId],
   ] as const) {
     const projects = db.selectFrom('projects').select('id').where('ownerId', '=', personId);
-    await db
-      .deleteFrom('follows')
-      .where('followerId', '=', followerId)
-      .where((eb) => eb('targetId', '=', personId).or('targetId', 'in', projects))
-      .execute();
+    await deleteFollowsBy(tx, followerId, (eb) => eb('targetId', '=', personId).or('targetId', 'in', projects));
   }
 }

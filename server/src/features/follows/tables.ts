@@ -9,5 +9,7 @@ export interface FollowRow {
 declare module '../../platform/db/database.ts' {
   interface Tables {
     follows: FollowRow;
+    /** By target. Counting 50,000 rows at each visit to a profile would take 5 ms. */
+    followerCounts: { id: string; count: number };
   }
 }
