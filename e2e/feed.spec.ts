@@ -3,6 +3,7 @@ import { getPost, listPosts } from '@coulisses/contract/posts';
 import { expect } from '@playwright/test';
 import { applaud, naming, publishPost, startFollowing } from '../server/test/feed.ts';
 import { jpegFile } from '../server/test/files.ts';
+import { startProject } from '../server/test/teams.ts';
 import {
   chooseFiles,
   control,
@@ -10,6 +11,7 @@ import {
   field,
   fill,
   heading,
+  pick,
   shown,
   tap,
   tapInSheet,
@@ -27,6 +29,8 @@ async function postWithThreeBravos(world) {
   return { reader, storedCount: async () => (await author.call(getPost, naming(post))).bravoCount };
 }
 
+const bravo = (page, count, state) => page.getByRole('button', { name: `Bravo · ${count}`, ...state });
+
 async function pullDown(page) {
   const touch = await page.context().newCDPSession(page);
   const send = (type, ...heights) =>
@@ -42,7 +46,7 @@ test('acceptance 9, Bravo: 3 becomes 4 on a tap and 3 on another, on every scree
   const page = await open(reader);
 
   await tap(page, 'Bravo · 3');
-  await expect(control(page, 'Bravo · 4')).toBeChecked();
+  await expect(bravo(page, 4, { pressed: true })).toBeVisible();
   await expect.poll(storedCount).toBe(4);
   await expectAccessible(page);
 
@@ -51,12 +55,12 @@ test('acceptance 9, Bravo: 3 becomes 4 on a tap and 3 on another, on every scree
   await expect(shown(page, 'Yanis Kerbrat')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Bravo · 4');
-  await expect(control(page, 'Bravo · 3')).not.toBeChecked();
+  await expect(bravo(page, 3, { pressed: false })).toBeVisible();
   await expect(shown(page, 'Yanis Kerbrat')).toBeHidden();
 
   await tap(page, 'Back');
   await expect(heading(page, 'Feed')).toBeVisible();
-  await expect(control(page, 'Bravo · 3')).not.toBeChecked();
+  await expect(bravo(page, 3, { pressed: false })).toBeVisible();
   expect(await storedCount()).toBe(3);
 });
 
@@ -71,12 +75,12 @@ test('ten fast taps on a slow network each answer at once, and the server ends a
   const methods = () => held.map((route) => route.request().method());
 
   for (let taps = 0; taps < 10; taps += 1) await tap(page, `Bravo · ${3 + (taps % 2)}`);
-  await expect(control(page, 'Bravo · 3')).not.toBeChecked();
+  await expect(bravo(page, 3, { pressed: false })).toBeVisible();
   expect(methods()).toEqual(['PUT']);
 
   await held[0].continue();
   await expect.poll(methods).toEqual(['PUT', 'DELETE']);
-  await expect(control(page, 'Bravo · 3')).not.toBeChecked();
+  await expect(bravo(page, 3, { pressed: false })).toBeVisible();
   await held[1].continue();
   await expect.poll(storedCount).toBe(3);
 
@@ -84,7 +88,7 @@ test('ten fast taps on a slow network each answer at once, and the server ends a
   await expect.poll(methods).toEqual(['PUT', 'DELETE', 'PUT']);
   await held[2].fulfill({ status: 503 });
   await expect(shown(page, 'Something went wrong. Try again.')).toBeVisible();
-  await expect(control(page, 'Bravo · 3')).not.toBeChecked();
+  await expect(bravo(page, 3, { pressed: false })).toBeVisible();
 });
 
 test('a draft survives a restart, is published for an organisation, has links, and can be edited and deleted', async ({
@@ -92,21 +96,25 @@ test('a draft survives a restart, is published for an organisation, has links, a
   open,
 }) => {
   const claire = await world.admin();
+  await startProject(claire);
   const page = await open(claire);
   const draft = 'Un.e technicien.ne wanted: example.org/tour, not javascript:alert(1)';
   await tap(page, 'Write a post');
   await tap(page, 'Compagnie du Passage');
+  await pick(page, 'Project', '.*Marée basse');
   await chooseFiles(page, 'Add images', await jpegFile());
   await fill(page, { 'Your post': draft, 'What image 1 shows': 'A bare stage' });
   await expectAccessible(page);
 
   await page.reload();
   await expect(field(page, 'Your post')).toHaveValue(draft);
+  await expect(control(page, 'Project, Marée basse')).toBeVisible();
   await tap(page, 'Publish');
 
   const card = page.getByRole('article');
   await expect(card).toContainText('Compagnie du Passage');
   await expect(control(card, 'A bare stage')).toBeVisible();
+  await expect(control(card, 'Marée basse')).toBeVisible();
   await expect(card.locator('[href^="http"], [href^="javascript"]')).toHaveText(['example.org/tour']);
   await page.context().route('https://example.org/**', (route) => route.fulfill({ body: 'The tour' }));
   const opening = page.context().waitForEvent('page');

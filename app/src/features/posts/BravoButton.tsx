@@ -23,7 +23,7 @@ export function BravoButton({ post }: { post: Post }): ReactNode {
   const { on, count, toggle } = useBravo(post);
   const tone = on ? 'accent' : 'muted';
   return (
-    <Tappable role="switch" aria-checked={on} onPress={toggle} style={styles.target}>
+    <Tappable {...{ 'aria-pressed': on }} accessibilityState={{ selected: on }} onPress={toggle} style={styles.target}>
       <Row gap={6} style={[styles.pill, on && styles.given]}>
         <Icon path={mdiHandClap} size={22} tone={tone} />
         <Text kind="strong" tone={tone}>

@@ -7,11 +7,11 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Gallery } from '@/ui/Gallery';
+import { LinkedText } from '@/ui/LinkedText';
 import { Column, Row } from '@/ui/layout';
 import { BravoButton, BravoTally } from './BravoButton';
 import { Byline } from './Byline';
 import { PostMenu } from './PostMenu';
-import { PostText } from './PostText';
 
 const phrases = {
   edited: { en: 'edited', fr: 'modifiée' },
@@ -48,7 +48,7 @@ export function PostCard({ post, alone, inset }: Props): ReactNode {
         }
       />
       <Column gap={10}>
-        <PostText
+        <LinkedText
           text={text}
           lines={cut ? previewLines : undefined}
           onPress={href ? () => router.push(href) : undefined}

@@ -1,7 +1,9 @@
 import type { BodyInput } from '@coulisses/contract/core/endpoint';
 import { createPost, getPost, maxPostImages, type Post, replacePost } from '@coulisses/contract/posts';
+import { getProject } from '@coulisses/contract/projects';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
+import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
@@ -52,6 +54,7 @@ export function NewPost(): ReactNode {
 function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): void }): ReactNode {
   const t = useTranslate();
   const form = useForm(createPost, { defaults: draft, onSaved: close });
+  const linked = useRead(getProject, { params: { id: draft.projectId ?? '' }, enabled: draft.projectId !== null }).data;
   const { watch } = form.fields;
   useEffect(() => watch((values) => keep(values as Draft)).unsubscribe, [watch, keep]);
 
@@ -67,7 +70,7 @@ function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): v
   return (
     <FormBody disposable form={form} submitLabel={t(words.publish)}>
       <AuthorField form={form} />
-      <ContentFields form={form} />
+      <ContentFields form={form} linked={linked} />
       {hasSubstance(watch() as Draft) && (
         <Row spread>
           <Text kind="small" tone="muted">
@@ -94,7 +97,7 @@ function RewriteForm({ post: { id, text, images, project } }: { post: Post }): R
   const form = useForm(replacePost, { params: { id }, defaults, onSaved: goBack });
   return (
     <FormBody form={form}>
-      <ContentFields form={form as PostForm} />
+      <ContentFields form={form as PostForm} linked={project} />
     </FormBody>
   );
 }
@@ -121,12 +124,13 @@ function AuthorField({ form }: { form: PostForm }): ReactNode {
   );
 }
 
-function ContentFields({ form }: { form: PostForm }): ReactNode {
+function ContentFields({ form, linked }: { form: PostForm; linked?: Post['project'] }): ReactNode {
   const t = useTranslate();
   return (
     <>
       <TextField autoFocus form={form} name="text" label={t(phrases.text)} placeholder={t(phrases.prompt)} lines={7} />
       <ImagesField optional form={form} most={maxPostImages} label={t(phrases.images)} />
+      <ProjectField form={form} name="projectId" linked={linked} />
     </>
   );
 }

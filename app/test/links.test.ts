@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { splitOnLinks } from '@/features/posts/links';
+import { splitOnLinks } from '@/ui/links';
 
 test.for([
   ['See https://example.org/a?b=1.', ['https://example.org/a?b=1']],
