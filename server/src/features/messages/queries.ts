@@ -45,8 +45,12 @@ export interface UnreadConversation {
   newestAt: number;
 }
 
-/** Counted from the read markers, so no stored count can drift. */
-export function unreadConversations({ db }: Reading, userIds: string[]): Promise<UnreadConversation[]> {
+/** Counted from the read markers, so no stored count can drift. `among` narrows it to these conversations. */
+export function unreadConversations(
+  { db }: Reading,
+  userIds: string[],
+  among?: string[],
+): Promise<UnreadConversation[]> {
   return (
     db
       .selectFrom('conversationSides as side')
@@ -60,6 +64,7 @@ export function unreadConversations({ db }: Reading, userIds: string[]): Promise
         fn.max('messages.sentAt').as('newestAt'),
       ])
       .where('side.userId', 'in', userIds)
+      .$if(among !== undefined, (query) => query.where('side.id', 'in', among ?? []))
       .whereRef('side.lastSeq', '>', 'side.readSeq')
       .whereRef('messages.seq', '>', 'side.readSeq')
       .whereRef('messages.senderId', 'is distinct from', 'side.userId')
@@ -101,7 +106,7 @@ export async function shapeConversations(read: Reading, viewer: Person, sides: S
     organisationsById(read, idsIn('orgId')),
     opportunitiesById(read, viewer, idsIn('opportunityId')),
     lastMessagesOf(read, idsIn('id')),
-    unreadConversations(read, [viewer.id]),
+    unreadConversations(read, [viewer.id], idsIn('id')),
   ]);
   return sides.map(({ id, otherId, visible, orgId, opportunityId, readSeq }) => ({
     id,
