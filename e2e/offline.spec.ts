@@ -1,7 +1,9 @@
 import { block } from '@coulisses/contract/blocks';
 import { expect } from '@playwright/test';
 import { publishOpportunity } from '../server/test/cast.ts';
-import { control, expectAccessible, goToTab, heading, shown, tap } from './support/gestures.ts';
+import { converse, say } from '../server/test/chat.ts';
+import { publishPost, startFollowing } from '../server/test/feed.ts';
+import { control, expectAccessible, fill, goToTab, heading, shown, tap } from './support/gestures.ts';
 import { test } from './support/test.ts';
 
 const failure = 'Something went wrong. Try again.';
@@ -23,7 +25,15 @@ test('offline, what was seen opens after a restart, and posting and applying say
 }) => {
   const [admin, person] = await Promise.all([world.admin(), world.member({ fields: ['music'] })]);
   const opportunity = await publishOpportunity(admin);
-  const page = await open(person, `/people/${admin.id}`, withWorker);
+  await startFollowing(person, admin);
+  const post = await publishPost(admin);
+  const conversation = await converse(admin, person);
+  const messages = [await say(admin, conversation, 'Load-in is at six.'), await say(person, conversation, 'Noted.')];
+  const page = await open(person, `/messages/${conversation.id}`, withWorker);
+  await expectSaved(page, messages[0].text);
+  await page.goto('/');
+  await expect(shown(page, post.text)).toBeVisible();
+  await page.getByRole('link', { name: 'Claire Aubin' }).first().click();
   await expect(heading(page, 'Claire Aubin')).toBeVisible();
   await goToTab(page, 'Opportunities');
   await page.getByRole('link', { name: opportunity.title }).click();
@@ -42,6 +52,14 @@ test('offline, what was seen opens after a restart, and posting and applying say
   await expect(page.getByRole('link', { name: opportunity.title })).toBeVisible();
   await page.goto(`/people/${admin.id}`);
   await expect(heading(page, 'Claire Aubin')).toBeVisible();
+  await page.goto(`/messages/${conversation.id}`);
+  for (const { text } of messages) await expect(shown(page, text)).toBeVisible();
+  await page.goto('/');
+  await expect(shown(page, post.text)).toBeVisible();
+  await tap(page, 'Write a post');
+  await fill(page, { 'Your post': 'From the basement.' });
+  await expect(control(page, 'Publish')).toBeDisabled();
+  await expect(shown(page, 'You are offline.', false)).toBeVisible();
 
   // A screen never visited has its code, says that it has no data, and loads by itself.
   await page.goto(`/organisations/${admin.orgId}`);
