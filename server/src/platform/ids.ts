@@ -1,7 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { monotonicFactory } from 'ulid';
 
-const nextUlid = monotonicFactory();
+// The library's own source asks the system once for each character.
+const nextUlid = monotonicFactory(() => randomInt(32) / 32);
 
 /** Unique across all kinds of thing, and sorts by creation. */
 export function newId(now: number): string {
