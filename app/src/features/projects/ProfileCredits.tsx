@@ -9,7 +9,7 @@ import { PagedSection } from '@/ui/PagedSection';
 import { Status } from '@/ui/Status';
 import { YearLine } from '@/ui/YearRow';
 import { CreditMark } from './CreditMark';
-import { ownerName, standingOf } from './wording';
+import { standingOf } from './wording';
 
 const phrases = {
   credits: { en: 'Credits', fr: 'Crédits' },
@@ -36,10 +36,10 @@ export function ProfileCredits({ userId, own }: { userId: string; own: boolean }
         <YearLine
           year={String(credit.year)}
           title={credit.title}
-          detail={dotted(credit.role, credit.project && ownerName(credit.project))}
+          detail={dotted(credit.role, credit.project?.owner.type === 'org' && credit.project.owner.organisation.name)}
           note={standingOf(credit, t)}
           href={credit.project ? `/projects/${credit.project.id}` : undefined}
-          end={<CreditMark credit={credit} name={credit.title} />}
+          end={<CreditMark worded credit={credit} name={credit.title} />}
         />
       )}
     />

@@ -27,9 +27,7 @@ export function ownerName({ owner }: ProjectCard): string {
   return owner.type === 'user' ? owner.person.displayName : owner.organisation.name;
 }
 
-/** Where a credit stands, for its two sides. */
-export function standingOf({ status, confirmedBy, viewerIsParty }: Credit, t: Translate): string | undefined {
-  if (!viewerIsParty) return undefined;
+export function standingOf({ status, confirmedBy }: Credit, t: Translate): string | undefined {
   if (status === 'invited' || status === 'claimed') return t(projectPhrases[status]);
   if (status === 'listed') return undefined;
   return confirmedBy ? t(projectPhrases.confirmedBy, { name: confirmedBy.displayName }) : t(projectPhrases.confirmed);

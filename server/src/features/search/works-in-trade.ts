@@ -2,6 +2,7 @@ import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { matching } from '../search-index/matching.ts';
 import { facetTokens } from '../search-index/tokens.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 
 /** Whether an organisation has a member or an open opportunity in a trade. Read live, so it is never stale. */
 export function worksInTrade(
@@ -12,12 +13,14 @@ export function worksInTrade(
   const byMember = db
     .selectFrom('memberships')
     .select('orgId')
-    .where('userId', 'in', db.selectFrom(matching(engine, terms)).select('id'));
+    .where('userId', 'in', db.selectFrom(matching(engine, terms)).select('id'))
+    .where(visibleTo(undefined, 'memberships.userId'));
   const byOpportunity = db
     .selectFrom('opportunities')
     .select('orgId')
     .where('tradeId', '=', tradeId)
     .where('status', '=', 'open')
-    .where('closesAt', '>', now);
+    .where('closesAt', '>', now)
+    .where(visibleTo(undefined, 'opportunities.id'));
   return (orgId) => sql`${orgId} in ${byMember.union(byOpportunity)}`;
 }
