@@ -165,3 +165,31 @@ test('following a suggestion fills the feed, which scrolls to its end and refres
     .toBe(1);
   expect(await page.getByRole('article').count()).toBeLessThan(30);
 });
+
+test('a profile is followed and unfollowed, lists its followers and posts, and tells its owner', async ({
+  world,
+  open,
+}) => {
+  const [reader, author] = await Promise.all([world.member(), world.member({ displayName: 'Inès Belkacem' })]);
+  await startFollowing(author, await startProject(reader));
+  for (const day of [1, 2, 3]) await publishPost(author, { text: `Day ${day}` });
+  const page = await open(reader, `/people/${author.id}`);
+
+  await tap(page, 'Follow');
+  await tap(page, '1 follower');
+  await expect(shown(page, 'Anouk Verdier')).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, '1 following');
+  await expect(shown(page, 'Marée basse')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Back');
+  await tap(page, 'See all posts');
+  await expect(shown(page, 'Day 1')).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, 'Following');
+  await expect(control(page, '0 followers')).toBeVisible();
+
+  const owners = await open(author, '/notifications');
+  await shown(owners, 'Anouk Verdier now follows you.').click();
+  await expect(heading(owners, 'Anouk Verdier')).toBeVisible();
+});
