@@ -30,7 +30,7 @@ export async function emptyStorage() {
 }
 
 /** A real server on a real database, stopped when the test ends. Its clock stands still, and jobs run only when asked. */
-export async function startWorld(settings = {}, { stripePort } = {}) {
+export async function startWorld({ stripePort, ...settings } = {}) {
   const env = { PORT: '0', LOG_LEVEL: 'info', ...(settings.DATA_DIR ? {} : await emptyStorage()), ...settings };
   let time = Date.parse('2027-01-15T10:00:00Z');
   const now = () => time;
@@ -49,7 +49,7 @@ export async function startWorld(settings = {}, { stripePort } = {}) {
     await server.jobs.runDue();
     return savedMailTo(address);
   }
-  const nthMailTo = async (address) => (await mailTo(address)).at(-1);
+  const nthMailTo = async (address) => (await mailTo(address)).findLast(({ subject }) => /\b\d{6}\b/.test(subject));
 
   return {
     ...createCast({ url: server.url, nthMailTo, now }),

@@ -23,8 +23,9 @@ main { flex: 1; }
 
 const programme = `
 .programme { display: grid; gap: 24px; align-content: start; padding-block: 32px 48px; }
-.filters { display: grid; grid-template-columns: 1fr 1fr; align-items: end; gap: 12px; }
-.filters .button { grid-column: span 2; }
+.filters { display: grid; grid-template-columns: 1fr 1fr auto; align-items: end; gap: 8px; }
+.filters .button { padding-inline: 12px; }
+.filters select { padding: 8px 26px 8px 10px; }
 .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 18rem), 1fr)); gap: 32px 24px; }
 .card { position: relative; display: grid; gap: 12px; align-content: start; }
 .card .picture { border-radius: 10px; }
@@ -38,7 +39,6 @@ const programme = `
 .date-block .serif { font-size: 1.875rem; line-height: 1.1; }
 @media (min-width: 700px) {
   .filters { grid-template-columns: 220px 220px auto; justify-content: start; }
-  .filters .button { grid-column: auto; }
 }
 `;
 

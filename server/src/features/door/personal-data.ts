@@ -1,5 +1,5 @@
 import type { PersonalData } from '../../platform/feature.ts';
-import { lockDatesOf, runIdsOf } from '../events/access.ts';
+import { lockEventsOf } from '../events/access.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 
 /** An admission does not record who scanned it. */
@@ -12,7 +12,7 @@ export const doorData: PersonalData = {
 
   async eraseOrganisation(tx, orgId) {
     const { db } = tx;
-    const eventIds = (await lockDatesOf(tx, await runIdsOf(tx, orgId))).map(({ id }) => id);
+    const { eventIds } = await lockEventsOf(tx, orgId);
     const tickets = db.selectFrom('tickets').select('id').where('eventId', 'in', eventIds);
     await db.deleteFrom('admissions').where('ticketId', 'in', tickets).execute();
     await db.deleteFrom('doorKeepers').where('eventId', 'in', eventIds).execute();

@@ -78,10 +78,19 @@ export async function lockManagedRun(tx: Transaction, viewer: Viewer, eventId: s
   return { run, dates, event: found(dates.find(({ id }) => id === eventId)) };
 }
 
-export function lockDatesOf({ db }: Transaction, runIds: string[]): Promise<EventRow[]> {
+function lockDatesOf({ db }: Transaction, runIds: string[]): Promise<EventRow[]> {
   return db.selectFrom('events').selectAll().where('runId', 'in', runIds).orderBy('id').forUpdate().execute();
 }
 
-export async function runIdsOf({ db }: Reading, orgId: string): Promise<string[]> {
-  return (await db.selectFrom('runs').select('id').where('orgId', '=', orgId).execute()).map(({ id }) => id);
+/** For deleting an organisation. */
+export async function lockEventsOf(tx: Transaction, orgId: string): Promise<{ runIds: string[]; eventIds: string[] }> {
+  const runs = await tx.db
+    .selectFrom('runs')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const runIds = runs.map(({ id }) => id);
+  return { runIds, eventIds: (await lockDatesOf(tx, runIds)).map(({ id }) => id) };
 }

@@ -1,5 +1,5 @@
 import type { PersonalData } from '../../platform/feature.ts';
-import { runIdsOf } from './access.ts';
+import { lockEventsOf } from './access.ts';
 import { removeRuns } from './save-run.ts';
 
 /** An event is its organisation's, and does not record who wrote it. */
@@ -8,7 +8,7 @@ export const eventsData: PersonalData = {
   async export() {},
 
   async eraseOrganisation(tx, orgId) {
-    await removeRuns(tx, await runIdsOf(tx, orgId));
+    await removeRuns(tx, (await lockEventsOf(tx, orgId)).runIds);
     await tx.db.deleteFrom('sellers').where('id', '=', orgId).execute();
   },
 

@@ -4,7 +4,7 @@ import { isPaidOnline } from '@coulisses/contract/rules/ticket-price';
 import type { Reading } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import { AwaitingOperator, type Job } from '../../platform/jobs/job.ts';
-import { type Payments, ProviderFailure } from '../../platform/payments/payments.ts';
+import { type Payments, ProviderFailure, type SellerAccount } from '../../platform/payments/payments.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
@@ -68,22 +68,36 @@ export async function ensureSeller(services: Services, orgId: string): Promise<S
   });
 }
 
+/** Nothing when the provider no longer lets us see it: the organiser has disconnected it, or our keys have changed. */
+function accountAtProvider(services: Services, accountId: string): Promise<SellerAccount | undefined> {
+  return providerOf(services)
+    .readAccount(accountId)
+    .catch((error) => {
+      if (error instanceof ProviderFailure && error.refused) return undefined;
+      throw error;
+    });
+}
+
 export const refreshSeller: Job<string> = {
   name: 'refresh-seller',
   async run(services, accountId) {
-    try {
-      const { canCharge } = await providerOf(services).readAccount(accountId);
-      await services.database.write(({ db }) =>
-        db
-          .updateTable('sellers')
-          .set({ canCharge: canCharge ? 1 : 0 })
-          .where('accountId', '=', accountId)
-          .execute(),
-      );
-    } catch (error) {
-      // The organiser has disconnected that account, and may now open another.
-      if (!(error instanceof ProviderFailure && error.refused)) throw error;
-      await services.database.write(({ db }) => db.deleteFrom('sellers').where('accountId', '=', accountId).execute());
-    }
+    const canCharge = (await accountAtProvider(services, accountId))?.canCharge ? 1 : 0;
+    await services.database.write(({ db }) =>
+      db.updateTable('sellers').set({ canCharge }).where('accountId', '=', accountId).execute(),
+    );
   },
 };
+
+/** Where Stripe sends an organiser back. */
+export const onboardingPaths = { done: '/tickets/seller/done', expired: '/tickets/seller/expired' };
+
+/** Only here, at the organiser's own request, is an account that we can no longer use replaced. */
+export async function onboardingLink(services: Services, orgId: string): Promise<string> {
+  const { database, config } = services;
+  const known = await sellerOf(database.read(), orgId);
+  if (known && !(await accountAtProvider(services, known.accountId))) {
+    await database.write(({ db }) => db.deleteFrom('sellers').where('accountId', '=', known.accountId).execute());
+  }
+  const urls = { done: config.publicUrl + onboardingPaths.done, expired: config.publicUrl + onboardingPaths.expired };
+  return providerOf(services).onboardingLink((await ensureSeller(services, orgId)).accountId, urls);
+}

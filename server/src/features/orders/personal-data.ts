@@ -3,7 +3,7 @@ import { toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { lockDatesOf, runIdsOf } from '../events/access.ts';
+import { lockEventsOf } from '../events/access.ts';
 import { lockOrder } from './access.ts';
 import { dropOrders } from './change-event.ts';
 import { endOrder } from './checkout.ts';
@@ -40,7 +40,7 @@ export const ordersData: PersonalData = {
   },
 
   async eraseOrganisation(tx, orgId) {
-    const eventIds = (await lockDatesOf(tx, await runIdsOf(tx, orgId))).map(({ id }) => id);
+    const { eventIds } = await lockEventsOf(tx, orgId);
     await checkNothingOwed(tx, eventIds);
     await dropOrders(tx, eventIds);
   },

@@ -18,7 +18,7 @@ import { ProviderFailure } from '../../platform/payments/payments.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { lockManagedEvent, lockManagedRun, managedEvent } from '../events/access.ts';
 import { showEvent } from '../events/routes.ts';
-import { ensureSeller, refreshSeller, sellerOf, sellerStatus } from '../events/sellers.ts';
+import { onboardingLink, refreshSeller, sellerOf, sellerStatus } from '../events/sellers.ts';
 import { managedOrganisation } from '../organisations/access.ts';
 import { lockManagedOrder, orderById, orderPath } from './access.ts';
 import { callOff, dropEvent, reviseEvent } from './change-event.ts';
@@ -29,9 +29,6 @@ import { holdEndsAt } from './order-status.ts';
 import { guestOrders, loadOrder, myOrders } from './queries.ts';
 import { cancelOrder } from './refunds.ts';
 import { salesOf } from './sales.ts';
-
-/** Where Stripe sends an organiser back. */
-export const onboardingPaths = { done: '/tickets/seller/done', expired: '/tickets/seller/expired' };
 
 export const routes: Route[] = [
   route(replaceEvent, async (call) => {
@@ -100,14 +97,12 @@ export const routes: Route[] = [
 
   route(startSellerOnboarding, async ({ params, viewer, read, services }) => {
     const { id } = await managedOrganisation(read, viewer, params.id);
-    const { payments, config, log } = services;
-    if (!payments) throw new Refusal(cardsUnavailable);
-    const urls = { done: config.publicUrl + onboardingPaths.done, expired: config.publicUrl + onboardingPaths.expired };
+    if (!services.payments) throw new Refusal(cardsUnavailable);
     try {
-      return { url: await payments.onboardingLink((await ensureSeller(services, id)).accountId, urls) };
+      return { url: await onboardingLink(services, id) };
     } catch (err) {
       if (!(err instanceof ProviderFailure)) throw err;
-      log.error({ err }, 'onboarding could not start');
+      services.log.error({ err }, 'onboarding could not start');
       throw new Refusal(providerDown);
     }
   }),

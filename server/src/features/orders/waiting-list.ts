@@ -1,3 +1,4 @@
+import { type SqlBool, sql } from 'kysely';
 import { minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
@@ -32,8 +33,14 @@ export const callWaitingLists: Job<null> = {
   name: 'call-waiting-lists',
   everyMs: minute,
   async run({ database, config }) {
-    const { db } = database.read();
-    for (const { eventId } of await db.selectFrom('waitingList').select('eventId').distinct().execute()) {
+    const { db, now } = database.read();
+    const stillFull = sql<SqlBool>`capacity is not null and sold + held >= capacity and "startsAt" > ${now} and "cancelledAt" is null`;
+    const dates = db
+      .selectFrom('events')
+      .select('id as eventId')
+      .where('id', 'in', db.selectFrom('waitingList').select('eventId'))
+      .where(sql<SqlBool>`not (${stillFull})`);
+    for (const { eventId } of await dates.execute()) {
       await database.write((tx) => callNext(tx, config.publicUrl, eventId));
     }
   },

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 import type { Language } from '@coulisses/contract/core/language';
 import { palettes } from '@coulisses/contract/core/look';
 import type { FastifyReply } from 'fastify';
@@ -63,13 +64,17 @@ export function sendPage(reply: FastifyReply, frame: PageFrame, body: ComponentC
       <body>{body}</body>
     </html>
   );
+  const html = `<!doctype html>${render(page)}`;
+  // A private page is not compressed: its size would say something of the secret in it.
+  const compresses = isPublic && /\bgzip\b(?!;q=0(?!\.))/.test(reply.request.headers['accept-encoding'] ?? '');
   return reply
     .type('text/html; charset=utf-8')
     .headers({
       'content-security-policy': styles.policy,
       'content-language': language,
       'cache-control': isPublic ? 'no-cache' : 'no-store',
-      vary: 'accept-language, cookie',
+      vary: 'accept-language, accept-encoding, cookie',
+      ...(compresses && { 'content-encoding': 'gzip' }),
     })
-    .send(`<!doctype html>${render(page)}`);
+    .send(compresses ? gzipSync(html) : html);
 }

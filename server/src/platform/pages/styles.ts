@@ -50,6 +50,11 @@ input, select {
   width: 100%; min-height: 48px; padding: 8px 12px; border: 1px solid var(--muted); border-radius: 10px;
   background: var(--surface); color: var(--ink); font: 1rem Inter, system-ui, sans-serif;
 }
+select {
+  appearance: none; padding-right: 32px; text-overflow: ellipsis; background-repeat: no-repeat; background-size: 5px 5px;
+  background-image: linear-gradient(45deg, transparent 50%, var(--ink) 50%), linear-gradient(135deg, var(--ink) 50%, transparent 50%);
+  background-position: right 19px center, right 14px center;
+}
 [aria-invalid=true] { border: 2px solid var(--accent); }
 .notice { padding: 12px 16px; border: 1px solid var(--hairline); border-radius: 10px; background: var(--surface); }
 .notice.problem { border-color: var(--accent); color: var(--accent); font-weight: 600; }

@@ -19,8 +19,8 @@ const phrases = {
   city: { en: 'City', fr: 'Ville' },
   anywhere: { en: 'Anywhere', fr: 'Partout' },
   field: { en: 'Field', fr: 'Domaine' },
-  allFields: { en: 'All fields', fr: 'Tous' },
-  filter: { en: 'Show', fr: 'Afficher' },
+  allFields: { en: 'All', fr: 'Tous' },
+  filter: { en: 'Show', fr: 'Voir' },
   nothing: { en: 'Nothing is on for now. Come back soon.', fr: 'Rien à l’affiche pour le moment. Revenez bientôt.' },
   noMatch: { en: 'No events match these filters.', fr: 'Aucun événement ne correspond à ces filtres.' },
   everything: { en: 'See everything', fr: 'Tout voir' },
@@ -134,7 +134,9 @@ function Card({ visit, event, isFirstRow }: { visit: Visit; event: EventCard; is
           <h2>
             <a href={eventPath(event.id)}>{event.title}</a>
           </h2>
-          <p class="muted small">{`${weekday} ${start} · ${event.venueName}, ${event.city.name}`}</p>
+          <p class="muted small lines">
+            <span>{`${weekday} ${start}`}</span> <span>{`${event.venueName}, ${event.city.name}`}</span>
+          </p>
           <p class="small">
             <b>{terms.filter(Boolean).join(' · ')}</b> {places && <span class="accent">{`· ${places}`}</span>}
           </p>

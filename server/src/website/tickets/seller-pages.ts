@@ -1,4 +1,4 @@
-import { onboardingPaths } from '../../features/orders/routes.ts';
+import { onboardingPaths } from '../../features/events/sellers.ts';
 import { showMessage } from '../parts/message-page.tsx';
 import { get, type Page } from '../visit.ts';
 

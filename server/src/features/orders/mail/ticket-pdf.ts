@@ -3,15 +3,17 @@ import { palettes } from '@coulisses/contract/core/look';
 import PDFDocument from 'pdfkit';
 import { qrPath } from './qr-path.ts';
 import type { TicketFace } from './ticket-face.ts';
-import { type Style, setText } from './typesetter.ts';
+import { layOut, type Paragraph, type Style } from './typesetter.ts';
 
 const { background, surface, ink, muted, hairline, accent } = palettes.light;
 
 const styles = {
   brand: { family: 'serif', size: 15, colour: accent },
   eyebrow: { family: 'bold', size: 8.5, colour: muted, spacing: 0.5 },
+  title: { family: 'serif', size: 30, colour: ink },
   strong: { family: 'bold', size: 11.5, colour: ink },
   quiet: { family: 'regular', size: 9.5, colour: muted },
+  small: { family: 'regular', size: 8, colour: muted },
   serial: { family: 'serif', size: 18, colour: ink },
 } satisfies Record<string, Style>;
 
@@ -37,32 +39,49 @@ export function ticketPdf(faces: TicketFace[]): Promise<Buffer> {
   return buffer(pdf);
 }
 
+type Line = [text: string, style: Style, gapBelow: number];
+
+/** Sets lines at the largest size that ends above `bottom`. */
+function drawColumn(pdf: PDFKit.PDFDocument, lines: Line[], box: { y: number; width: number; bottom: number }): void {
+  for (let scale = 1.2; ; scale *= 0.9) {
+    let { y } = box;
+    const paragraphs = lines.map(([text, style, gap]): Paragraph => {
+      const paragraph = layOut(
+        pdf,
+        text,
+        { ...style, size: style.size * scale },
+        { x: page.margin, y, width: box.width },
+      );
+      y = paragraph.bottom + gap * scale;
+      return paragraph;
+    });
+    if (y > box.bottom) continue;
+    for (const paragraph of paragraphs) paragraph.draw();
+    return;
+  }
+}
+
 function drawShow(pdf: PDFKit.PDFDocument, face: TicketFace): void {
   const x = page.margin;
-  const lines: [string, Style, number][] = [
-    [face.organiser.toUpperCase(), styles.eyebrow, 4],
-    [face.title, { family: 'serif', size: face.title.length > 44 ? 19 : 30, colour: ink }, 16],
-    [face.day, styles.strong, 1],
-    [face.hours, styles.quiet, 12],
-    [face.venue, styles.strong, 1],
-    [face.address, styles.quiet, 12],
-    [face.holder, styles.strong, 1],
-  ];
-  // Texts near their limits would run into the stub, so everything above it shrinks with their length.
-  const scale = lines.reduce((sum, [text]) => sum + text.length, 0) > 380 ? 0.78 : 1;
   pdf.rect(0, 0, page.width, stubTop).fill(background);
   pdf.rect(0, 0, page.width, 6).fill(accent);
-  setText(pdf, 'Coulisses', styles.brand, { x, y: 30, width });
+  layOut(pdf, 'Coulisses', styles.brand, { x, y: 30, width }).draw();
   pdf
     .moveTo(x, 62)
     .lineTo(x + width, 62)
     .lineWidth(0.75)
     .stroke(hairline);
-  let y = 84;
-  lines.splice(-1, 0, [face.labels.holder, styles.quiet, 0]);
-  for (const [text, style, gap] of lines) {
-    y = setText(pdf, text, { ...style, size: style.size * scale }, { x, y, width }) + gap * scale;
-  }
+  const lines: Line[] = [
+    [face.organiser.toUpperCase(), styles.eyebrow, 4],
+    [face.title, styles.title, 18],
+    [face.day, styles.strong, 1],
+    [face.hours, styles.quiet, 14],
+    [face.venue, styles.strong, 1],
+    [face.address, styles.quiet, 14],
+    [face.labels.holder, styles.quiet, 0],
+    [face.holder, styles.strong, 0],
+  ];
+  drawColumn(pdf, lines, { y: 92, width, bottom: stubTop - 20 });
 }
 
 function drawStub(pdf: PDFKit.PDFDocument, face: TicketFace): void {
@@ -78,13 +97,15 @@ function drawStub(pdf: PDFKit.PDFDocument, face: TicketFace): void {
     .path(path)
     .fill('black')
     .restore();
-  setText(pdf, face.spelledCode, { ...styles.quiet, size: 8 }, { x: qrLeft + 20, y: stubTop + qrSide, width: qrSide });
+  layOut(pdf, face.spelledCode, styles.small, { x: qrLeft + 22, y: stubTop + qrSide, width: qrSide }).draw();
 
-  const box = { x: page.margin, width: width - qrSide + 10 };
-  let y = setText(pdf, face.serial, styles.serial, { ...box, y: stubTop + 22 }) + 10;
-  for (const name of ['category', 'price'] as const) {
-    y = setText(pdf, face.labels[name], styles.quiet, { ...box, y });
-    y = setText(pdf, face[name], styles.strong, { ...box, y }) + 8;
-  }
-  setText(pdf, face.footnote, { ...styles.quiet, size: 8 }, { x: page.margin, y: page.height - 28, width });
+  const lines: Line[] = [
+    [face.serial, styles.serial, 10],
+    [face.labels.category, styles.quiet, 0],
+    [face.category, styles.strong, 8],
+    [face.labels.price, styles.quiet, 0],
+    [face.price, styles.strong, 0],
+  ];
+  drawColumn(pdf, lines, { y: stubTop + 20, width: width - qrSide + 10, bottom: page.height - 36 });
+  layOut(pdf, face.footnote, styles.small, { x: page.margin, y: page.height - 28, width }).draw();
 }

@@ -39,37 +39,62 @@ export interface Style {
 const hasGlyph = ({ font }: Typeface, character: string): boolean =>
   font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 
+interface Run {
+  text: string;
+  typeface: Typeface;
+}
+
 /** A whole word keeps to one typeface where it can. What no typeface has, such as an emoji, is left out. */
-function runsOf(word: string, typefaces: Typeface[]): { text: string; typeface: Typeface }[] {
+function runsOf(word: string, typefaces: Typeface[]): Run[] {
   const whole = typefaces.find((typeface) => [...word].every((character) => hasGlyph(typeface, character)));
   if (whole) return [{ text: word, typeface: whole }];
   return [...word].length > 1 ? [...word].flatMap((character) => runsOf(character, typefaces)) : [];
 }
 
-/** Sets a paragraph, changing typeface where the alphabet does, and returns the height of the next line. */
-export function setText(
+interface Box {
+  x: number;
+  y: number;
+  width: number;
+}
+
+export interface Paragraph {
+  /** Where the next line would start. */
+  bottom: number;
+  draw(): void;
+}
+
+/** Breaks a text into lines, changing typeface where the alphabet does. */
+export function layOut(
   pdf: PDFKit.PDFDocument,
   text: string,
   { family, size, colour, spacing = 0 }: Style,
-  box: { x: number; y: number; width: number },
-): number {
+  box: Box,
+): Paragraph {
   const leading = size * 1.3;
   const options = { characterSpacing: spacing, lineBreak: false, baseline: 'alphabetic' } as const;
-  let [x, y] = [box.x, box.y];
-  pdf.fontSize(size).fillColor(colour);
+  const placed: (Run & { x: number; y: number })[] = [];
+  let { x, y } = box;
 
-  function place({ text: run, typeface }: ReturnType<typeof runsOf>[number]): void {
-    pdf.font(typeface.bytes);
-    const width = pdf.widthOfString(run.trimEnd(), options);
-    if (width > box.width && [...run].length > 1) {
-      for (const character of run) place({ text: character, typeface });
+  function place(run: Run): void {
+    const width = pdf.font(run.typeface.bytes, size).widthOfString(run.text.trimEnd(), options);
+    if (width > box.width && [...run.text].length > 1) {
+      for (const character of run.text) place({ ...run, text: character });
       return;
     }
     if (x + width > box.x + box.width) [x, y] = [box.x, y + leading];
-    pdf.text(run, x, y + size, options);
-    x += pdf.widthOfString(run, options) + spacing;
+    placed.push({ ...run, x, y });
+    x += pdf.widthOfString(run.text, options) + spacing;
   }
 
   for (const word of text.split(/(?<= )/)) runsOf(word, families[family]).forEach(place);
-  return y + leading;
+  return {
+    bottom: y + leading,
+    draw() {
+      for (const run of placed)
+        pdf
+          .font(run.typeface.bytes, size)
+          .fillColor(colour)
+          .text(run.text, run.x, run.y + size, options);
+    },
+  };
 }
