@@ -10,7 +10,11 @@ import { signInByTapping } from './support/sign-in.ts';
 import { test } from './support/test.ts';
 
 const bubble = (page, text) => page.getByRole('group').filter({ has: page.getByText(text, { exact: true }) });
-const row = (page, name) => control(page, new RegExp(`^${name}`));
+/** A conversation in the list, by the parts of its spoken name. */
+const row = (page, ...parts) =>
+  control(page, new RegExp(`^${parts.join('.*')}`)).and(page.locator('[href^="/messages/"]'));
+
+const keptOn = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function send(page, text) {
   await fill(page, { Message: text });
@@ -35,8 +39,11 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   ]);
   await phone.waitForFunction(() => navigator.serviceWorker.controller);
   await tap(phone, 'Messages, 1 unread');
-  await row(phone, 'Basile Roux, 1 unread').click();
+  await row(phone, 'Basile Roux', '1 unread').waitFor();
+  await expectAccessible(phone);
+  await row(phone, 'Basile Roux').click();
   await expect(shown(phone, 'Today')).toBeVisible();
+  await expect.poll(() => keptOn(phone)).toContain('thread');
 
   await phone.context().setOffline(true);
   await expect(shown(phone, 'Offline')).toBeVisible();
@@ -44,7 +51,6 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   for (const text of texts) await send(phone, text);
   await expect(bubble(phone, texts[2])).toContainText('Pending');
   await expectAccessible(phone);
-  await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain('thread');
   await phone.reload();
   await expect(bubble(phone, 'How is the get-in going?')).toBeVisible();
   await expect(bubble(phone, texts[2])).toContainText('Pending');
@@ -58,7 +64,7 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   await send(other, 'On my way.');
   await expect(bubble(phone, 'On my way.')).toBeVisible();
   await tap(phone, 'Back');
-  await expect(row(phone, 'Basile Roux, On my way.')).toBeVisible();
+  await expect(row(phone, 'Basile Roux', 'On my way.$')).toBeVisible();
   await expect(control(phone, 'Messages')).toBeVisible();
 });
 
@@ -79,7 +85,7 @@ test('without a socket the app polls, and after three failures a message can be 
   await fill(page, { Message: 'Half a thought' });
   await page.unrouteAll();
   await page.goto('/messages');
-  await row(page, 'Basile Roux, Not sent').click();
+  await row(page, 'Basile Roux', 'Not sent').click();
   await expect(field(page, 'Message')).toHaveValue('Half a thought');
   await tap(page, 'Try again');
   await expect(bubble(page, 'Are you there?')).toContainText('Sent');
@@ -104,13 +110,13 @@ test('a conversation starts from an applicant, a profile or an organisation, bes
   await expect(shown(office, `About: ${opportunity.title} · Compagnie du Passage`)).toBeVisible();
   await fill(office, { Message: 'Could we meet on Tuesday?' });
   await field(office, 'Message').press('Enter');
-  await expect(row(office, 'Anouk Verdier')).toContainText('You: Could we meet on Tuesday?');
+  await expect(row(office, 'Anouk Verdier', 'You: Could we meet on Tuesday')).toBeVisible();
 
   const phone = await open(visitor, `/organisations/${admin.orgId}`);
   await tap(phone, 'Message');
   await expect(heading(phone, 'Claire Aubin')).toBeVisible();
   await send(phone, 'Do you need a set builder?');
-  await row(office, 'Yanis Kerbrat, 1 unread, Compagnie du Passage').click();
+  await row(office, 'Yanis Kerbrat', 'Compagnie du Passage', '1 unread').click();
   await expect(bubble(office, 'Do you need a set builder?')).toBeVisible();
   await expect(control(office, 'Messages')).toBeVisible();
   await expectAccessible(office);
@@ -152,7 +158,6 @@ test('a forced sign-out keeps unsent messages for that account alone; signing ou
   const { a, b, conversation } = await pair(world);
   const page = await open(a, `/messages/${conversation.id}`);
   const context = page.context();
-  const keptOnDevice = () => page.evaluate(() => JSON.stringify(localStorage));
   async function typeOffline(text) {
     await expect(field(page, 'Message')).toBeVisible();
     await context.setOffline(true);
@@ -187,8 +192,8 @@ test('a forced sign-out keeps unsent messages for that account alone; signing ou
   await typeOffline('Given up');
   await leaveAndSignOut();
   await expect(heading(page, 'A message has not been sent')).toBeVisible();
-  expect(await keptOnDevice()).toContain('Given up');
+  expect(await keptOn(page)).toContain('Given up');
   await tap(page.getByRole('dialog'), 'Sign out');
   await expect(control(page, 'Continue with e-mail')).toBeVisible();
-  await expect.poll(keptOnDevice).not.toContain('Given up');
+  await expect.poll(() => keptOn(page)).not.toContain('Given up');
 });

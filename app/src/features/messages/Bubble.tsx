@@ -7,6 +7,7 @@ import { useLanguage, useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
 import { Icon } from '@/ui/Icon';
+import { LinkedText } from '@/ui/LinkedText';
 import { Column, Hairline, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
@@ -53,9 +54,7 @@ export function Bubble({ line, conversationId, otherName }: Props): ReactNode {
         style={{ alignItems: own ? 'flex-end' : 'flex-start', marginBottom: endsGroup ? 12 : 4 }}
       >
         <View style={[styles.bubble, own ? styles[state] : styles.theirs]}>
-          <Text selectable tone={inked ? 'background' : 'ink'}>
-            {text}
-          </Text>
+          <LinkedText text={text} tone={inked ? 'background' : undefined} />
         </View>
         {endsGroup && (
           <Row gap={4}>

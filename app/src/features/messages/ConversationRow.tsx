@@ -47,9 +47,6 @@ export function ConversationRow({
     <Tappable
       href={`/messages/${id}`}
       onPress={onPick && (() => onPick(id))}
-      aria-label={[name, unread > 0 && t(unreadCount, { count: unread }), subject, preview, age]
-        .filter(Boolean)
-        .join(', ')}
       {...(id === currentId && { 'aria-current': 'page' })}
       style={[styles.row, id === currentId && styles.current]}
     >
@@ -73,7 +70,11 @@ export function ConversationRow({
           <Text tone={tone} numberOfLines={1} style={styles.preview}>
             {preview}
           </Text>
-          <Badge count={unread} style={styles.badge} />
+          {unread > 0 && (
+            <Column accessible role="img" aria-label={t(unreadCount, { count: unread })}>
+              <Badge count={unread} />
+            </Column>
+          )}
         </Row>
       </Column>
     </Tappable>
@@ -85,5 +86,4 @@ const useStyles = themedStyles((colors) => ({
   current: { backgroundColor: colors.surface },
   age: { flexShrink: 0 },
   preview: { flex: 1 },
-  badge: { alignSelf: 'center' },
 }));

@@ -83,10 +83,7 @@ function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkP
       {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
       style={rail ? styles.railLink : styles.barLink}
     >
-      <View>
-        <Icon path={icon} tone={tone} />
-        <Badge count={unread} style={styles.badge} />
-      </View>
+      <Icon path={icon} tone={tone} />
       <Text
         kind={current ? 'strong' : 'body'}
         tone={tone}
@@ -96,6 +93,8 @@ function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkP
       >
         {t(label)}
       </Text>
+      {/* After the label, so that the visible text reads in the order of the spoken name. */}
+      <Badge count={unread} style={rail ? styles.railBadge : styles.barBadge} />
     </Tappable>
   );
 }
@@ -121,5 +120,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 12,
     borderRadius: radius,
   },
-  badge: { position: 'absolute', top: -6, left: 14 },
+  barBadge: { position: 'absolute', top: 2, left: '50%', marginLeft: 2 },
+  railBadge: { position: 'absolute', top: 4, left: 26 },
 }));
