@@ -1,6 +1,7 @@
 import { notAllowed, notFound } from '@coulisses/contract/core/problem';
 import { day } from '../../platform/clock.ts';
-import type { Reading, Transaction } from '../../platform/db/database.ts';
+import type { Db, Reading, Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { isAdmin } from '../organisations/access.ts';
@@ -11,30 +12,40 @@ import type { EventRow, EventWithRun, RunRow } from './tables.ts';
 export const standingDate = visibleTo(undefined, 'events.id');
 export const standingRun = visibleTo(undefined, 'runs.id', 'runs.orgId');
 
-const dateById = ({ db }: Reading, id: string) => db.selectFrom('events').selectAll().where('id', '=', id);
+type ById = { id: string };
 
-async function withRun({ db }: Reading, date: EventRow | undefined, evenIfRemoved = false): Promise<EventWithRun> {
+const dateById = (db: Db, { id }: ById) => db.selectFrom('events').selectAll().where('id', '=', id);
+const runById = (db: Db, { id }: ById) => db.selectFrom('runs').selectAll().where('id', '=', id);
+
+const visibleDate = prepared((db, by: ById) => dateById(db, by).where(standingDate));
+const lockVisibleDate = prepared((db, by: ById) => dateById(db, by).where(standingDate).forNoKeyUpdate());
+const visibleRun = prepared((db, by: ById) => runById(db, by).where(standingRun));
+const anyDate = prepared(dateById);
+const lockAnyDate = prepared((db, by: ById) => dateById(db, by).forNoKeyUpdate());
+const anyRun = prepared(runById);
+
+/** In two queries: after waiting for a lock, a join would still show the run as it was before the wait. */
+async function withRun(read: Reading, [date]: EventRow[], loadRun: typeof anyRun): Promise<EventWithRun> {
   const event = found(date);
-  const run = db.selectFrom('runs').selectAll().where('id', '=', event.runId);
-  return { ...event, run: found(await (evenIfRemoved ? run : run.where(standingRun)).executeTakeFirst()) };
+  return { ...event, run: found((await loadRun(read, { id: event.runId }))[0]) };
 }
 
 export async function visibleEvent(read: Reading, id: string): Promise<EventWithRun> {
-  return withRun(read, await dateById(read, id).where(standingDate).executeTakeFirst());
+  return withRun(read, await visibleDate(read, { id }), visibleRun);
 }
 
 /** For taking places. Until the transaction ends, nothing else can change this date, its run or its orders. */
 export async function lockVisibleEvent(tx: Transaction, id: string): Promise<EventWithRun> {
-  return withRun(tx, await dateById(tx, id).where(standingDate).forNoKeyUpdate().executeTakeFirst());
+  return withRun(tx, await lockVisibleDate(tx, { id }), visibleRun);
 }
 
 /** The date of an order, which a removal does not take from its buyer. */
 export async function bookedEvent(read: Reading, id: string): Promise<EventWithRun> {
-  return withRun(read, await dateById(read, id).executeTakeFirst(), true);
+  return withRun(read, await anyDate(read, { id }), anyRun);
 }
 
 export async function lockBookedEvent(tx: Transaction, id: string): Promise<EventWithRun> {
-  return withRun(tx, await dateById(tx, id).forNoKeyUpdate().executeTakeFirst(), true);
+  return withRun(tx, await lockAnyDate(tx, { id }), anyRun);
 }
 
 /** For reading what only its admins may see. */

@@ -1,5 +1,7 @@
 import type { EventStatus } from '@coulisses/contract/events';
 import type { Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
+import { found } from '../../platform/refusal.ts';
 import type { EventRow } from './tables.ts';
 
 export function placesRemaining({ capacity, sold, held }: Pick<EventRow, 'capacity' | 'sold' | 'held'>): number | null {
@@ -19,20 +21,19 @@ export function statusOf(event: Pick<EventRow, 'startsAt' | 'endsAt' | 'cancelle
 
 type Counts = Pick<EventRow, 'sold' | 'held' | 'lastSerial'>;
 
-/** Adds to the counts of a date that the caller has locked, and gives the new ones. */
-export function addToCounts(
-  { db }: Transaction,
-  eventId: string,
-  { sold = 0, held = 0, lastSerial = 0 }: Partial<Counts>,
-): Promise<Counts> {
-  return db
+const addTo = prepared((db, { id, sold, held, lastSerial }: Counts & { id: string }) =>
+  db
     .updateTable('events')
     .set((eb) => ({
       sold: eb('sold', '+', sold),
       held: eb('held', '+', held),
       lastSerial: eb('lastSerial', '+', lastSerial),
     }))
-    .where('id', '=', eventId)
-    .returning(['sold', 'held', 'lastSerial'])
-    .executeTakeFirstOrThrow();
+    .where('id', '=', id)
+    .returning(['sold', 'held', 'lastSerial']),
+);
+
+/** Adds to the counts of a date that the caller has locked, and gives the new ones. */
+export async function addToCounts(tx: Transaction, id: string, added: Partial<Counts>): Promise<Counts> {
+  return found((await addTo(tx, { id, sold: 0, held: 0, lastSerial: 0, ...added }))[0]);
 }

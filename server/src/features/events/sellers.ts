@@ -2,6 +2,7 @@ import { cardsUnavailable, type EventInput, sellerNotReady } from '@coulisses/co
 import type { SellerStatus } from '@coulisses/contract/orders';
 import { isPaidOnline } from '@coulisses/contract/rules/ticket-price';
 import type { Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { newId } from '../../platform/ids.ts';
 import { AwaitingOperator, type Job } from '../../platform/jobs/job.ts';
 import { type Payments, ProviderFailure, type SellerAccount } from '../../platform/payments/payments.ts';
@@ -16,8 +17,10 @@ export function providerOf({ payments }: Services): Payments {
   return payments;
 }
 
-export function sellerOf({ db }: Reading, orgId: string): Promise<SellerRow | undefined> {
-  return db.selectFrom('sellers').selectAll().where('id', '=', orgId).executeTakeFirst();
+const sellerById = prepared((db, { id }: { id: string }) => db.selectFrom('sellers').selectAll().where('id', '=', id));
+
+export async function sellerOf(read: Reading, orgId: string): Promise<SellerRow | undefined> {
+  return (await sellerById(read, { id: orgId }))[0];
 }
 
 export async function sellerStatus(

@@ -1,5 +1,6 @@
 import { notFound } from '@coulisses/contract/core/problem';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import type { Keys } from '../../platform/keys.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -13,8 +14,10 @@ export interface Booking {
   event: EventWithRun;
 }
 
-export function orderById({ db }: Reading, id: string): Promise<OrderRow | undefined> {
-  return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
+const selectOrder = prepared((db, { id }: { id: string }) => db.selectFrom('orders').selectAll().where('id', '=', id));
+
+export async function orderById(read: Reading, id: string): Promise<OrderRow | undefined> {
+  return (await selectOrder(read, { id }))[0];
 }
 
 /** A buyer has no account: knowing this address is the permission. */

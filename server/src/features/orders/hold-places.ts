@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import { hour } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { type Limit, spend } from '../../platform/limits.ts';
 import { queueMail } from '../../platform/mail/outbox.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -69,15 +70,17 @@ export async function holdPlaces(tx: Transaction, services: Services, holding: H
   return order.id;
 }
 
-async function checkHoldCaps({ db }: Transaction, event: EventWithRun, { email, network }: OrderRow): Promise<void> {
-  const places = db.selectFrom('orders').select(sql<number>`sum(places)`.as('sum')).where('eventId', '=', event.id);
-  const held = await db
-    .selectNoFrom([
-      places.where('email', '=', email).where('status', '=', 'held').as('byAddress'),
-      places.where('network', '=', network).as('byNetwork'),
-    ])
-    .executeTakeFirstOrThrow();
-  if (Number(held.byAddress) > heldPerAddress || Number(held.byNetwork) > heldPerNetwork(event.capacity)) {
+const heldAlongside = prepared((db, { eventId, email, network }: OrderRow) => {
+  const places = db.selectFrom('orders').select(sql<number>`sum(places)`.as('sum')).where('eventId', '=', eventId);
+  return db.selectNoFrom([
+    places.where('email', '=', email).where('status', '=', 'held').as('byAddress'),
+    places.where('network', '=', network).as('byNetwork'),
+  ]);
+});
+
+async function checkHoldCaps(tx: Transaction, event: EventWithRun, order: OrderRow): Promise<void> {
+  const [held] = await heldAlongside(tx, order);
+  if (Number(held?.byAddress) > heldPerAddress || Number(held?.byNetwork) > heldPerNetwork(event.capacity)) {
     throw new Refusal(tooManyHolds);
   }
 }

@@ -9,8 +9,8 @@ import {
   tooManyHolds,
   unknownTicketType,
 } from '@coulisses/contract/orders';
-import { OperationNodeTransformer } from 'kysely';
-import { describe, expect } from 'vitest';
+import pg from 'pg';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { refusal, statusesOf, times } from '../../../test/answers.ts';
 import { atTheDoor, eventInput, freeEntry, publishEvent, soldOutside } from '../../../test/events.ts';
 import { linkIn } from '../../../test/mailbox.ts';
@@ -48,21 +48,14 @@ describe('200 simultaneous buyers of 15 places', () => {
     expect(serials.sort((a, b) => a - b)).toEqual(Array.from({ length: 15 }, (_, at) => at + 1));
   });
 
-  class WithoutLocks extends OperationNodeTransformer {
-    transformSelectQuery(node, queryId) {
-      return { ...super.transformSelectQuery(node, queryId), endModifiers: undefined };
-    }
-  }
-
   // SQLite has one writer, so there is no lock to take away.
   test.runIf(onPostgres)('oversell on PostgreSQL once the lock is taken away', async ({ world }) => {
-    const { database } = world.services;
-    const { write } = database;
-    const plugin = {
-      transformQuery: ({ node }) => new WithoutLocks().transformNode(node),
-      transformResult: async ({ result }) => result,
-    };
-    database.write = (work, language) => write((tx) => work({ ...tx, db: tx.db.withPlugin(plugin) }), language);
+    const { query } = pg.Client.prototype;
+    const unlocked = vi.spyOn(pg.Client.prototype, 'query').mockImplementation(function (statement, ...rest) {
+      const text = statement.text?.replace(/(from "events" .+) for no key update$/, '$1');
+      return query.call(this, text === statement.text ? statement : { text, values: statement.values }, ...rest);
+    });
+    onTestFinished(() => unlocked.mockRestore());
 
     expect((await rush(world)).held.length).toBeGreaterThan(15);
   });

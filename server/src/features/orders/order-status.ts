@@ -10,6 +10,7 @@ import { fold } from '@coulisses/contract/rules/fold';
 import { minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson, toJson } from '../../platform/db/json.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { addToCounts, hasRoomFor, placesRemaining } from '../events/places.ts';
@@ -46,6 +47,8 @@ interface NewOrder {
   network?: string;
 }
 
+const insertOrder = prepared((db, order: OrderRow) => db.insertInto('orders').values(order));
+
 /** Every order starts as a hold. This is the one place where places are taken from those left. */
 export async function openOrder(
   tx: Transaction,
@@ -78,7 +81,7 @@ export async function openOrder(
     disowned: 0,
     createdAt: tx.now,
   };
-  await tx.db.insertInto('orders').values(order).execute();
+  await insertOrder(tx, order);
   await addToCounts(tx, event.id, { held: places });
   return order;
 }

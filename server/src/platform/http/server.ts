@@ -1,11 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { minute } from '../clock.ts';
 import type { Feature } from '../feature.ts';
-import { unguessableId } from '../ids.ts';
 import { serveFonts } from '../pages/fonts.ts';
 import type { Services } from '../services.ts';
 import { serveApiDocs } from './api-docs.ts';
@@ -19,7 +19,7 @@ export async function createHttpServer(services: Services, gate: Gate, features:
   const server = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
-    genReqId: unguessableId,
+    genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: 512 * 1024,
     requestTimeout: 10 * minute,
@@ -35,7 +35,8 @@ export async function createHttpServer(services: Services, gate: Gate, features:
   });
 
   const secure = config.publicUrl.startsWith('https:');
-  await server.register(helmet, {
+  // Fastify's own plugin for it builds the policy again for each request.
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: secure,
     contentSecurityPolicy: {
       directives: {
@@ -47,6 +48,7 @@ export async function createHttpServer(services: Services, gate: Gate, features:
       },
     },
   });
+  server.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await server.register(cookie);
   await server.register(multipart);
   await serveApiDocs(server);
