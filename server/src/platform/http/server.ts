@@ -43,6 +43,8 @@ export async function createHttpServer(services: Services, gate: Gate, features:
         'connect-src': ["'self'", 'blob:', 'data:'],
         'img-src': ["'self'", 'blob:', 'data:'],
         'font-src': ["'self'"],
+        // The door's QR decoder is WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'style-src': ["'self'", "'unsafe-inline'"],
         'upgrade-insecure-requests': secure ? [] : null,
       },
