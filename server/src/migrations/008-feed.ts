@@ -33,4 +33,5 @@ export function feed(schema: Schema): void {
     { primaryKey: ['userId', 'postId'], indexes: [['postId', 'id']] },
   );
   schema.index('notifications', ['actorId', 'targetId']);
+  schema.index('users', ['cityId', 'id']);
 }

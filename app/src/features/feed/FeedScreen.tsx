@@ -1,24 +1,22 @@
-import { type FeedItem, getFeed } from '@coulisses/contract/feed';
+import { getFeed } from '@coulisses/contract/feed';
 import { getFollowState } from '@coulisses/contract/follows';
 import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
-import { Byline } from '@/features/posts/Byline';
 import { PostCard } from '@/features/posts/PostCard';
 import { postWords } from '@/features/posts/phrases';
 import { usePages, useRead } from '@/platform/api/hooks';
-import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { IconButton } from '@/ui/Button';
-import { ListRow } from '@/ui/ListRow';
-import { Column, Hairline } from '@/ui/layout';
+import { Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 import { Discover } from './Discover';
+import { FeedEvent } from './FeedEvent';
 
 const phrases = {
   empty: { en: 'Nothing here yet', fr: 'Rien pour l’instant' },
@@ -48,7 +46,7 @@ export function FeedScreen(): ReactNode {
       <PagedList
         pages={pages}
         header={discovering ? <Discover followsNoOne={followsNoOne} /> : undefined}
-        renderItem={(item) => <FeedRow item={item} />}
+        renderItem={(item) => (item.kind === 'post' ? <PostCard inset post={item} /> : <FeedEvent event={item} />)}
         empty={{
           icon: mdiTextBoxOutline,
           title: t(phrases.empty),
@@ -65,15 +63,4 @@ function useUntilLeft(condition: boolean): boolean {
   const next = useIsFocused() && (held || condition);
   if (next !== held) setHeld(next);
   return condition || next;
-}
-
-function FeedRow({ item }: { item: FeedItem }): ReactNode {
-  const format = useFormat();
-  if (item.kind === 'post') return <PostCard inset post={item} />;
-  return (
-    <Column role="article" inset style={{ paddingTop: 4, paddingBottom: 16 }}>
-      <Byline author={{ kind: 'organisation', ...item.organisation }} note={format.ago(item.createdAt)} />
-      <ListRow title={item.title} detail={item.venueName} href={item.url} />
-    </Column>
-  );
 }
