@@ -1,6 +1,7 @@
 import { getFollowState } from '@coulisses/contract/follows';
 import { getPost, listPosts } from '@coulisses/contract/posts';
 import { expect } from '@playwright/test';
+import { publishEvent } from '../server/test/events.ts';
 import { applaud, naming, publishPost, startFollowing } from '../server/test/feed.ts';
 import { jpegFile } from '../server/test/files.ts';
 import { startProject } from '../server/test/teams.ts';
@@ -142,7 +143,7 @@ test('following a suggestion fills the feed, which scrolls to its end and refres
   world,
   open,
 }) => {
-  const [reader, author] = await Promise.all([world.member(), world.member({ displayName: 'Inès Belkacem' })]);
+  const [reader, author] = await Promise.all([world.member(), world.admin({ displayName: 'Inès Belkacem' })]);
   for (let day = 1; day <= 45; day += 1) await publishPost(author, { text: `Day ${day}` });
   const page = await open(reader);
   await expect(shown(page, 'You follow no one yet')).toBeVisible();
@@ -152,9 +153,11 @@ test('following a suggestion fills the feed, which scrolls to its end and refres
   await expect(control(page, 'Following, Inès Belkacem')).toBeVisible();
   expect((await reader.call(getFollowState, naming(author))).followerCount).toBe(1);
 
-  await publishPost(author, { text: 'Opening night' });
+  await startFollowing(reader, { id: author.orgId });
+  const event = await publishEvent(author);
   await pullDown(page);
-  await expect(shown(page, 'Opening night')).toBeVisible();
+  await expect(shown(page, 'Fri 20:00 · La Halle aux Grains')).toBeVisible();
+  await expect(control(page, 'Book, Marée basse')).toHaveAttribute('href', event.url);
 
   await page.mouse.move(200, 500);
   await expect
