@@ -4,6 +4,7 @@ import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { WhatsOnButton } from '@/features/events/WhatsOnButton';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { PostCard } from '@/features/posts/PostCard';
 import { postWords } from '@/features/posts/phrases';
@@ -36,6 +37,7 @@ export function FeedScreen(): ReactNode {
   const discovering = useUntilLeft(followsNoOne || pages.data?.pages[0]?.items.length === 0);
   const actions = (
     <>
+      <WhatsOnButton />
       <NotificationBell />
       <IconButton icon={mdiSquareEditOutline} label={t(postWords.write)} href="/posts/new" />
     </>
