@@ -64,6 +64,7 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   await send(other, 'On my way.');
   await expect(bubble(phone, 'On my way.')).toBeVisible();
   await tap(phone, 'Back');
+  await goToTab(phone, 'Messages');
   await expect(row(phone, 'Basile Roux', 'On my way.$')).toBeVisible();
   await expect(control(phone, 'Messages')).toBeVisible();
 });

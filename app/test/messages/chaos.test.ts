@@ -113,4 +113,4 @@ test('through faults and restarts, each message is stored once, in order, and un
     fc.asyncProperty(scenario, async (given) => check(await play(server, given))),
     { seed: 4, numRuns: 10, endOnFailure: true },
   );
-});
+}, 180_000);

@@ -207,6 +207,22 @@ describe('receiving', () => {
     await until(() => expect(phoneA.badge()).toBe(122));
   });
 
+  test('a late reply does not hide that catching up has failed', async ({ world }) => {
+    const { b, conversation, phoneA, shows } = await scene(world);
+    overHttp(phoneA);
+    const reply = Promise.withResolvers();
+    phoneA.network.fault = (what) => (isSend(what) ? { holdReply: reply.promise } : 'drop');
+    await phoneA.type(conversation, 'Question');
+    await until(async () => expect(await unreadOf(b)).toBe(1));
+    await say(b, conversation, 'Answer');
+    await phoneA.poll();
+
+    sabotage(phoneA);
+    reply.resolve();
+
+    await shows(phoneA, ['Question', 'Answer']);
+  });
+
   test('a long history opens on its newest page, and pages back to the start', async ({ world }) => {
     const { a, b, conversation } = await pair(world);
     await times(70, () => say(b, conversation));

@@ -7,7 +7,8 @@ const delay = () => new Promise((resume) => setTimeout(resume, 15));
 /**
  * What lies between one device and the real server. `fault(what)` decides the fate of each HTTP request, by its
  * endpoint, and of each frame: nothing, `drop`, `dropReply`, `repeat`, `delay` or `late`, which fails at once and
- * still arrives afterwards. A frame can also meet `swallow`, as on a connection that has died in silence.
+ * still arrives afterwards. A frame can also meet `swallow`, as on a connection that has died in silence, and a
+ * request `{ holdReply }`, a promise.
  */
 export function createNetwork(serverUrl, person) {
   const sockets = new Set();
@@ -23,6 +24,7 @@ export function createNetwork(serverUrl, person) {
     if (fault === 'delay') await delay();
     const { status, body } = await send();
     if (fault === 'delay') await delay();
+    await fault?.holdReply;
     if (fault === 'dropReply' || status >= 500) throw new Error('No reply');
     if (status >= 400) throw new Refused(status, body);
     return body;

@@ -1,6 +1,5 @@
 import type { Conversation } from '@coulisses/contract/messages';
 import { mdiBriefcaseOutline, mdiChevronLeft, mdiChevronRight, mdiDomain } from '@mdi/js';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -8,6 +7,7 @@ import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Hairline, Row } from '@/ui/layout';
+import { goBack } from '@/ui/Screen';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin, themedStyles, touchTarget } from '@/ui/theme';
@@ -20,18 +20,13 @@ interface Props {
   alone?: boolean;
 }
 
-function back(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/messages');
-}
-
 export function ConversationHeader({ conversation, alone }: Props): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   return (
     <>
       <Row gap={0} style={[styles.header, alone && styles.withBack]}>
-        {alone && <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={back} />}
+        {alone && <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />}
         {conversation && <Correspondent conversation={conversation} level={alone ? 1 : 2} />}
       </Row>
       <Hairline />

@@ -119,8 +119,10 @@ export class Chat {
 
   private arrive(message: Message): void {
     const id = message.conversationId;
+    // Absorbing clears a failed fetch's error, though what that fetch was after may still be missing.
+    const owed = this.options.cache.getQueryState(threadKey(id))?.error;
     this.absorb(id, [message]);
-    if (hasGap(this.threadOf(id))) void this.refresh(threadKey(id));
+    if (owed || hasGap(this.threadOf(id))) void this.refresh(threadKey(id));
   }
 
   private hear(frame: EventFrame): void {

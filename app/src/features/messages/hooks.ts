@@ -10,6 +10,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { isWithheld } from '@/platform/api/api-error';
 import { itemsOf, useRead } from '@/platform/api/hooks';
 import { useIsOnline } from '@/platform/connectivity';
 import { useSocketIsOpen } from '@/platform/socket/SocketProvider';
@@ -17,9 +18,11 @@ import { useChat } from './ChatProvider';
 import { gapFreeSeq, type Thread } from './thread';
 import type { Unsent } from './unsent';
 
-/** With the socket open, a slow poll remains for a fetch that failed or an event that died with its server. */
-export function usePolling(withoutSocketMs: number = 10_000): { refetchInterval: number } {
-  return { refetchInterval: useSocketIsOpen() ? 60_000 : withoutSocketMs };
+/** Even with the socket open a slow poll remains, for an event that died with its server. */
+const pollMs = { withSocket: 60_000, summaries: 10_000, thread: 3000 };
+
+export function usePolling(): { refetchInterval: number } {
+  return { refetchInterval: useSocketIsOpen() ? pollMs.withSocket : pollMs.summaries };
 }
 
 export function useUnreadMessages(): number | undefined {
@@ -39,7 +42,13 @@ export function useThread(id: string): UseQueryResult<Thread> {
   const chat = useChat();
   const onTop = useIsFocused();
   useEffect(() => (onTop ? chat.watch(id) : undefined), [chat, id, onTop]);
-  return useQuery({ ...chat.threadQuery(id), ...usePolling(3000), subscribed: onTop });
+  const live = useSocketIsOpen();
+  return useQuery({
+    ...chat.threadQuery(id),
+    subscribed: onTop,
+    refetchInterval: ({ state: { error } }) =>
+      !isWithheld(error) && (live && !error ? pollMs.withSocket : pollMs.thread),
+  });
 }
 
 /** Only while someone can be looking. After a failure, the thread's next poll tries again. */
