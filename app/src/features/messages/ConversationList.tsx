@@ -11,6 +11,7 @@ import { usePolling, useUnsent } from './hooks';
 
 const phrases = {
   none: { en: 'No conversations yet', fr: 'Aucune conversation pour l’instant' },
+  noOther: { en: 'No other conversations', fr: 'Aucune autre conversation' },
   how: {
     en: 'Write to someone from their profile, or to an organisation from its page.',
     fr: 'Écrivez à une personne depuis son profil, ou à une structure depuis sa page.',
@@ -36,7 +37,7 @@ export function ConversationList(choice: RowChoice): ReactNode {
       renderItem={(conversation) => <ConversationRow conversation={conversation} {...choice} />}
       empty={{
         icon: mdiMessageOutline,
-        title: t(phrases.none),
+        title: t(unlisted.size > 0 ? phrases.noOther : phrases.none),
         text: t(phrases.how),
         action: { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
       }}
