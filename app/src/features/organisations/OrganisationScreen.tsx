@@ -2,6 +2,7 @@ import { fieldLabels } from '@coulisses/contract/fields';
 import { getOrganisation, type Organisation } from '@coulisses/contract/organisations';
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
+import { OrganisationEvents } from '@/features/events/sections';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
 import { MessageButton } from '@/features/messages/MessageButton';
@@ -60,6 +61,7 @@ function OrganisationPage({ organisation }: { organisation: Organisation }): Rea
       </Column>
       <OwnedProjects ownerId={id} runs={admin} />
       <OpenOpportunities orgId={id} admin={admin} />
+      <OrganisationEvents orgId={id} admin={admin} />
       <Team orgId={id} admin={admin} />
       {type === 'school' && <Alumni orgId={id} admin={admin} />}
       <PostsSection sourceId={id} compose={admin && { orgId: id }} />

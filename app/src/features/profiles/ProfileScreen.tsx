@@ -1,6 +1,7 @@
 import { getProfile, type Profile } from '@coulisses/contract/profiles';
-import { mdiCogOutline } from '@mdi/js';
+import { mdiCogOutline, mdiTicketOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { eventPhrases } from '@/features/events/wording';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
 import { MessageButton } from '@/features/messages/MessageButton';
@@ -66,7 +67,10 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
         </Masthead>
         {!own && bio !== '' && <Text tone="muted">{bio}</Text>}
         {own ? (
-          <Button label={t(sectionTitles.identity)} href="/profile/identity" />
+          <Row>
+            <Button fill label={t(sectionTitles.identity)} href="/profile/identity" />
+            <Button icon={mdiTicketOutline} label={t(eventPhrases.myTickets)} href="/my-tickets" />
+          </Row>
         ) : (
           <Row>
             <FollowButton fill id={profile.id} />

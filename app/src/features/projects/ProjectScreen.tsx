@@ -2,6 +2,7 @@ import { fieldLabels } from '@coulisses/contract/fields';
 import { deleteProject, getProject, type Project } from '@coulisses/contract/projects';
 import { mdiCalendarBlankOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { ProjectEvents } from '@/features/events/sections';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
 import { ProjectOpportunities } from '@/features/opportunities/OpenOpportunities';
@@ -90,6 +91,7 @@ function ProjectPage({ project }: { project: Project }): ReactNode {
           </Row>
         )}
       </Column>
+      <ProjectEvents project={project} />
       <ProjectOpportunities project={project} />
       <ProjectTeam project={project} />
       <Gallery images={gallery} />
