@@ -45,6 +45,7 @@ export const forgetLapsedOrders: Job<null> = {
         // A literal, since the index on lapsed orders cannot serve a parameter.
         .where('status', '=', sql.lit('lapsed' as const))
         .where('createdAt', '<', now - lapsedKeptMs)
+        .where('checkoutUrl', 'is', null)
         .where(({ not, exists }) =>
           not(exists(db.selectFrom('payments').select('id').where('orderId', '=', sql.ref<string>('orders.id')))),
         )

@@ -64,6 +64,8 @@ export function stripePayments({ secretKey, webhookSecret }: StripeKeys, standIn
         mode: 'payment',
         // A delayed method would complete the session while it is still unpaid.
         allowed_payment_method_types: ['card'],
+        // The buyer pays in the organiser's currency, which is what a payment is checked against.
+        adaptive_pricing: { enabled: false },
         client_reference_id: request.orderId,
         customer_email: request.email,
         locale: request.language,
