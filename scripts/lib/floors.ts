@@ -14,8 +14,9 @@ const floors = [
   ['posts', 'applications', 'orders', 'messages', 'imports'],
   ['feed', 'search', 'onboarding', 'hiring', 'door', 'blocks', 'alerts', 'resumes'],
   ['saved', 'portfolios'],
+  ['moderation'],
   ['erasure'],
-  ['account', 'moderation'],
+  ['account'],
 ];
 
 function floorOf(feature: string): number {
