@@ -5,6 +5,7 @@ import { dotted } from '@/platform/format';
 import { useLanguage, useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
+import { Picture } from '@/ui/Picture';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { radius, themedStyles } from '@/ui/theme';
@@ -43,9 +44,10 @@ interface RowProps {
   /** For a row about this one date. It replaces the run's number of dates and the places left. */
   note?: string;
   withCity?: boolean;
+  illustrated?: boolean;
 }
 
-export function EventRow({ event, href = `/events/${event.id}`, note, withCity }: RowProps): ReactNode {
+export function EventRow({ event, href = `/events/${event.id}`, note, withCity, illustrated }: RowProps): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const language = useLanguage();
@@ -71,6 +73,14 @@ export function EventRow({ event, href = `/events/${event.id}`, note, withCity }
           </Text>
         ) : null}
       </Column>
+      {illustrated && event.imageId && (
+        <Picture
+          id={event.imageId}
+          size="small"
+          description=""
+          style={{ width: 72, height: 72, borderRadius: radius }}
+        />
+      )}
     </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import { locales } from '@coulisses/contract/core/language';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, enGB, fr, registerTranslation } from 'react-native-paper-dates';
 import { localDate } from '@/platform/format';
 import { useLanguage } from '@/platform/language';
@@ -12,16 +13,21 @@ registerTranslation(locales.fr, fr);
 
 /** Values are `YYYY-MM-DD`. The calendar deals in the device's local time, and is only ever asked for a day. */
 export function DatePicker({ title, chosen, onPick, onClose }: PickerProps): ReactNode {
+  const theme = useTheme();
+  // The calendar paints its header in `surface`, which would show as patches on the sheet.
+  const flat = { ...theme, colors: { ...theme.colors, surface: theme.colors.background } };
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={{ height: 420 }}>
-        <Calendar
-          mode="single"
-          locale={locales[useLanguage()]}
-          startWeekOnMonday
-          date={chosen ? new Date(`${chosen}T12:00:00`) : undefined}
-          onChange={({ date }) => date && onPick(localDate(date))}
-        />
+        <ThemeProvider theme={flat}>
+          <Calendar
+            mode="single"
+            locale={locales[useLanguage()]}
+            startWeekOnMonday
+            date={chosen ? new Date(`${chosen}T12:00:00`) : undefined}
+            onChange={({ date }) => date && onPick(localDate(date))}
+          />
+        </ThemeProvider>
       </View>
     </Sheet>
   );

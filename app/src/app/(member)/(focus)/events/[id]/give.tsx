@@ -1,0 +1,1 @@
+export { GiveTicketsScreen as default } from '@/features/tickets/GiveTicketsScreen';

@@ -1,0 +1,1 @@
+export { DoorSaleScreen as default } from '@/features/door/DoorSaleScreen';

@@ -1,0 +1,1 @@
+export { BoxOfficeScreen as default } from '@/features/tickets/BoxOfficeScreen';

@@ -1,0 +1,1 @@
+export { WhatsOnScreen as default } from '@/features/events/WhatsOnScreen';

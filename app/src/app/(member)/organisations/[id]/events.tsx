@@ -1,0 +1,1 @@
+export { ManageEventsScreen as default } from '@/features/events/ManageEventsScreen';
