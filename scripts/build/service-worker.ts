@@ -11,7 +11,7 @@ export async function buildServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,svg,png,woff2,wasm}'],
+    globPatterns: ['**/*.{html,js,css,svg,png,woff2}'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][\da-f]{32}\./,
     // Otherwise `/` would be answered from the saved copy.
@@ -23,6 +23,12 @@ export async function buildServiceWorker(folder: string): Promise<void> {
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     runtimeCaching: [
+      // A megabyte that only a door needs, so it is kept once a door has opened.
+      {
+        urlPattern: /\/zxing_reader\.wasm$/,
+        handler: 'NetworkFirst',
+        options: { cacheName: 'door', networkTimeoutSeconds: 3 },
+      },
       {
         urlPattern: screenAddresses(),
         handler: 'NetworkOnly',

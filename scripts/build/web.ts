@@ -1,4 +1,5 @@
 import { copyFile, glob, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -9,6 +10,7 @@ import { buildServiceWorker } from './service-worker.ts';
 export async function buildWeb(folder: string): Promise<void> {
   await expoExport(['--platform', 'web', '--output-dir', folder]);
   await copyFonts(folder);
+  await copyQrDecoder(folder);
   await buildServiceWorker(folder);
   await precompress(folder);
 }
@@ -20,6 +22,13 @@ async function copyFonts(folder: string): Promise<void> {
   for (const [, file = '', family = ''] of sheet.matchAll(/\/fonts\/((\w+)-[\w-]+\.woff2)/g)) {
     await copyFile(join(root, 'node_modules/@fontsource', family, 'files', file), join(folder, 'fonts', file));
   }
+}
+
+/** The program of the decoder that expo-camera uses in a browser, which would otherwise come from a CDN. */
+async function copyQrDecoder(folder: string): Promise<void> {
+  const detector = createRequire(import.meta.url).resolve('barcode-detector');
+  const program = createRequire(detector).resolve('zxing-wasm/reader/zxing_reader.wasm');
+  await copyFile(program, join(folder, 'zxing_reader.wasm'));
 }
 
 async function precompress(folder: string): Promise<void> {
