@@ -5,7 +5,8 @@ import { currentLanguage } from '../language';
 import { serverOrigin } from '../native/server-origin';
 import { Refused } from './api-error';
 
-export interface AnyRequest extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'> {
+export interface AnyRequest
+  extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'responseType' | 'onUploadProgress'> {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
