@@ -52,7 +52,7 @@ interface Message {
 }
 
 const asking: Message = {
-  heading: { en: 'Stop these e-mails?', fr: 'Ne plus recevoir ces e-mails ?' },
+  heading: { en: 'Stop these reminders?', fr: 'Ne plus recevoir ces rappels ?' },
   text: {
     en: 'We will no longer write about unread messages or applications. Sign-in codes and tickets still arrive.',
     fr: 'Nous ne vous écrirons plus au sujet des messages et candidatures non lus. Les codes de connexion et les billets vous parviendront toujours.',

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Field } from '@coulisses/contract/fields';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
@@ -7,6 +8,8 @@ import { type Notice, notify } from './notify.ts';
 
 /** How many members one transaction looks at, followers of the field or not. On SQLite, requests wait while it runs. */
 const membersPerBatch = 100;
+/** Several times what a batch takes, so that most requests meet none. */
+const pauseMs = 20;
 
 /** Tells the people who follow its field, from the queue. Call it once, when the opportunity first opens. */
 export async function announceOpportunity(tx: Transaction, opportunityId: string): Promise<void> {
@@ -17,7 +20,10 @@ export async function announceOpportunity(tx: Transaction, opportunityId: string
 /** One batch a run, so that mail and pushes take their turn between batches. */
 export const continueAnnouncement: Job<string> = {
   name: 'continue-announcement',
-  run: ({ database }, opportunityId) => database.write((tx) => announceBatch(tx, opportunityId)),
+  async run({ database }, opportunityId) {
+    await setTimeout(pauseMs);
+    await database.write((tx) => announceBatch(tx, opportunityId));
+  },
 };
 
 /** The progress commits with the notifications, so that a repeated run tells no one twice. */
