@@ -1,4 +1,5 @@
-import { rmSync } from 'node:fs';
+import { globSync, rmSync } from 'node:fs';
+import { basename } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { root } from '../lib/terminal.mjs';
@@ -6,12 +7,13 @@ import { root } from '../lib/terminal.mjs';
 /** A bundle, because Node strips neither JSX nor the types of an installed package. */
 export async function buildServer(outdir: string): Promise<void> {
   rmSync(outdir, { recursive: true, force: true });
+  const threads = globSync('server/src/**/*-thread.ts', { cwd: root });
   await build({
     absWorkingDir: root,
     entryPoints: {
       cli: 'server/src/cli.ts',
       'seed-demo': 'server/src/demo/seed.ts',
-      'printer-thread': 'server/src/features/orders/mail/printer-thread.ts',
+      ...Object.fromEntries(threads.map((path) => [basename(path, '.ts'), path])),
     },
     outdir,
     bundle: true,

@@ -56,8 +56,8 @@ async function measure(name: string, work: () => Promise<unknown>): Promise<void
 try {
   console.log(`${((await stat(path)).size / 1e9).toFixed(2)} GB`);
   await measure('At rest', () => setTimeout(5000));
-  await measure('First scrub', connection.purgeLog);
-  await measure('Later scrub', connection.purgeLog);
+  await measure('First scrub', connection.scrub);
+  await measure('Later scrub', connection.scrub);
   console.log('Integrity:', setUp.prepare('pragma integrity_check').get()?.integrity_check);
   await measure('VACUUM', async () => setUp.exec('vacuum; pragma wal_checkpoint(truncate)'));
 } finally {

@@ -1,36 +1,17 @@
-import { mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
-import { type DestinationStream, pino } from 'pino';
 import { gate } from './features/sessions/gate.ts';
 import { features } from './features.ts';
-import { migrations } from './migrations/all.ts';
-import type { Clock } from './platform/clock.ts';
+import { openServices, type Surroundings } from './open-services.ts';
 import { type Config, SetupError } from './platform/config.ts';
-import { migrate } from './platform/db/migrate.ts';
-import { openDatabase } from './platform/db/open.ts';
-import { diskStore } from './platform/files/disk-store.ts';
 import { sweepAnsweredRequests } from './platform/http/idempotency.ts';
 import { createHttpServer } from './platform/http/server.ts';
-import { claimInstallation } from './platform/installation.ts';
 import { createJobRunner, type JobRunner } from './platform/jobs/runner.ts';
 import { sweepLimitCounts } from './platform/limits.ts';
-import { createMailer } from './platform/mail/mailer.ts';
 import { deliverMail } from './platform/mail/outbox.ts';
-import { connectPayments } from './platform/payments/connect.ts';
 import type { StripeStandIn } from './platform/payments/stand-in/stand-in.ts';
-import { createPushGateway } from './platform/push/gateway.ts';
 import type { Services } from './platform/services.ts';
 
 const platformJobs = [deliverMail, sweepLimitCounts, sweepAnsweredRequests];
-
-export interface Surroundings {
-  clock: Clock;
-  /** Where the log goes, and in local mode each mail. */
-  output: DestinationStream;
-  /** Lets a test of production mode put a stand-in on loopback in Stripe's place. No setting can. */
-  stripePort?: () => number;
-}
 
 export interface RunningServer {
   /** Where it listens, from this machine. */
@@ -43,27 +24,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(
-  settings: Config,
-  { clock, output, stripePort }: Surroundings,
-): Promise<RunningServer> {
+export async function startServer(settings: Config, surroundings: Surroundings): Promise<RunningServer> {
   const config = { ...settings };
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const database = openDatabase(config, clock);
+  const { services, standIn } = await openServices(config, surroundings);
+  const { database } = services;
   try {
-    await migrate(database, migrations);
-    const keys = await claimInstallation(database, config);
-    const { payments, standIn } = connectPayments(config, keys, clock, stripePort);
-    const services: Services = {
-      config,
-      database,
-      log: pino({ level: config.logLevel }, output),
-      keys,
-      payments,
-      mailer: createMailer(config, (text) => output.write(text)),
-      push: createPushGateway(config),
-      files: diskStore(join(config.dataDir, 'files')),
-    };
     const jobs = await createJobRunner(services, [
       ...platformJobs,
       ...features.flatMap((feature) => feature.jobs ?? []),

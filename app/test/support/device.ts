@@ -12,6 +12,14 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler() {},
+  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: false }),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  getLastNotificationResponse: () => null,
+  setBadgeCountAsync: async () => true,
+  dismissAllNotificationsAsync: async () => {},
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

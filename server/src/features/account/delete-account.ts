@@ -6,7 +6,7 @@ import { personalData } from '../erasure/registry.ts';
 export const scrubDatabase: Job<null> = {
   name: 'scrub-database',
   coalesced: true,
-  run: ({ database }) => database.purgeLog(),
+  run: ({ database }) => database.scrub(),
 };
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {

@@ -106,3 +106,9 @@ test('a block hides each one’s Bravos from the other, for as long as it lasts'
   await anouk.call(unblock, naming(yanis));
   expect(await giversOf(anouk, post)).toEqual([yanis.id, anouk.id]);
 });
+
+test('a Bravo is taken whatever type its empty body declares', async ({ world }) => {
+  const [author, fan] = await times(2, () => world.member());
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  expect(await fan.call(giveBravo, { ...naming(await publishPost(author)), headers })).toMatchObject({ bravoCount: 1 });
+});

@@ -33,7 +33,7 @@ export interface Database {
   /** Returns the function that unsubscribes. A listener must not throw: what it hears of is already committed. */
   subscribe(channel: string, listener: (message: unknown) => void): () => void;
   /** Leaves nothing of deleted rows in SQLite's file or log. It reads the whole file, while other work goes on. */
-  purgeLog(): Promise<void>;
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -44,6 +44,6 @@ export interface Connection {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Only an engine that several processes can share has one. */
   openBus?(receive: Receive): Bus;
-  purgeLog(): Promise<void>;
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -30,7 +30,7 @@ export function openDatabase({ databaseUrl, dataDir }: Config, clock: Clock): Da
       subscribers.on(channel, listener);
       return () => subscribers.off(channel, listener);
     },
-    purgeLog: connection.purgeLog,
+    scrub: connection.scrub,
     close: () => bus.close().then(connection.close),
   };
 }

@@ -81,7 +81,7 @@ export function connectPostgres(connectionString: string): Connection {
     reader: db,
     transact: (work) => transact(work, triesPerTransaction),
     openBus: (receive) => postgresBus(pool, receive),
-    purgeLog: async () => undefined,
+    scrub: async () => undefined,
     close: () => db.destroy(),
   };
 }

@@ -68,7 +68,7 @@ test('secure deletion and a checkpoint leave copies of deleted rows, and scrubbi
   other.exec('pragma wal_checkpoint(truncate)');
   expect(remains()).not.toEqual([]);
 
-  await connection.purgeLog();
+  await connection.scrub();
 
   expect(remains()).toEqual([]);
   expectWhole();
@@ -78,7 +78,7 @@ test.for([2, 3])('writes go on during a scrub, lose nothing and bring nothing ba
   const { connection, kept, rewrite, remains, expectWhole } = await churnedDatabase(seed);
 
   let scrubbing = true;
-  const scrub = connection.purgeLog().finally(() => {
+  const scrub = connection.scrub().finally(() => {
     scrubbing = false;
   });
   let commits = 0;
@@ -97,9 +97,9 @@ test('while another program reads, the scrub fails and can be run again', async 
   using backup = new DatabaseSync(path, { readOnly: true });
   backup.exec('begin; select count(*) from notes');
 
-  await expect(connection.purgeLog()).rejects.toThrow('Another program');
+  await expect(connection.scrub()).rejects.toThrow('Another program');
   backup.exec('commit');
-  await connection.purgeLog();
+  await connection.scrub();
 
   expect(remains()).toEqual([]);
   expectWhole();
@@ -107,6 +107,6 @@ test('while another program reads, the scrub fails and can be run again', async 
 
 test('a file with pages that could be taken for rows is left as it is', async () => {
   const { connection, expectWhole } = await churnedDatabase(6, 'pragma auto_vacuum = incremental');
-  await expect(connection.purgeLog()).rejects.toThrow('auto_vacuum');
+  await expect(connection.scrub()).rejects.toThrow('auto_vacuum');
   expectWhole();
 });

@@ -25,7 +25,7 @@ export function connectSqlite(path: string): Connection {
     engine: 'sqlite',
     reader: kyselyOver(reader),
     transact: (work) => queue.add(() => work(writerDb)),
-    purgeLog: scrubber.scrub,
+    scrub: scrubber.scrub,
     async close() {
       await queue.idle();
       reader.close();

@@ -6,6 +6,10 @@ import { Refusal } from '../refusal.ts';
 const maxValues = 5000;
 
 export function acceptJson(server: FastifyInstance): void {
+  // axios on Node declares a form on a PUT that has no body, such as a Bravo.
+  server.addHook('onRequest', async ({ headers }) => {
+    if (headers['content-length'] === '0') delete headers['content-type'];
+  });
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
     // Many clients declare JSON on a PUT or DELETE that has no body.
