@@ -68,7 +68,12 @@ export function VerdictPanel({ verdict, onClose, ...list }: Props): ReactNode {
             {advice}
           </Text>
         ) : null}
-        {ticket && <Text tone="background">{dotted(ticket.name, ticketLine(ticket, language))}</Text>}
+        {ticket?.name ? (
+          <Text kind="strong" tone="background">
+            {ticket.name}
+          </Text>
+        ) : null}
+        {ticket && <Text tone="background">{ticketLine(ticket, language)}</Text>}
       </Column>
       <IconButton icon={mdiClose} tone="background" label={t(words.close)} onPress={onClose} />
     </Row>

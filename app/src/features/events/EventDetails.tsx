@@ -104,13 +104,11 @@ function Shortcuts({ event }: Props): ReactNode {
 
 function StaffButtons({ event: { id, boxOffice, viewerIsAdmin, viewerKeepsDoor } }: Props): ReactNode {
   const t = useTranslate();
-  if (boxOffice === 'none' || !viewerKeepsDoor) return null;
+  if (boxOffice === 'none' || !(viewerIsAdmin || viewerKeepsDoor)) return null;
   return (
     <Row>
       {viewerIsAdmin && <Button fill label={t(phrases.boxOffice)} href={`/events/${id}/box-office`} />}
-      {boxOffice === 'website' && (
-        <Button fill icon={mdiQrcodeScan} label={t(phrases.door)} href={`/events/${id}/door`} />
-      )}
+      {viewerKeepsDoor && <Button fill icon={mdiQrcodeScan} label={t(phrases.door)} href={`/events/${id}/door`} />}
     </Row>
   );
 }

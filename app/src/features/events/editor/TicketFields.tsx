@@ -32,7 +32,7 @@ const phrases = {
 };
 
 const boxOfficeLabels = {
-  none: { en: 'No tickets', fr: 'Sans billet' },
+  none: { en: 'No tickets', fr: 'Entrée libre' },
   website: { en: 'Sold on Coulisses', fr: 'Vendus sur Coulisses' },
   outside: { en: 'Sold elsewhere', fr: 'Billetterie externe' },
 };
