@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { citySummary } from './cities.ts';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
+import type { Phrase } from './core/language.ts';
 import { problem, saying } from './core/problem.ts';
 import { amount, currency, date, id, instant, line, paragraphs } from './core/values.ts';
 import { field } from './fields.ts';
@@ -26,43 +27,65 @@ export type EmploymentKind = (typeof employmentKinds)[number];
 export const payUnits = ['hour', 'day', 'performance', 'week', 'month', 'year', 'page', 'total'] as const;
 export type PayUnit = (typeof payUnits)[number];
 
-export const pay = z.discriminatedUnion('kind', [
-  z
-    .object({ kind: z.literal('amount'), min: amount, max: amount.nullish(), currency, unit: z.enum(payUnits) })
-    .refine(({ min, max }) => !max || max >= min, {
-      path: ['max'],
-      ...saying({ en: 'This cannot be below the minimum.', fr: 'Ce montant ne peut pas être inférieur au minimum.' }),
-    }),
-  z.object({ kind: z.literal('agreement') }),
-  z.object({ kind: z.literal('unpaid') }),
-]);
+const payBy = <Unit extends z.ZodType<PayUnit | null>>(unit: Unit) =>
+  z.discriminatedUnion('kind', [
+    z
+      .object({ kind: z.literal('amount'), min: amount, max: amount.nullish(), currency, unit })
+      .refine(({ min, max }) => !max || max >= min, {
+        path: ['max'],
+        ...saying({ en: 'This cannot be below the minimum.', fr: 'Ce montant ne peut pas être inférieur au minimum.' }),
+      }),
+    z.object({ kind: z.literal('agreement') }),
+    z.object({ kind: z.literal('unpaid') }),
+  ]);
+
+/** A source may give an amount without saying what it is for. */
+export const pay = payBy(z.enum(payUnits).nullable());
 export type Pay = z.infer<typeof pay>;
 
-const entryFee = z.object({ amount, currency });
+export const statedPay = payBy(z.enum(payUnits));
+export type StatedPay = z.infer<typeof statedPay>;
+
+export const entryFee = z.object({ amount, currency });
 export type EntryFee = z.infer<typeof entryFee>;
 
 /** `archived` is what a deleted opportunity becomes when people have applied: only they still see it. */
 export const opportunityStatuses = ['draft', 'open', 'closed', 'archived'] as const;
 export type OpportunityStatus = (typeof opportunityStatuses)[number];
 
+/** Where a gathered listing comes from. */
+const listingSource = z.object({
+  /** The feed or the site. A file has none, since its name is not for the public. */
+  name: z.string().nullable(),
+  /** The original page. */
+  url: z.string().nullable(),
+  employer: z.string().nullable(),
+});
+export type ListingSource = z.infer<typeof listingSource>;
+
+/** Only a gathered listing may lack an organisation, a trade, a contract type, a deadline or pay. */
 export const opportunityCard = z.object({
   id: z.string(),
   /** That of an archived opportunity may no longer exist. */
-  organisation: organisationSummary,
+  organisation: organisationSummary.nullable(),
+  source: listingSource.nullable(),
   title: z.string(),
   field,
-  tradeId: z.string(),
-  contractType: z.enum(contractTypes),
+  tradeId: z.string().nullable(),
+  contractType: z.enum(contractTypes).nullable(),
   employmentKind: z.enum(employmentKinds).nullable(),
   city: citySummary,
-  deadline: z.string(),
-  /** Midnight at the end of the deadline, in the city's time zone. */
+  deadline: z.string().nullable(),
+  /** Midnight at the end of the deadline, in the city's time zone. Without one, 60 days after it was gathered. */
   closesAt: instant,
   startsOn: z.string().nullable(),
   endsOn: z.string().nullable(),
-  pay,
+  /** When applicants will have had an answer. */
+  replyBy: z.string().nullable(),
+  pay: pay.nullable(),
   entryFee: entryFee.nullable(),
   status: z.enum(opportunityStatuses),
+  /** Here or, without an organisation, on its original page. */
   acceptsApplications: z.boolean(),
   myApplication: z.object({ id: z.string(), status: z.enum(applicationStatuses), createdAt: instant }).nullable(),
 });
@@ -76,39 +99,71 @@ const opportunity = opportunityCard.extend({
   requirements: z.string(),
   project: projectSummary.nullable(),
   publishedAt: instant.nullable(),
+  /** Its page on the website, once its owner has switched that on. */
+  publicUrl: z.string().nullable(),
+  isPublic: z.boolean(),
   viewerIsAdmin: z.boolean(),
   /** For admins only. */
   applicantCount: z.number().nullable(),
 });
 export type Opportunity = z.infer<typeof opportunity>;
 
-export const opportunityInput = z
-  .object({
-    title: line({ min: 2, max: 120 }),
-    description: paragraphs({ min: 1, max: 8000 }),
-    requirements: paragraphs({ max: 4000 }).default(''),
+const statedFacts = {
+  description: paragraphs({ min: 1, max: 8000 }),
+  tradeId,
+  contractType: z.enum(contractTypes),
+  deadline: date,
+  pay: statedPay,
+};
+
+/** What a listing says. A gathered one may leave out `statedFacts`. */
+export const listingContent = z.object({
+  title: line({ min: 2, max: 120 }),
+  description: paragraphs({ max: 8000 }),
+  requirements: paragraphs({ max: 4000 }).default(''),
+  field,
+  tradeId: tradeId.nullable(),
+  contractType: z.enum(contractTypes).nullable(),
+  employmentKind: z.enum(employmentKinds).nullable().default(null),
+  cityId: id,
+  deadline: date.nullable(),
+  startsOn: date.nullable().default(null),
+  endsOn: date.nullable().default(null),
+  pay: pay.nullable(),
+  entryFee: entryFee.nullable().default(null),
+});
+export type ListingContent = z.infer<typeof listingContent>;
+
+export const endsBeforeStart: Phrase = {
+  en: 'The last day cannot be before the first.',
+  fr: 'Le dernier jour ne peut pas précéder le premier.',
+};
+
+const anyOpportunityInput = listingContent
+  .extend({
     projectId: id.nullable().default(null),
-    field,
-    tradeId,
-    contractType: z.enum(contractTypes),
-    employmentKind: z.enum(employmentKinds).nullable().default(null),
-    cityId: id,
-    deadline: date,
-    startsOn: date.nullable().default(null),
-    endsOn: date.nullable().default(null),
-    pay,
-    entryFee: entryFee.nullable().default(null),
+    /** Three weeks after the deadline unless given. */
+    replyBy: date.nullable().default(null),
+    isPublic: z.boolean().default(false),
     status: z.enum(['draft', 'open', 'closed']),
   })
   .refine(({ startsOn, endsOn }) => !startsOn || !endsOn || endsOn >= startsOn, {
     path: ['endsOn'],
-    ...saying({
-      en: 'The last day cannot be before the first.',
-      fr: 'Le dernier jour ne peut pas précéder le premier.',
-    }),
+    ...saying(endsBeforeStart),
+  })
+  .refine(({ deadline, replyBy }) => !deadline || !replyBy || replyBy >= deadline, {
+    path: ['replyBy'],
+    ...saying({ en: 'This cannot be before the deadline.', fr: 'Cette date ne peut pas précéder la date limite.' }),
   });
-export type OpportunityInput = z.infer<typeof opportunityInput>;
+export type OpportunityInput = z.infer<typeof anyOpportunityInput>;
 
+/** For an opportunity written here. */
+export const opportunityInput = anyOpportunityInput.safeExtend(statedFacts);
+
+export const applyElsewhere = problem(409, 'apply_elsewhere', {
+  en: 'Apply for this one on its original page.',
+  fr: 'Pour cette offre, postulez sur sa page d’origine.',
+});
 export const deadlinePassed = problem(400, 'deadline_passed', {
   en: 'This date has passed. Choose today or later.',
   fr: 'Cette date est passée. Choisissez aujourd’hui ou plus tard.',
@@ -165,9 +220,9 @@ export const createOpportunity = endpoint({
 export const replaceOpportunity = endpoint({
   method: 'PUT',
   path: '/opportunities/:id',
-  summary: 'Rewrite an opportunity',
+  summary: 'Rewrite an opportunity; only a gathered one may have no description, trade, contract, deadline or pay',
   audience: 'member',
-  body: opportunityInput,
+  body: anyOpportunityInput,
   reply: opportunity,
 });
 

@@ -59,8 +59,8 @@ function Detail({ application }: { application: Application }): ReactNode {
         {own && (
           <ListRow
             title={opportunity.title}
-            detail={opportunity.organisation.name}
-            start={<Avatar of={opportunity.organisation} />}
+            detail={opportunity.organisation?.name}
+            start={opportunity.organisation && <Avatar of={opportunity.organisation} />}
             href={`/opportunities/${opportunity.id}`}
           />
         )}

@@ -40,7 +40,7 @@ export function ApplyScreen(): ReactNode {
         {opportunity && (
           <Column>
             <Text kind="name">{opportunity.title}</Text>
-            <Text tone="muted">{opportunity.organisation.name}</Text>
+            <Text tone="muted">{opportunity.organisation?.name}</Text>
           </Column>
         )}
         <TextField form={form} name="note" label={t(phrases.note)} hint={t(phrases.hint)} lines={8} />

@@ -45,7 +45,7 @@ function ApplicationRow({
   return (
     <Tappable href={`/applications/${id}`} style={{ gap: 2, paddingVertical: 14, paddingHorizontal: margin }}>
       <Text kind="name">{opportunity.title}</Text>
-      <Text tone="muted">{dotted(opportunity.organisation.name, opportunity.city.name)}</Text>
+      <Text tone="muted">{dotted(opportunity.organisation?.name, opportunity.city.name)}</Text>
       <Row spread wrap style={{ marginTop: 4 }}>
         <Text kind="small" tone="muted">
           {dotted(sentOn, opportunity.status === 'archived' && t(phrases.removed))}

@@ -1,11 +1,13 @@
 import { applicationsClosed } from '@coulisses/contract/applications';
 import type { Opportunity } from '@coulisses/contract/opportunities';
+import { mdiOpenInNew } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ApplicationStatus } from '@/features/applications/ApplicationStatus';
 import { applicationPhrases } from '@/features/applications/phrases';
 import { useIsOnline } from '@/platform/connectivity';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
+import { openPage } from '@/platform/native/browser';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -14,6 +16,7 @@ import { useWording } from './wording';
 const phrases = {
   ...applicationPhrases,
   view: { en: 'My application', fr: 'Ma candidature' },
+  original: { en: 'See the listing', fr: 'Voir l’annonce' },
   offline: { en: 'Applying needs a connection.', fr: 'Il faut une connexion pour postuler.' },
 };
 
@@ -22,7 +25,8 @@ export function ApplyBar({ opportunity }: { opportunity: Opportunity }): ReactNo
   const format = useFormat();
   const online = useIsOnline();
   const { pay, standing, urgent } = useWording(opportunity);
-  const { id, myApplication, acceptsApplications } = opportunity;
+  const { id, myApplication, acceptsApplications, organisation, source } = opportunity;
+  const elsewhere = organisation ? null : source?.url;
 
   if (myApplication) {
     return (
@@ -41,12 +45,22 @@ export function ApplyBar({ opportunity }: { opportunity: Opportunity }): ReactNo
   return (
     <Row>
       <Column fill>
-        <Text kind="name">{pay}</Text>
+        <Text kind={opportunity.pay ? 'name' : 'strong'}>{pay}</Text>
         <Text kind="small" tone={urgent ? 'accent' : 'muted'}>
           {online ? standing : t(phrases.offline)}
         </Text>
       </Column>
-      <Button kind="filled" label={t(phrases.apply)} disabled={!online} href={`/opportunities/${id}/apply`} />
+      {elsewhere ? (
+        <Button
+          kind="filled"
+          icon={mdiOpenInNew}
+          label={t(phrases.original)}
+          disabled={!online}
+          onPress={() => openPage(elsewhere)}
+        />
+      ) : (
+        <Button kind="filled" label={t(phrases.apply)} disabled={!online} href={`/opportunities/${id}/apply`} />
+      )}
     </Row>
   );
 }

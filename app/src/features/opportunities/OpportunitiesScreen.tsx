@@ -1,4 +1,5 @@
 import { type ContractType, listOpportunities } from '@coulisses/contract/opportunities';
+import { contractLabels } from '@coulisses/contract/rules/opportunity-wording';
 import { mdiBriefcaseSearchOutline, mdiPlus } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { usePages } from '@/platform/api/hooks';
@@ -16,7 +17,7 @@ import { HeaderButton, Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 import { words } from '@/ui/words';
 import { OpportunityRow } from './OpportunityRow';
-import { contractLabels, opportunityPhrases } from './wording';
+import { opportunityPhrases } from './wording';
 
 const phrases = {
   ...opportunityPhrases,

@@ -5,18 +5,20 @@ import {
   type Opportunity,
   replaceOpportunity,
 } from '@coulisses/contract/opportunities';
+import { contractLabels, employmentLabels } from '@coulisses/contract/rules/opportunity-wording';
+import { defaultReplyBy } from '@coulisses/contract/rules/reply-by';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { offerPush } from '@/features/notifications/push-permission';
 import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
-import { localCurrency } from '@/platform/format';
+import { localCurrency, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { optionsFrom } from '@/ui/Choices';
-import { ChoiceField } from '@/ui/form/ChoiceField';
+import { ChoiceField, Toggle } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
 import { CityField, DateField, SelectField, TradeField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
@@ -27,7 +29,7 @@ import { Gone } from '@/ui/states';
 import { words } from '@/ui/words';
 import { type OpportunityForm, PayFields } from './PayFields';
 import { RecruiterFields } from './RecruiterFields';
-import { contractLabels, employmentLabels, opportunityPhrases } from './wording';
+import { opportunityPhrases } from './wording';
 
 const phrases = {
   ...opportunityPhrases,
@@ -36,6 +38,12 @@ const phrases = {
   deadline: { en: 'Deadline to apply', fr: 'Date limite de candidature' },
   startsOn: { en: 'First day', fr: 'Premier jour' },
   endsOn: { en: 'Last day', fr: 'Dernier jour' },
+  replyBy: { en: 'Answer everyone by', fr: 'Réponse aux candidatures avant le' },
+  usualReply: {
+    en: 'Three weeks after the deadline by default.',
+    fr: 'Par défaut, trois semaines après la date limite.',
+  },
+  usualReplyOn: { en: 'By default, {date}.', fr: 'Par défaut, le {date}.' },
   status: { en: 'Status', fr: 'Statut' },
 };
 
@@ -57,6 +65,7 @@ export function NewOpportunityScreen(): ReactNode {
       cityId: (organisation ?? profile).city.id,
       pay: { kind: 'amount', currency: localCurrency(profile.countryCode), unit: 'day' },
       entryFee: null,
+      isPublic: false,
       status: 'open',
     },
     onSaved({ id }) {
@@ -81,7 +90,7 @@ export function EditOpportunityScreen(): ReactNode {
 }
 
 function Editor({
-  opportunity: { id, city, project, pay, status, ...content },
+  opportunity: { id, city, project, pay, status, replyBy, source, ...content },
 }: {
   opportunity: Opportunity;
 }): ReactNode {
@@ -92,18 +101,39 @@ function Editor({
       ...content,
       cityId: city.id,
       projectId: project?.id,
-      pay: { ...ifAmount, ...pay },
+      pay: pay && { ...ifAmount, ...pay },
+      // Left empty, the default follows the deadline.
+      replyBy: content.deadline && replyBy === defaultReplyBy(content.deadline) ? null : replyBy,
       status: status === 'archived' ? 'closed' : status,
     },
     onSaved: goBack,
   });
   const lead = <ProjectField onlyRun form={form} name="projectId" linked={project} />;
-  return <Fields form={form as unknown as OpportunityForm} lead={lead} published={status !== 'draft'} />;
+  return (
+    <Fields
+      form={form as unknown as OpportunityForm}
+      lead={lead}
+      published={status !== 'draft'}
+      gathered={source !== null}
+    />
+  );
 }
 
-function Fields({ form, lead, published }: { form: OpportunityForm; lead: ReactNode; published?: boolean }): ReactNode {
+interface FieldsProps {
+  form: OpportunityForm;
+  lead: ReactNode;
+  published?: boolean;
+  /** What its source left out may stay out. */
+  gathered?: boolean;
+}
+
+function Fields({ form, lead, published, gathered }: FieldsProps): ReactNode {
   const t = useTranslate();
-  const [contractType, status] = useWatch({ control: form.fields.control, name: ['contractType', 'status'] });
+  const format = useFormat();
+  const [contractType, status, deadline, isPublic] = useWatch({
+    control: form.fields.control,
+    name: ['contractType', 'status', 'deadline', 'isPublic'],
+  });
   const statuses = (['open', published ? 'closed' : 'draft'] as const).map((value) => ({
     value,
     label: t(phrases[value]),
@@ -112,14 +142,15 @@ function Fields({ form, lead, published }: { form: OpportunityForm; lead: ReactN
     <FormBody form={form} submitLabel={t(status === 'open' && !published ? words.publish : words.save)}>
       {lead}
       <TextField form={form} name="title" label={t(words.title)} />
-      <TradeField form={form} name="tradeId" label={t(words.trade)} />
+      <TradeField optional={gathered} form={form} name="tradeId" label={t(words.trade)} />
       <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
       <CityField form={form} name="cityId" label={t(words.city)} />
-      <TextField form={form} name="description" label={t(words.description)} lines={6} />
+      <TextField optional={gathered} form={form} name="description" label={t(words.description)} lines={6} />
       <TextField optional form={form} name="requirements" label={t(phrases.requirements)} lines={3} />
       <Hairline />
       <SelectField
         form={form}
+        optional={gathered}
         name="contractType"
         label={t(phrases.contract)}
         options={optionsFrom(contractLabels, t)}
@@ -133,13 +164,28 @@ function Fields({ form, lead, published }: { form: OpportunityForm; lead: ReactN
           options={optionsFrom(employmentLabels, t)}
         />
       )}
-      <PayFields form={form} />
+      <PayFields optional={gathered} form={form} />
       <Hairline />
       <Columns>
         <DateField optional form={form} name="startsOn" label={t(phrases.startsOn)} />
         <DateField optional form={form} name="endsOn" label={t(phrases.endsOn)} />
       </Columns>
-      <DateField form={form} name="deadline" label={t(phrases.deadline)} />
+      <DateField optional={gathered} form={form} name="deadline" label={t(phrases.deadline)} />
+      <DateField
+        optional
+        form={form}
+        name="replyBy"
+        label={t(phrases.replyBy)}
+        hint={
+          deadline ? t(phrases.usualReplyOn, { date: format.date(defaultReplyBy(deadline)) }) : t(phrases.usualReply)
+        }
+      />
+      <Toggle
+        label={t(phrases.publicPage)}
+        hint={t(phrases.publicPageHint)}
+        value={Boolean(isPublic)}
+        onChange={(on) => form.fields.setValue('isPublic', on, { shouldDirty: true })}
+      />
       <ChoiceField form={form} name="status" label={t(phrases.status)} options={statuses} />
     </FormBody>
   );

@@ -1,12 +1,15 @@
 import type { OpportunityCard } from '@coulisses/contract/opportunities';
+import { mdiOpenInNew } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ApplicationStatus } from '@/features/applications/ApplicationStatus';
 import { dotted } from '@/platform/format';
-import { Row } from '@/ui/layout';
+import { useTranslate } from '@/platform/language';
+import { Column, Row } from '@/ui/layout';
+import { Status } from '@/ui/Status';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin } from '@/ui/theme';
-import { useWording } from './wording';
+import { employerOf, type Listing, opportunityPhrases, useWording } from './wording';
 
 interface Props {
   opportunity: OpportunityCard;
@@ -16,28 +19,45 @@ interface Props {
 }
 
 export function OpportunityRow({ opportunity, aside, inset }: Props): ReactNode {
-  const { id, title, organisation, city, myApplication } = opportunity;
-  const { kind, pay, dates, fee, standing, urgent } = useWording(opportunity);
+  const { id, myApplication } = opportunity;
   return (
-    <Tappable
-      href={`/opportunities/${id}`}
-      style={{ gap: 2, paddingVertical: 14, paddingHorizontal: inset ? margin : 0 }}
-    >
+    <Tappable href={`/opportunities/${id}`} style={{ paddingVertical: 14, paddingHorizontal: inset ? margin : 0 }}>
+      <ListingSummary
+        listing={opportunity}
+        aside={aside ?? (myApplication && <ApplicationStatus status={myApplication.status} />)}
+      />
+    </Tappable>
+  );
+}
+
+export function ListingSummary({ listing, aside }: { listing: Listing; aside?: ReactNode }): ReactNode {
+  const t = useTranslate();
+  const { title, organisation, source, city } = listing;
+  const { kind, pay, dates, fee, standing, urgent } = useWording(listing);
+  const via = source?.name && (
+    <Status
+      tone="muted"
+      icon={organisation ? undefined : mdiOpenInNew}
+      label={t(opportunityPhrases.via, { source: source.name })}
+    />
+  );
+  return (
+    <Column gap={2}>
       <Text kind="eyebrow" tone="muted">
         {kind}
       </Text>
       <Text kind="name">{title}</Text>
-      <Text tone="muted">{dotted(organisation.name, city.name)}</Text>
+      <Text tone="muted">{dotted(employerOf(listing), city.name)}</Text>
       <Row wrap gap={14} style={{ marginVertical: 4 }}>
-        <Text kind="strong">{pay}</Text>
+        {listing.pay ? <Text kind="strong">{pay}</Text> : <Text tone="muted">{pay}</Text>}
         {dates !== '' && <Text tone="muted">{dates}</Text>}
       </Row>
       <Row spread wrap>
         <Text kind="small" tone={urgent ? 'accent' : 'muted'}>
           {dotted(standing, fee)}
         </Text>
-        {aside ?? (myApplication && <ApplicationStatus status={myApplication.status} />)}
+        {aside ?? via}
       </Row>
-    </Tappable>
+    </Column>
   );
 }

@@ -1,19 +1,25 @@
-import { getOpportunity, type Opportunity } from '@coulisses/contract/opportunities';
+import { getOpportunity, type ListingSource, type Opportunity } from '@coulisses/contract/opportunities';
+import { notStated } from '@coulisses/contract/rules/opportunity-wording';
 import {
   mdiCalendarBlankOutline,
   mdiCashMultiple,
   mdiClockOutline,
+  mdiFileImportOutline,
   mdiMapMarkerOutline,
+  mdiReplyOutline,
+  mdiRss,
   mdiToolboxOutline,
+  mdiWeb,
 } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
 import { useRead } from '@/platform/api/hooks';
-import { useFormat } from '@/platform/format';
+import { hostOf, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
+import { openPage } from '@/platform/native/browser';
 import { useRouteId } from '@/platform/use-route-id';
-import { OrganisationRow } from '@/ui/ListRow';
+import { ActionRow, OrganisationRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';
 import { Body, Loaded, PinnedBar, Screen } from '@/ui/Screen';
 import { Fact, Headline, Section } from '@/ui/Section';
@@ -21,11 +27,19 @@ import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { AdminBar, AdminMenu } from './AdminActions';
 import { ApplyBar } from './ApplyBar';
-import { opportunityPhrases, useWording } from './wording';
+import { employerOf, opportunityPhrases, useWording } from './wording';
 
-const deadlineDetail = {
-  en: 'Deadline: {date} at midnight, {city} time',
-  fr: 'Date limite : {date} à minuit, heure locale ({city})',
+const phrases = {
+  ...opportunityPhrases,
+  deadline: {
+    en: 'Deadline: {date} at midnight, {city} time',
+    fr: 'Date limite : {date} à minuit, heure locale ({city})',
+  },
+  replyBy: { en: 'An answer by {date}', fr: 'Réponse avant le {date}' },
+  gathered: { en: 'Gathered from {source}', fr: 'Source : {source}' },
+  fromFile: { en: 'Imported from a file', fr: 'Importée depuis un fichier' },
+  original: { en: 'Original page on {site}', fr: 'Page d’origine sur {site}' },
+  public: { en: 'Public page', fr: 'Page publique' },
 };
 
 export function OpportunityScreen(): ReactNode {
@@ -60,33 +74,37 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   const { title, status, organisation, project, tradeId, city, deadline, description, requirements } = opportunity;
+  const { source, replyBy, publicUrl } = opportunity;
   const { kind, pay, dates, fee, standing } = useWording(opportunity);
   return (
     <Body>
       <Column gap={4}>
         <Headline eyebrow={kind} title={title} />
         {/* The organisation of an archived opportunity may be gone, and its page with it. */}
-        {status === 'archived' ? (
-          <Text tone="muted">{organisation.name}</Text>
+        {status === 'archived' || !organisation ? (
+          <Text tone="muted">{employerOf(opportunity)}</Text>
         ) : (
           <OrganisationRow organisation={organisation} />
         )}
       </Column>
       <Column gap={12}>
-        <Fact icon={mdiToolboxOutline} text={format.trade(tradeId)} />
+        {tradeId !== null && <Fact icon={mdiToolboxOutline} text={format.trade(tradeId)} />}
         <Fact icon={mdiCashMultiple} text={pay} detail={fee} />
         {dates !== '' && <Fact icon={mdiCalendarBlankOutline} text={dates} />}
         <Fact icon={mdiMapMarkerOutline} text={city.name} />
         <Fact
           icon={mdiClockOutline}
-          text={opportunity.acceptsApplications ? t(opportunityPhrases.open) : standing}
-          detail={t(deadlineDetail, { date: format.date(deadline), city: city.name })}
+          text={opportunity.acceptsApplications ? t(phrases.open) : standing}
+          detail={
+            deadline ? t(phrases.deadline, { date: format.date(deadline), city: city.name }) : t(notStated.deadline)
+          }
         />
+        {replyBy !== null && <Fact icon={mdiReplyOutline} text={t(phrases.replyBy, { date: format.date(replyBy) })} />}
       </Column>
       <Hairline />
-      <Text selectable>{description}</Text>
+      {description !== '' && <Text selectable>{description}</Text>}
       {requirements !== '' && (
-        <Section title={t(opportunityPhrases.requirements)}>
+        <Section title={t(phrases.requirements)}>
           <Text selectable>{requirements}</Text>
         </Section>
       )}
@@ -95,6 +113,24 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
           <ProjectRow project={project} />
         </Section>
       )}
+      <Column>
+        {source && <SourceRow source={source} />}
+        {publicUrl !== null && (
+          <ActionRow icon={mdiWeb} label={t(phrases.public)} detail={publicUrl} onPress={() => openPage(publicUrl)} />
+        )}
+      </Column>
     </Body>
+  );
+}
+
+function SourceRow({ source: { name, url } }: { source: ListingSource }): ReactNode {
+  const t = useTranslate();
+  return (
+    <ActionRow
+      icon={name ? mdiRss : mdiFileImportOutline}
+      label={name ? t(phrases.gathered, { source: name }) : t(phrases.fromFile)}
+      detail={url ? t(phrases.original, { site: hostOf(url) }) : undefined}
+      onPress={url ? () => openPage(url) : undefined}
+    />
   );
 }

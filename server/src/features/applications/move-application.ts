@@ -28,7 +28,7 @@ export async function moveApplication(
   // Someone who has deleted their account can no longer be shortlisted.
   if (!moved?.applicantId) throw new Refusal(statusMoved);
 
-  if (status === 'withdrawn') return;
+  if (status === 'withdrawn' || !opportunity.orgId) return;
   const { name } = await visibleOrganisation(tx, opportunity.orgId);
   await notify(tx, [moved.applicantId], decision(application.id, status, name, opportunity.title));
 }

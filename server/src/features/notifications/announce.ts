@@ -47,7 +47,7 @@ async function announceBatch(tx: Transaction, id: string): Promise<void> {
 
 interface Announced {
   id: string;
-  orgId: string;
+  orgId: string | null;
   title: string;
   field: Field;
   organisation: string;

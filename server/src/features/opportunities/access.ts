@@ -1,15 +1,18 @@
 import { notAllowed, notFound } from '@coulisses/contract/core/problem';
+import { applyElsewhere } from '@coulisses/contract/opportunities';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { isAdmin } from '../organisations/access.ts';
 import { holdProject } from '../projects/access.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import type { OpportunityRow } from './tables.ts';
+import type { OpportunityRow, OwnedOpportunity } from './tables.ts';
 
 export interface SeenOpportunity extends OpportunityRow {
   viewerIsAdmin: boolean;
 }
+
+type SeenAndOwned = SeenOpportunity & OwnedOpportunity;
 
 /** A draft is for its admins, an archived opportunity for those who applied, and the rest for every member. */
 export async function visibleOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
@@ -22,30 +25,32 @@ export async function visibleOpportunity(read: Reading, viewer: Viewer, id: stri
     found(await applied.where('opportunityId', '=', id).executeTakeFirst());
     return { ...row, viewerIsAdmin: false };
   }
-  const viewerIsAdmin = await isAdmin(read, viewer, row.orgId);
+  const viewerIsAdmin = row.orgId !== null && (await isAdmin(read, viewer, row.orgId));
   if (row.status === 'draft' && !viewerIsAdmin) throw new Refusal(notFound);
   return { ...row, viewerIsAdmin };
 }
 
 /** For reading what only its admins may see. */
-export async function managedOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenOpportunity> {
-  const opportunity = await visibleOpportunity(read, viewer, id);
-  if (!opportunity.viewerIsAdmin) throw new Refusal(notFound);
-  return opportunity;
+export async function managedOpportunity(read: Reading, viewer: Viewer, id: string): Promise<SeenAndOwned> {
+  const { orgId, ...opportunity } = await visibleOpportunity(read, viewer, id);
+  if (!orgId || !opportunity.viewerIsAdmin) throw new Refusal(notFound);
+  return { ...opportunity, orgId };
 }
 
 /** For changing it. This waits for applications under way, and makes later ones wait. */
-export async function lockManagedOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+export async function lockManagedOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenAndOwned> {
   await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forUpdate().execute();
-  const opportunity = await visibleOpportunity(tx, viewer, id);
-  if (!opportunity.viewerIsAdmin) throw new Refusal(notAllowed);
-  return opportunity;
+  const { orgId, ...opportunity } = await visibleOpportunity(tx, viewer, id);
+  if (!orgId || !opportunity.viewerIsAdmin) throw new Refusal(notAllowed);
+  return { ...opportunity, orgId };
 }
 
 /** For applying: it stays as it is until the transaction ends. */
-export async function holdOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenOpportunity> {
+export async function holdOpportunity(tx: Transaction, viewer: Viewer, id: string): Promise<SeenAndOwned> {
   await tx.db.selectFrom('opportunities').select('id').where('id', '=', id).forKeyShare().execute();
-  return visibleOpportunity(tx, viewer, id);
+  const { orgId, ...opportunity } = await visibleOpportunity(tx, viewer, id);
+  if (!orgId) throw new Refusal(applyElsewhere);
+  return { ...opportunity, orgId };
 }
 
 /** A project's page lists its opportunities, so only someone who runs it may recruit for it. */

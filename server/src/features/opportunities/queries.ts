@@ -1,29 +1,23 @@
-import type { Page, Query } from '@coulisses/contract/core/endpoint';
-import type {
-  listOpportunities,
-  ManagedOpportunity,
-  Opportunity,
-  OpportunityCard,
-} from '@coulisses/contract/opportunities';
+import type { Page } from '@coulisses/contract/core/endpoint';
+import type { ManagedOpportunity, Opportunity, OpportunityCard } from '@coulisses/contract/opportunities';
 import type { OrganisationSummary } from '@coulisses/contract/summaries';
-import { sql } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
-import { hasWords } from '../search-index/find.ts';
 import { organisationsById, projectsById } from '../summaries/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import type { SeenOpportunity } from './access.ts';
 import { acceptsApplications } from './deadline.ts';
 import type { OpportunityRow } from './tables.ts';
 
-const cardColumns = [
+export const cardColumns = [
   'id',
   'orgId',
   'formerOrganisation',
+  'source',
   'title',
   'field',
   'tradeId',
@@ -34,29 +28,12 @@ const cardColumns = [
   'closesAt',
   'startsOn',
   'endsOn',
+  'replyBy',
   'pay',
   'entryFee',
   'status',
 ] as const;
 type CardRow = Pick<OpportunityRow, (typeof cardColumns)[number]>;
-
-export async function openOpportunities(
-  read: Reading,
-  viewerId: string,
-  { q, cursor, ...filters }: Query<typeof listOpportunities>,
-): Promise<Page<OpportunityCard>> {
-  let open = read.db
-    .selectFrom('opportunities')
-    .select(cardColumns)
-    .where((eb) => eb.and({ ...filters, status: 'open' }))
-    .where('closesAt', '>', read.now)
-    .where(visibleTo(undefined, 'opportunities.id', 'opportunities.orgId'));
-  if (q.trim() !== '') {
-    const [id, orgId] = [sql.ref<string>('opportunities.id'), sql.ref<string>('opportunities.orgId')];
-    open = open.where(hasWords(read, q, { kind: 'opportunity', id }, { kind: 'organisation', id: orgId }));
-  }
-  return mapPage(await newestFirst(open, 'publicationId', cursor), (rows) => shapeCards(read, viewerId, rows));
-}
 
 export async function managedOpportunities(
   read: Reading,
@@ -82,7 +59,16 @@ export async function managedOpportunities(
   });
 }
 
-export async function loadOpportunity(read: Reading, viewerId: string, row: SeenOpportunity): Promise<Opportunity> {
+export function publicPath(id: string): string {
+  return `/jobs/${id}`;
+}
+
+export async function loadOpportunity(
+  read: Reading,
+  origin: string,
+  viewerId: string,
+  row: SeenOpportunity,
+): Promise<Opportunity> {
   const { id, description, requirements, projectId, publishedAt, viewerIsAdmin } = row;
   const [project = null] = (await projectsById(read, { id: viewerId }, projectId ? [projectId] : [])).values();
   return {
@@ -91,6 +77,8 @@ export async function loadOpportunity(read: Reading, viewerId: string, row: Seen
     requirements,
     project,
     publishedAt: publishedAt === null ? null : toInstant(publishedAt),
+    isPublic: Boolean(row.isPublic),
+    publicUrl: row.isPublic && ['open', 'closed'].includes(row.status) ? origin + publicPath(id) : null,
     viewerIsAdmin,
     applicantCount: viewerIsAdmin ? ((await applicantCounts(read, viewerId, [id])).get(id) ?? 0) : null,
   };
@@ -101,11 +89,11 @@ export async function cardsById(read: Reading, viewerId: string, ids: string[]):
   return new Map((await shapeCards(read, viewerId, rows)).map((card) => [card.id, card]));
 }
 
-async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
+export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
   const [organisations, applications] = await Promise.all([
     organisationsById(
       read,
-      rows.map(({ orgId }) => orgId),
+      rows.flatMap(({ orgId }) => orgId ?? []),
     ),
     read.db
       .selectFrom('applications')
@@ -119,15 +107,16 @@ async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Pro
       .execute(),
   ]);
   return rows.flatMap((row) => {
-    const organisation = organisations.get(row.orgId) ?? formerOrganisation(read, row);
-    if (!organisation) return [];
+    const organisation = row.orgId === null ? null : (organisations.get(row.orgId) ?? formerOrganisation(read, row));
+    if (organisation === undefined) return [];
     const application = applications.find(({ opportunityId }) => opportunityId === row.id);
     return {
       ...row,
       organisation,
       city: citySummary(row.cityId, read.language),
       closesAt: toInstant(row.closesAt),
-      pay: fromJson(row.pay),
+      source: row.source && fromJson(row.source),
+      pay: row.pay && fromJson(row.pay),
       entryFee: row.entryFee && fromJson(row.entryFee),
       acceptsApplications: acceptsApplications(row, read.now),
       myApplication: application ? { ...application, createdAt: toInstant(application.createdAt) } : null,
@@ -136,7 +125,7 @@ async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Pro
 }
 
 function formerOrganisation({ language }: Reading, row: CardRow): OrganisationSummary | undefined {
-  if (!row.formerOrganisation) return undefined;
+  if (!row.orgId || !row.formerOrganisation) return undefined;
   const { name, type, cityId } = fromJson(row.formerOrganisation);
   return { id: row.orgId, name, type, logoId: null, city: citySummary(cityId, language) };
 }

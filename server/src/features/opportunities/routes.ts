@@ -4,18 +4,22 @@ import {
   listManagedOpportunities,
   listOpportunities,
   type Opportunity,
+  opportunityInput,
   replaceOpportunity,
   setOpportunityStatus,
 } from '@coulisses/contract/opportunities';
-import type { Reading } from '../../platform/db/database.ts';
-import { type Route, route, type Viewer } from '../../platform/http/route.ts';
+import { parse } from '../../platform/http/mount.ts';
+import { type Call, type Route, route } from '../../platform/http/route.ts';
 import { managedOrganisation, representedOrganisation } from '../organisations/access.ts';
 import { checkRecruitingFor, lockManagedOpportunity, visibleOpportunity } from './access.ts';
-import { loadOpportunity, managedOpportunities, openOpportunities } from './queries.ts';
+import { openOpportunities } from './open-opportunities.ts';
+import { loadOpportunity, managedOpportunities } from './queries.ts';
 import { addOpportunity, changeStatus, rewriteOpportunity } from './save-opportunity.ts';
 
-async function show(read: Reading, viewer: Viewer, id: string): Promise<Opportunity> {
-  return loadOpportunity(read, viewer.id, await visibleOpportunity(read, viewer, id));
+type Shown = Pick<Call<typeof createOpportunity>, 'read' | 'viewer' | 'services'>;
+
+async function show({ read, viewer, services }: Shown, id: string): Promise<Opportunity> {
+  return loadOpportunity(read, services.config.publicUrl, viewer.id, await visibleOpportunity(read, viewer, id));
 }
 
 export const routes: Route[] = [
@@ -26,28 +30,29 @@ export const routes: Route[] = [
     return managedOpportunities(read, viewer.id, organisation.id, query.cursor);
   }),
 
-  route(getOpportunity, ({ params, viewer, read }) => show(read, viewer, params.id)),
+  route(getOpportunity, (call) => show(call, call.params.id)),
 
-  route(createOpportunity, async ({ body: { orgId, ...input }, viewer, read, create }) => {
+  route(createOpportunity, async ({ body: { orgId, ...input }, viewer, read, services, create }) => {
     const id = await create(async (tx) => {
       const organisation = await representedOrganisation(tx, viewer, orgId);
       await checkRecruitingFor(tx, viewer, input.projectId);
       return addOpportunity(tx, organisation.id, input);
     });
-    return show(read, viewer, id);
+    return show({ read, viewer, services }, id);
   }),
 
-  route(replaceOpportunity, async ({ params, body, viewer, read, write }) => {
+  route(replaceOpportunity, async ({ params, body, viewer, read, services, write }) => {
     await write(async (tx) => {
       const opportunity = await lockManagedOpportunity(tx, viewer, params.id);
+      if (!opportunity.source) parse(opportunityInput, body, read.language);
       await checkRecruitingFor(tx, viewer, body.projectId, opportunity.projectId);
       await rewriteOpportunity(tx, opportunity, body);
     });
-    return show(read, viewer, params.id);
+    return show({ read, viewer, services }, params.id);
   }),
 
-  route(setOpportunityStatus, async ({ params, body, viewer, read, write }) => {
+  route(setOpportunityStatus, async ({ params, body, viewer, read, services, write }) => {
     await write(async (tx) => changeStatus(tx, await lockManagedOpportunity(tx, viewer, params.id), body.status));
-    return show(read, viewer, params.id);
+    return show({ read, viewer, services }, params.id);
   }),
 ];

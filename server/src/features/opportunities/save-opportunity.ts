@@ -4,20 +4,21 @@ import {
   neverPublished,
   type OpportunityInput,
 } from '@coulisses/contract/opportunities';
-import { tradeNames } from '@coulisses/contract/trades/catalogue';
+import { defaultReplyBy } from '@coulisses/contract/rules/reply-by';
 import type { Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { chosenCity, cityNames } from '../cities/gazetteer.ts';
+import { chosenCity } from '../cities/gazetteer.ts';
 import { announceOpportunity } from '../notifications/announce.ts';
-import { indexEntry, unindexEntries } from '../search-index/entries.ts';
-import { endOfDay } from './deadline.ts';
+import { unindexEntries } from '../search-index/entries.ts';
+import { endOfDay, lastUndatedDay } from './deadline.ts';
+import { indexOpportunity } from './index-opportunity.ts';
 import type { OpportunityRow } from './tables.ts';
 
 type Content = Omit<
   OpportunityRow,
-  'id' | 'orgId' | 'formerOrganisation' | 'status' | 'publicationId' | 'publishedAt' | 'createdAt'
+  'id' | 'orgId' | 'formerOrganisation' | 'source' | 'status' | 'publicationId' | 'publishedAt' | 'createdAt'
 >;
 
 export async function addOpportunity(
@@ -27,7 +28,7 @@ export async function addOpportunity(
 ): Promise<string> {
   const draft = await tx.db
     .insertInto('opportunities')
-    .values({ ...contentOf(input), id: newId(tx.now), orgId, status: 'draft', createdAt: tx.now })
+    .values({ ...contentOf(input, tx.now), id: newId(tx.now), orgId, status: 'draft', createdAt: tx.now })
     .returningAll()
     .executeTakeFirstOrThrow();
   await indexOpportunity(tx, draft);
@@ -40,7 +41,7 @@ export async function rewriteOpportunity(
   before: OpportunityRow,
   { status, ...input }: OpportunityInput,
 ): Promise<void> {
-  const content = contentOf(input);
+  const content = contentOf(input, before.createdAt);
   if (status === 'open' && content.deadline !== before.deadline) checkDeadline(tx, content);
   await tx.db.updateTable('opportunities').set(content).where('id', '=', before.id).execute();
   await indexOpportunity(tx, { ...before, ...content });
@@ -73,27 +74,22 @@ export async function removeOpportunity(tx: Transaction, id: string, hasApplicat
   await unindexEntries(tx, [id]);
 }
 
-function contentOf(input: Omit<OpportunityInput, 'status'>): Content {
+export function contentOf(input: Omit<OpportunityInput, 'status'>, createdAt: number): Content {
+  const { timeZone } = chosenCity(input.cityId);
+  const lastDay = input.deadline ?? lastUndatedDay(createdAt, timeZone);
+  const replyBy = input.replyBy && input.replyBy >= lastDay ? input.replyBy : defaultReplyBy(lastDay);
   return {
     ...input,
     employmentKind: input.contractType === 'employment' ? input.employmentKind : null,
-    closesAt: endOfDay(input.deadline, chosenCity(input.cityId).timeZone),
-    pay: toJson(input.pay),
+    closesAt: endOfDay(lastDay, timeZone),
+    replyBy,
+    replyDueAt: endOfDay(replyBy, timeZone),
+    pay: input.pay && toJson(input.pay),
     entryFee: input.entryFee && toJson(input.entryFee),
+    isPublic: input.isPublic ? 1 : 0,
   };
 }
 
 function checkDeadline({ now }: Transaction, { closesAt }: Content): void {
   if (closesAt <= now) throw new Refusal(deadlinePassed, { field: 'deadline' });
-}
-
-function indexOpportunity(tx: Transaction, row: OpportunityRow): Promise<void> {
-  const texts = [
-    row.description,
-    row.requirements,
-    row.employmentKind ?? '',
-    ...tradeNames(row.tradeId),
-    ...cityNames(row.cityId),
-  ];
-  return indexEntry(tx, { id: row.id, kind: 'opportunity', name: row.title, texts });
 }

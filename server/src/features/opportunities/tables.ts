@@ -1,27 +1,42 @@
 import type { Field } from '@coulisses/contract/fields';
-import type { ContractType, EmploymentKind, EntryFee, OpportunityStatus, Pay } from '@coulisses/contract/opportunities';
+import type {
+  ContractType,
+  EmploymentKind,
+  EntryFee,
+  ListingSource,
+  OpportunityStatus,
+  Pay,
+} from '@coulisses/contract/opportunities';
 import type { OrganisationType } from '@coulisses/contract/summaries';
 import type { Json } from '../../platform/db/json.ts';
 
 export interface OpportunityRow {
   id: string;
-  orgId: string;
+  /** Null for a listing from one of the operator's sources. */
+  orgId: string | null;
+  /** Null unless gathered. */
+  source: Json<ListingSource> | null;
   /** The byline of an archived opportunity whose organisation is deleted. */
   formerOrganisation: Json<{ name: string; type: OrganisationType; cityId: string }> | null;
   projectId: string | null;
   title: string;
   field: Field;
-  tradeId: string;
-  contractType: ContractType;
+  tradeId: string | null;
+  contractType: ContractType | null;
   employmentKind: EmploymentKind | null;
   cityId: string;
-  deadline: string;
+  deadline: string | null;
   closesAt: number;
   startsOn: string | null;
   endsOn: string | null;
-  pay: Json<Pay>;
+  /** Null without an organisation. */
+  replyBy: string | null;
+  /** The end of that day, in the city's time zone. */
+  replyDueAt: number | null;
+  pay: Json<Pay> | null;
   entryFee: Json<EntryFee> | null;
   status: OpportunityStatus;
+  isPublic: 0 | 1;
   /** Given once, when first opened. The list is in its order. */
   publicationId: string | null;
   publishedAt: number | null;
@@ -29,6 +44,9 @@ export interface OpportunityRow {
   description: string;
   requirements: string;
 }
+
+/** One that an organisation here runs, as is any that has applications. */
+export type OwnedOpportunity = OpportunityRow & { orgId: string };
 
 declare module '../../platform/db/database.ts' {
   interface Tables {

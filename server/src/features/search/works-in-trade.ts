@@ -17,7 +17,8 @@ export function worksInTrade(
     .where(visibleTo(undefined, 'memberships.userId'));
   const byOpportunity = db
     .selectFrom('opportunities')
-    .select('orgId')
+    .select((eb) => eb.ref('orgId').$notNull().as('orgId'))
+    .where('orgId', 'is not', null)
     .where('tradeId', '=', tradeId)
     .where('status', '=', 'open')
     .where('closesAt', '>', now)
