@@ -6,6 +6,7 @@ import type { Clock } from './platform/clock.ts';
 import type { Config } from './platform/config.ts';
 import { migrate } from './platform/db/migrate.ts';
 import { openDatabase } from './platform/db/open.ts';
+import { createFetcher } from './platform/fetcher.ts';
 import { diskStore } from './platform/files/disk-store.ts';
 import { claimInstallation } from './platform/installation.ts';
 import { createMailer } from './platform/mail/mailer.ts';
@@ -40,6 +41,7 @@ export async function openServices(
       keys,
       payments,
       mailer: createMailer(config, (text) => output.write(text)),
+      fetcher: createFetcher(),
       push: createPushGateway(config),
       files: diskStore(join(config.dataDir, 'files')),
     };

@@ -17,7 +17,7 @@ export function alerts(schema: Schema): void {
     },
     { primaryKey: ['userId'] },
   );
-  schema.table('announcements', { id: primaryId, reachedUserId: text });
+  schema.table('announcements', { id: primaryId, reachedUserId: text, leads: text });
   schema.table(
     'reminders',
     { userId: reference('accounts'), since: integer, dueAt: optional(integer), quietUntil: integer },

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
+import type { Fetcher } from './fetcher.ts';
 import type { FileStore } from './files/file-store.ts';
 import type { Keys } from './keys.ts';
 import type { Mailer } from './mail/mailer.ts';
@@ -18,4 +19,6 @@ export interface Services {
   /** Missing on a production server without Stripe's keys. */
   payments: Payments | undefined;
   files: FileStore;
+  /** Fetches addresses that users give. */
+  fetcher: Fetcher;
 }

@@ -59,7 +59,12 @@ declare module '../../platform/db/database.ts' {
     notifications: NotificationRow;
     notificationSettings: SettingsTable;
     /** An opportunity that is being announced, by its id, and how far through the members that has got. */
-    announcements: { id: string; reachedUserId: string };
+    announcements: {
+      id: string;
+      reachedUserId: string;
+      /** One opportunity for each field concerned, with how many it stands for. */
+      leads: Json<Record<string, number>>;
+    };
     reminders: ReminderRow;
     devices: DeviceRow;
     /** One request to the push service, until it is made. */

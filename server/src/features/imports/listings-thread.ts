@@ -1,0 +1,4 @@
+import { serveReads } from '../../platform/reading/bounded.ts';
+import { understandDocument } from './document.ts';
+
+serveReads(understandDocument);
