@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
-import { pickDocument } from '@/platform/native/pick-document';
+import { pickFile } from '@/platform/native/pick-file';
 import type { PickedFile } from '@/platform/native/picked-file';
 import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -24,7 +24,7 @@ export function DocumentField<Values extends FieldValues>({ form, name, ...frame
 
   // The server checks too. Checking here spares sending megabytes only to have them refused.
   async function pick(): Promise<PickedFile[] | string> {
-    const file = await pickDocument();
+    const file = await pickFile('application/pdf');
     if (!file) return [];
     if (file.size > maxUploadBytes.document) return t(documentTooLarge.message);
     if (!isPdf(file.head)) return t(notPdf.message);
