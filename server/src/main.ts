@@ -7,11 +7,11 @@ import { sweepAnsweredRequests } from './platform/http/idempotency.ts';
 import { createHttpServer } from './platform/http/server.ts';
 import { createJobRunner, type JobRunner } from './platform/jobs/runner.ts';
 import { sweepLimitCounts } from './platform/limits.ts';
-import { deliverMail } from './platform/mail/outbox.ts';
+import { deliverMail, deliverUrgentMail } from './platform/mail/outbox.ts';
 import type { StripeStandIn } from './platform/payments/stand-in/stand-in.ts';
 import type { Services } from './platform/services.ts';
 
-const platformJobs = [deliverMail, sweepLimitCounts, sweepAnsweredRequests];
+const platformJobs = [deliverMail, deliverUrgentMail, sweepLimitCounts, sweepAnsweredRequests];
 
 export interface RunningServer {
   /** Where it listens, from this machine. */

@@ -9,10 +9,11 @@ const login = { username: 'coulisses', password: 'p@ss:wörd/1' };
  * A real mail server on loopback, which keeps what it accepts. Give its `url` as `SMTP_URL`.
  * `refuse(step, code)` makes it answer that code at `login`, `sender`, `recipient` or `content`, until `recover()`.
  */
-export async function startSmtpReceiver() {
+export async function startSmtpReceiver(host = '127.0.0.1') {
   const received = [];
   let refusals = {};
   let connections = 0;
+  let logins = 0;
 
   const verdict = (step, about) =>
     refusals[step] && Object.assign(new Error(`Refused: ${about}`), { responseCode: refusals[step] });
@@ -27,6 +28,7 @@ export async function startSmtpReceiver() {
       done();
     },
     onAuth({ username, password }, _, done) {
+      logins += 1;
       const known = username === login.username && password === login.password;
       done(verdict('login', username), known ? { user: username } : {});
     },
@@ -41,13 +43,14 @@ export async function startSmtpReceiver() {
       done(refusal);
     },
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, host), 'listening');
 
   return {
-    url: `smtp://${login.username}:${encodeURIComponent(login.password)}@127.0.0.1:${server.server.address().port}`,
+    url: `smtp://${login.username}:${encodeURIComponent(login.password)}@${host}:${server.server.address().port}`,
     /** Parsed like the mail of `mailbox.ts`, oldest first. */
     mailTo: (address) => received.filter(({ recipients }) => recipients.includes(address)),
     connections: () => connections,
+    logins: () => logins,
     refuse(step, code) {
       refusals[step] = code;
     },

@@ -12,7 +12,7 @@ export function platform(schema: Schema): void {
       attempts: integer,
       lastError: optional(text),
     },
-    { indexes: [['runAt']] },
+    { indexes: [['name', 'runAt']] },
   );
   schema.table('outbox', { id: primaryId, recipient: text, mail: text }, { indexes: [['recipient']] });
   schema.table('limitCounts', { id: primaryId, count: integer, expiresAt: integer }, { indexes: [['expiresAt']] });

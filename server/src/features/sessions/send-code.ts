@@ -8,7 +8,7 @@ import { unguessableId } from '../../platform/ids.ts';
 import { type Limit, spend } from '../../platform/limits.ts';
 import { letter } from '../../platform/mail/letter.tsx';
 import type { Mail } from '../../platform/mail/mailer.ts';
-import { queueMail } from '../../platform/mail/outbox.ts';
+import { queueUrgentMail } from '../../platform/mail/outbox.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 
@@ -43,7 +43,7 @@ export async function sendCode(tx: Transaction, { keys, config }: Services, aski
     .onConflict((conflict) => conflict.column('hash').doUpdateSet({ expiresAt: tx.now + codeLifeMs }))
     .execute();
   // In the fragment, the token stays out of proxies' logs.
-  await queueMail(tx, codeMail(email, tx.language, code, `${config.publicUrl}/sign-in/link#${token}`));
+  await queueUrgentMail(tx, codeMail(email, tx.language, code, `${config.publicUrl}/sign-in/link#${token}`));
   return requestId;
 }
 

@@ -189,3 +189,26 @@ test('requests for a coalesced job share a run, unless it has begun', async ({ w
   await runner.runDue();
   expect([meanwhile, runner.runs]).toEqual([['a'], ['a', 'c']]);
 });
+
+test('a backlog of one kind takes eight slots, and a later job of another kind passes it', async ({ world }) => {
+  const [slow, quick] = [heldWork(), heldWork()];
+  let begun = 0;
+  const backlog = {
+    name: 'backlog',
+    run() {
+      begun += 1;
+      return slow.work();
+    },
+  };
+  const other = { name: 'other', run: quick.work };
+  await times(30, () => world.services.database.write((tx) => enqueue(tx, backlog, null)));
+  world.travel(second);
+  await world.services.database.write((tx) => enqueue(tx, other, null));
+
+  const drained = (await createJobRunner(world.services, [backlog, other])).runDue();
+  await quick.begun;
+  const meanwhile = begun;
+  for (const { release } of [slow, quick]) release();
+  await drained;
+  expect([meanwhile, begun]).toEqual([8, 30]);
+});

@@ -4,7 +4,8 @@ import { fromJson, toJson } from '../db/json.ts';
 import type { Services } from '../services.ts';
 import { AwaitingOperator, type Job, type JobRow, jobsChannel, PermanentFailure } from './job.ts';
 
-const concurrency = 8;
+/** Each kind of job has slots of its own, so that a backlog or a slow service delays no other kind. */
+const slotsPerKind = 8;
 const leaseMs = 5 * minute;
 const operatorWaitMs = 5 * minute;
 /** With the backoff below, the last attempt comes about two days after the first. */
@@ -29,6 +30,7 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
   let claiming: Promise<void> = Promise.resolve();
   let ended = 0;
   let wakePending = false;
+  let stopping = false;
   let stopWaking: (() => void) | undefined;
   await database.write((tx) => scheduleRecurring(tx, jobs));
 
@@ -45,25 +47,34 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
     await database.write((tx) => recordSuccess(tx, job, row));
   }
 
-  function startableNames(): string[] {
-    const underWay = new Set(running.values().map(({ name }) => name));
-    return jobs.filter(({ name, coalesced }) => !(coalesced && underWay.has(name))).map(({ name }) => name);
+  function freeSlots(): Map<string, number> {
+    const underWay = Map.groupBy(running.values(), ({ name }) => name);
+    const free = jobs.map(({ name, coalesced }): [string, number] => [
+      name,
+      (coalesced ? 1 : slotsPerKind) - (underWay.get(name)?.length ?? 0),
+    ]);
+    return new Map(free.filter(([, slots]) => slots > 0));
+  }
+
+  function launch(row: JobRow): void {
+    const execution: Promise<void> = execute(row)
+      .catch((error) => log.error({ err: error, jobId: row.id }, 'could not record the outcome of a job'))
+      .finally(() => {
+        running.delete(execution);
+        ended += 1;
+        wake();
+      });
+    running.set(execution, row);
   }
 
   function fillSlots(): Promise<void> {
     claiming = claiming
       .then(async () => {
         wakePending = false;
-        const slots = concurrency - running.size;
-        for (const row of slots > 0 ? await database.write((tx) => lease(tx, startableNames(), slots)) : []) {
-          const execution: Promise<void> = execute(row)
-            .catch((error) => log.error({ err: error, jobId: row.id }, 'could not record the outcome of a job'))
-            .finally(() => {
-              running.delete(execution);
-              ended += 1;
-              wake();
-            });
-          running.set(execution, row);
+        for (let more = true; more; ) {
+          const due = await database.write((tx) => lease(tx, freeSlots()));
+          due.leased.forEach(launch);
+          more = due.more && !stopping;
         }
       })
       .catch((error) => log.error({ err: error }, 'could not lease jobs'));
@@ -94,6 +105,7 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
       }
     },
     async stop() {
+      stopping = true;
       stopWaking?.();
       stopWaking = undefined;
       await claiming;
@@ -114,28 +126,32 @@ async function scheduleRecurring({ db, now }: Transaction, jobs: Job[]): Promise
 }
 
 /** If this process dies, the lease runs out and the job is simply due again. */
-async function lease({ db, now }: Transaction, names: string[], limit: number): Promise<JobRow[]> {
+async function lease(
+  { db, now }: Transaction,
+  free: Map<string, number>,
+): Promise<{ leased: JobRow[]; more: boolean }> {
+  if (free.size === 0) return { leased: [], more: false };
   const due = await db
     .selectFrom('jobs')
-    .select('id')
+    .select(['id', 'name'])
     .where('runAt', '<=', now)
-    .where('name', 'in', names)
+    .where('name', 'in', [...free.keys()])
     .orderBy('runAt')
-    .limit(limit)
+    .limit(slotsPerKind)
     .forUpdate()
     .skipLocked()
     .execute();
-  if (due.length === 0) return [];
-  return db
+  if (due.length === 0) return { leased: [], more: false };
+  const ids = [...Map.groupBy(due, ({ name }) => name)].flatMap(([name, rows]) =>
+    rows.slice(0, free.get(name)).map(({ id }) => id),
+  );
+  const leased = await db
     .updateTable('jobs')
     .set((eb) => ({ runAt: now + leaseMs, attempts: eb('attempts', '+', 1) }))
-    .where(
-      'id',
-      'in',
-      due.map(({ id }) => id),
-    )
+    .where('id', 'in', ids)
     .returningAll()
     .execute();
+  return { leased, more: due.length === slotsPerKind };
 }
 
 async function recordSuccess({ db, now }: Transaction, { everyMs }: Job, { id }: JobRow): Promise<void> {

@@ -35,9 +35,13 @@ function compose(config: Config, id: string, mail: Mail): SendMailOptions {
   };
 }
 
+const thisMachine = ['localhost', '127.0.0.1', '[::1]'];
+
 function smtpMailer(config: Config, url: string): Mailer {
   const transport = createTransport({
     url,
+    // Otherwise a server that does not offer STARTTLS is sent the password, and sign-in codes, in clear.
+    requireTLS: !thisMachine.includes(new URL(url).hostname),
     connectionTimeout: 10 * second,
     greetingTimeout: 10 * second,
     socketTimeout: 30 * second,

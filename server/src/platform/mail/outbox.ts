@@ -11,13 +11,22 @@ declare module '../db/database.ts' {
 }
 
 /** The mail leaves if, and only if, the transaction commits. A job that may run twice gives it the same `id` again. */
-export async function queueMail(tx: Transaction, mail: Mail, id: string = newId(tx.now)): Promise<void> {
+export function queueMail(tx: Transaction, mail: Mail, id: string = newId(tx.now)): Promise<void> {
+  return queue(tx, deliverMail, mail, id);
+}
+
+/** For a mail that someone is waiting for at the screen. It passes whatever else is queued. */
+export function queueUrgentMail(tx: Transaction, mail: Mail): Promise<void> {
+  return queue(tx, deliverUrgentMail, mail, newId(tx.now));
+}
+
+async function queue(tx: Transaction, delivery: Job<string>, mail: Mail, id: string): Promise<void> {
   await tx.db
     .insertInto('outbox')
     .values({ id, recipient: mail.to, mail: toJson(mail) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await enqueue(tx, deliverMail, id);
+  await enqueue(tx, delivery, id);
 }
 
 export async function dropQueuedMail({ db }: Transaction, recipient: string): Promise<void> {
@@ -34,6 +43,8 @@ export const deliverMail: Job<string> = {
   },
   giveUp: wipe,
 };
+
+export const deliverUrgentMail: Job<string> = { ...deliverMail, name: 'deliver-urgent-mail' };
 
 async function wipe({ db }: Transaction, id: string): Promise<void> {
   await db.deleteFrom('outbox').where('id', '=', id).execute();

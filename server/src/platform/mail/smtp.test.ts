@@ -1,9 +1,10 @@
 import { requestCode, verifyCode, verifyLink } from '@coulisses/contract/sessions';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { codeIn, linkIn } from '../../../test/mailbox.ts';
 import { findings, readTables } from '../../../test/personal-data/storage.ts';
 import { startProductionWorld } from '../../../test/production.ts';
 import { askForCode } from '../../../test/sign-in.ts';
+import { startSmtpReceiver } from '../../../test/smtp-receiver.ts';
 import { day, hour, minute, second } from '../clock.ts';
 import { letter } from './letter.tsx';
 import { queueMail } from './outbox.ts';
@@ -134,4 +135,15 @@ test('a production log holds no code, link, token or password', async () => {
   const { password } = new URL(world.smtp.url);
   const secrets = [first.token, other.token, linkIn(refused), tokens.accessToken, tokens.refreshToken, password];
   expect([...secrets, decodeURIComponent(password)].filter((secret) => log.includes(secret))).toEqual([]);
+});
+
+test('a mail server elsewhere that offers no TLS gets neither the password nor the mail', async () => {
+  const elsewhere = await startSmtpReceiver('127.0.0.2');
+  onTestFinished(elsewhere.stop);
+  const world = await startProductionWorld({ SMTP_URL: elsewhere.url });
+  await world.services.database.write((tx) => queueMail(tx, mail));
+  await world.runJobs();
+
+  expect([elsewhere.connections(), elsewhere.logins(), elsewhere.mailTo(to)]).toEqual([1, 0, []]);
+  expect(errorsIn(world)).toMatchObject([{ err: { message: expect.stringContaining('SMTP_URL') } }]);
 });
