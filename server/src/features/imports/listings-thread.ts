@@ -1,4 +1,4 @@
-import { serveReads } from '../../platform/reading/bounded.ts';
+import { serveCalls } from '../../platform/thread.ts';
 import { understandDocument } from './document.ts';
 
-serveReads(understandDocument);
+serveCalls(understandDocument);

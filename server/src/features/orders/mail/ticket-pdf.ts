@@ -1,9 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { palettes } from '@coulisses/contract/core/look';
 import PDFDocument from 'pdfkit';
+import { layOut, type Paragraph, type Style } from '../../../platform/pdf/typesetter.ts';
 import { qrPath } from './qr-path.ts';
 import type { TicketFace } from './ticket-face.ts';
-import { layOut, type Paragraph, type Style } from './typesetter.ts';
 
 const { background, surface, ink, muted, hairline, accent } = palettes.light;
 
