@@ -1,5 +1,5 @@
 import { listManagedOpportunities } from '@coulisses/contract/opportunities';
-import { mdiBriefcaseOutline, mdiPlus } from '@mdi/js';
+import { mdiBriefcaseOutline, mdiFileImportOutline, mdiPlus } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
@@ -14,6 +14,7 @@ import { opportunityPhrases } from './wording';
 const phrases = {
   ...opportunityPhrases,
   title: { en: 'Manage opportunities', fr: 'Gérer les offres' },
+  import: { en: 'Import opportunities', fr: 'Importer des offres' },
   none: { en: 'No opportunities yet', fr: 'Aucune offre pour l’instant' },
 };
 
@@ -23,7 +24,19 @@ export function ManageOpportunitiesScreen(): ReactNode {
   const pages = usePages(listManagedOpportunities, { params });
   const create = { label: t(phrases.create), href: `/opportunities/new?orgId=${params.id}` };
   return (
-    <Screen title={t(phrases.title)} actions={<IconButton icon={mdiPlus} {...create} />}>
+    <Screen
+      title={t(phrases.title)}
+      actions={
+        <>
+          <IconButton
+            icon={mdiFileImportOutline}
+            label={t(phrases.import)}
+            href={`/organisations/${params.id}/import`}
+          />
+          <IconButton icon={mdiPlus} {...create} />
+        </>
+      }
+    >
       <PagedList
         pages={pages}
         empty={{ icon: mdiBriefcaseOutline, title: t(phrases.none), action: create }}
