@@ -6,7 +6,7 @@ import { problem, saying } from './core/problem.ts';
 import { amount, currency, date, id, instant, line, paragraphs } from './core/values.ts';
 import { field } from './fields.ts';
 import { applicationStatuses } from './rules/application-status.ts';
-import { searchQuery } from './search.ts';
+import { explained, resultsOf, searchQuery } from './search-query.ts';
 import { organisationSummary, projectSummary } from './summaries.ts';
 import { tradeId } from './trades.ts';
 
@@ -180,14 +180,14 @@ export const neverPublished = problem(409, 'never_published', {
 export const listOpportunities = endpoint({
   method: 'GET',
   path: '/opportunities',
-  summary: 'List open opportunities, newest first',
+  summary: 'List open opportunities: newest first or, with a text, best first',
   audience: 'member',
   query: searchQuery.extend({
     contractType: z.enum(contractTypes).optional(),
     orgId: id.optional(),
     projectId: id.optional(),
   }),
-  reply: pageOf(opportunityCard),
+  reply: resultsOf(opportunityCard.extend(explained)),
 });
 
 export const listManagedOpportunities = endpoint({

@@ -1,25 +1,35 @@
 import * as z from 'zod';
-import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
-import { id, searchText } from './core/values.ts';
-import { field } from './fields.ts';
+import { availabilityState, lastDayTooEarly } from './availability.ts';
+import { endpoint } from './core/endpoint.ts';
+import { date } from './core/values.ts';
 import { projectCard } from './projects.ts';
+import { explained, resultsOf, searchQuery } from './search-query.ts';
 import { organisationSummary, organisationTypes, personSummary } from './summaries.ts';
-import { tradeId } from './trades.ts';
 
-export const searchQuery = pageQuery.extend({
-  q: searchText.default(''),
-  tradeId: tradeId.optional(),
-  field: field.optional(),
-  cityId: id.optional(),
+export const foundPerson = personSummary.extend({
+  ...explained,
+  confirmedCredits: z.number(),
+  workedWithViewer: z.boolean(),
+  sharedCollaborators: z.number(),
+  /** Only in a search with dates. */
+  availability: availabilityState.nullable(),
 });
+export type FoundPerson = z.infer<typeof foundPerson>;
+
+/** One date alone is a single day. */
+export const freeDates = { freeFrom: date.optional(), freeTo: date.optional() };
 
 export const searchPeople = endpoint({
   method: 'GET',
   path: '/search/people',
-  summary: 'Find people by name, trade, skills, works and bio',
+  summary:
+    'Find people by name, trade, skills, credits, works and bio; with dates, those who are findable and not busy',
   audience: 'member',
-  query: searchQuery,
-  reply: pageOf(personSummary),
+  query: searchQuery.extend(freeDates).refine(({ freeFrom, freeTo }) => !freeFrom || !freeTo || freeFrom <= freeTo, {
+    ...lastDayTooEarly,
+    path: ['freeTo'],
+  }),
+  reply: resultsOf(foundPerson),
 });
 
 export const searchOrganisations = endpoint({
@@ -28,7 +38,7 @@ export const searchOrganisations = endpoint({
   summary: 'Find organisations; a trade finds those with a member or an open opportunity in it',
   audience: 'member',
   query: searchQuery.extend({ type: z.enum(organisationTypes).optional() }),
-  reply: pageOf(organisationSummary),
+  reply: resultsOf(organisationSummary.extend(explained)),
 });
 
 export const searchProjects = endpoint({
@@ -36,6 +46,6 @@ export const searchProjects = endpoint({
   path: '/search/projects',
   summary: 'Find projects by title and summary',
   audience: 'member',
-  query: searchQuery.omit({ tradeId: true, cityId: true }),
-  reply: pageOf(projectCard),
+  query: searchQuery.pick({ q: true, field: true, cursor: true }),
+  reply: resultsOf(projectCard.extend(explained)),
 });

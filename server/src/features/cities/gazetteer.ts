@@ -19,7 +19,7 @@ const countryNames = {
   fr: new Intl.DisplayNames(locales.fr, { type: 'region' }),
 };
 
-let statements: Record<'byId' | 'byName', StatementSync> | undefined;
+let statements: Record<'byId' | 'byName' | 'byKey', StatementSync> | undefined;
 
 /** Places are reference data in a read-only file of their own, whichever engine holds the rest. */
 function gazetteer(): NonNullable<typeof statements> {
@@ -28,6 +28,7 @@ function gazetteer(): NonNullable<typeof statements> {
   // A place in the caller's country counts as a hundred times larger, and so does a name typed in full.
   statements = {
     byId: file.prepare('select * from cities where id = ?'),
+    byKey: file.prepare('select cityId, countryCode, weight from names where key = ?'),
     byName: file.prepare(`
       select cityId from names
       where key >= :key and key < :key || char(1114111)
@@ -76,4 +77,9 @@ export function findCities(typed: string, country: string, language: Language): 
   return gazetteer()
     .byName.all({ key, country })
     .flatMap(({ cityId }) => cityById(String(cityId), language) ?? []);
+}
+
+/** The places with exactly this key. The weight is the population, and far less under a name that is rarely used. */
+export function citiesCalled(key: string): { cityId: string; countryCode: string; weight: number }[] {
+  return gazetteer().byKey.all(key) as ReturnType<typeof citiesCalled>;
 }

@@ -14,5 +14,6 @@ export function indexOpportunity(tx: Transaction, row: OpportunityRow): Promise<
     ...tradeNames(row.tradeId ?? ''),
     ...cityNames(row.cityId),
   ];
-  return indexEntry(tx, { id: row.id, kind: 'opportunity', name: row.title, texts });
+  const facets = { trade: row.tradeId ?? undefined, city: row.cityId };
+  return indexEntry(tx, { id: row.id, kind: 'opportunity', name: row.title, texts, facets, ownerId: row.orgId });
 }

@@ -5,6 +5,7 @@ import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 import { runsProject } from './access.ts';
+import { indexCredits } from './index-credits.ts';
 import type { CreditRow, ProjectRow } from './tables.ts';
 
 // The steps that write credits and tell no one. Each expects the project to be locked.
@@ -21,6 +22,7 @@ export async function saveCredit(tx: Transaction, projectId: string, terms: Term
     .executeTakeFirstOrThrow();
   await checkLimits(tx, projectId, terms);
   await dropNotificationsAbout(tx, [credit.id]);
+  await indexCredits(tx, [credit.userId]);
   return credit;
 }
 
@@ -40,7 +42,11 @@ export async function grantCredit(
 }
 
 export async function withdrawCredit(tx: Transaction, id: string): Promise<void> {
-  await tx.db.deleteFrom('credits').where('id', '=', id).execute();
+  const withdrawn = await tx.db.deleteFrom('credits').where('id', '=', id).returning('userId').execute();
+  await indexCredits(
+    tx,
+    withdrawn.map(({ userId }) => userId),
+  );
   await dropNotificationsAbout(tx, [id]);
 }
 

@@ -10,6 +10,7 @@ import { personById } from '../summaries/queries.ts';
 import { isVisibleTo } from '../visibility/visible-to.ts';
 import { runsProject, type SeenCredit, type SeenProject } from './access.ts';
 import { grantCredit, saveCredit, withdrawCredit } from './credits.ts';
+import { indexCredits } from './index-credits.ts';
 import { type CreditNews, creditNews } from './notices.ts';
 import type { CreditRow, ProjectRow } from './tables.ts';
 
@@ -52,6 +53,7 @@ export async function changeRole(
     throw new Refusal(alreadyCredited, { field: 'role' });
   await tx.db.updateTable('credits').set({ role }).where('id', '=', credit.id).execute();
   if (project) await propose(tx, viewer, project, credit.userId, role);
+  else await indexCredits(tx, [credit.userId]);
 }
 
 export async function takeBackCredit(tx: Transaction, viewer: Viewer, { credit, project }: SeenCredit): Promise<void> {

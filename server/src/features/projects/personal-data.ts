@@ -7,6 +7,7 @@ import { projectYear } from '../summaries/queries.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
 import { creditsWhere } from './credit-queries.ts';
+import { indexCredits } from './index-credits.ts';
 
 export const projectsData: PersonalData = {
   // The person's own projects have already gone, through `eraseProject`.
@@ -25,7 +26,7 @@ export const projectsData: PersonalData = {
       .set({ projectId: null, status: 'listed', vouchedById: null, formerProject })
       .where('projectId', '=', id)
       .where('status', 'in', agreedStatuses)
-      .returning('id')
+      .returning(['id', 'userId'])
       .execute();
     const pending = await db.deleteFrom('credits').where('projectId', '=', id).returning('id').execute();
     await db.updateTable('works').set({ projectId: null }).where('projectId', '=', id).execute();
@@ -33,6 +34,10 @@ export const projectsData: PersonalData = {
     await dropNotificationsAbout(tx, [id, ...[...kept, ...pending].map((credit) => credit.id)]);
     await dropAttachments(tx, [id]);
     await unindexEntries(tx, [id]);
+    await indexCredits(
+      tx,
+      kept.map(({ userId }) => userId),
+    );
   },
 
   async export(read, userId) {

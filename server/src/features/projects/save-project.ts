@@ -5,6 +5,7 @@ import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { indexEntry } from '../search-index/entries.ts';
 import { setAttachments } from '../uploads/attachments.ts';
+import { indexCredits } from './index-credits.ts';
 import type { ProjectRow } from './tables.ts';
 
 type Owner = Pick<ProjectRow, 'ownerId' | 'ownerType'>;
@@ -35,6 +36,11 @@ export async function rewriteProject(tx: Transaction, userId: string, id: string
     field: 'imageIds',
   });
   await indexEntry(tx, { id, kind: 'project', name: title, texts: [summary], facets: { field } });
+  const crew = await tx.db.selectFrom('credits').select('userId').where('projectId', '=', id).execute();
+  await indexCredits(
+    tx,
+    crew.map(({ userId }) => userId),
+  );
 }
 
 export async function projectIdsOf({ db }: Transaction, ownerId: string): Promise<string[]> {

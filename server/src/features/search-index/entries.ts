@@ -1,12 +1,8 @@
-import type { Generated } from 'kysely';
 import type { Transaction } from '../../platform/db/database.ts';
-import { type Facets, facetTokens, nameWordToken, wholeNameToken, wordsOf } from './tokens.ts';
-
-declare module '../../platform/db/database.ts' {
-  interface Tables {
-    searchEntries: { seq: Generated<number>; id: string; tokens: string };
-  }
-}
+import { cityById } from '../cities/gazetteer.ts';
+import { cellsAt, onSphere } from './area.ts';
+import { type Facets, facetTokens, nameTokens, nameWordsAmong, wordsIn } from './tokens.ts';
+import { recount } from './vocabulary.ts';
 
 export interface Entry {
   id: string;
@@ -14,23 +10,78 @@ export interface Entry {
   name: string;
   /** Everything else that it can be found by. */
   texts: string[];
-  facets?: Facets;
+  facets?: Facets & { city?: string };
+  /** An entry by whose name this one is found too. */
+  ownerId?: string | null;
 }
 
-export async function indexEntry({ db }: Transaction, { id, kind, name, texts, facets }: Entry): Promise<void> {
-  const tokens = [
-    wholeNameToken(name),
-    ...wordsOf(name).map(nameWordToken),
-    ...wordsOf([name, ...texts].join(' ')),
+const joined = (tokens: string[]): string => [...new Set(tokens)].join(' ');
+
+/** The caller holds the lock of the thing that it indexes. */
+export async function indexEntry(tx: Transaction, { id, kind, name, texts, facets, ownerId }: Entry): Promise<void> {
+  const { db } = tx;
+  const city = facets?.city ? cityById(facets.city, 'en') : undefined;
+  const tokens = joined([
+    ...nameTokens(name),
+    ...wordsIn(texts.join(' ')),
     ...facetTokens({ ...facets, kind }),
-  ].join(' ');
-  await db
+    ...(city ? cellsAt(city) : []),
+  ]);
+  const before = await db.selectFrom('searchEntries').select('tokens').where('id', '=', id).executeTakeFirst();
+  if (before?.tokens === tokens) return;
+
+  const row = { tokens, ...(city && onSphere(city)), ...(ownerId && { ownerId, borrowed: await nameOf(tx, ownerId) }) };
+  const { seq } = await db
     .insertInto('searchEntries')
-    .values({ id, tokens })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ tokens }).where('searchEntries.tokens', '!=', tokens))
-    .execute();
+    .values({ id, ...row })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  await recount(tx, seq, before?.tokens ?? '', tokens);
+
+  const borrowed = joined(nameWordsAmong(tokens));
+  if (before && borrowed !== joined(nameWordsAmong(before.tokens)))
+    await db.updateTable('searchEntries').set({ borrowed }).where('ownerId', '=', id).execute();
 }
 
-export async function unindexEntries({ db }: Transaction, ids: string[]): Promise<void> {
-  await db.deleteFrom('searchEntries').where('id', 'in', ids).execute();
+/** The lock makes a change of name wait, so that it finds the new entry. */
+async function nameOf({ db }: Transaction, id: string): Promise<string> {
+  const owner = await db
+    .selectFrom('searchEntries')
+    .select('tokens')
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirst();
+  return joined(nameWordsAmong(owner?.tokens ?? ''));
+}
+
+export interface Supplement extends Pick<Entry, 'texts' | 'facets'> {
+  standing: number;
+}
+
+/** Sets what another feature adds to entries. `load` runs under their locks, so that the last writer has seen all. */
+export async function supplementEntries(
+  { db }: Transaction,
+  ids: string[],
+  load: () => Promise<(id: string) => Supplement>,
+): Promise<void> {
+  const entries = await db
+    .selectFrom('searchEntries')
+    .select(['id', 'borrowed', 'standing'])
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  const supplementOf = await load();
+  for (const entry of entries) {
+    const { texts, facets = {}, standing } = supplementOf(entry.id);
+    const borrowed = joined([...wordsIn(texts.join(' ')), ...facetTokens(facets)]);
+    if (borrowed !== entry.borrowed || standing !== entry.standing)
+      await db.updateTable('searchEntries').set({ borrowed, standing }).where('id', '=', entry.id).execute();
+  }
+}
+
+export async function unindexEntries(tx: Transaction, ids: string[]): Promise<void> {
+  const gone = await tx.db.deleteFrom('searchEntries').where('id', 'in', ids).returning(['seq', 'tokens']).execute();
+  for (const { seq, tokens } of gone) await recount(tx, seq, tokens, '');
 }

@@ -1,80 +1,148 @@
+import type { City } from '@coulisses/contract/cities';
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
+import { type Understood, usualRadiusKm } from '@coulisses/contract/search-query';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { badCursor } from '../../platform/db/paging.ts';
+import { chosenCity } from '../cities/gazetteer.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { matching, type Term } from './matching.ts';
-import { type Facets, facetTokens, nameWordToken, wholeNameToken, wordsOf } from './tokens.ts';
+import { type Match, matching } from './matching.ts';
+import { around, both, type Plan, type PlanOptions, plansFor, type Tier } from './plans.ts';
+import { type ReadQuery, readQuery, textWithout } from './read-query.ts';
+import { type Sought, soughtIn } from './reasons.ts';
+import { type Facets, facetTokens } from './tokens.ts';
 
-interface Search {
+export interface Search extends Omit<PlanOptions, 'radiusKm'> {
   viewer: { id: string };
   kind: string;
-  q: string;
-  facets: Facets;
-  cursor?: string;
-  /** A further condition on the entry's id, applied before the limit. */
-  where?: (id: Expression<string>) => Expression<SqlBool>;
+  query: { q: string; cursor?: string; tradeId?: string; cityId?: string; radiusKm?: number };
+  facets?: Facets;
+  /** For things that have neither a trade nor a city. */
+  textOnly?: boolean;
+  /** Further conditions on `matches.id`, applied before the limit. */
+  where?: Expression<SqlBool>[];
+  /** Among equal matches, those with one of these facets come first. */
+  favoured?: Facets;
+  /** Looks at these entries alone, and takes the query in its first sense whether or not they match it. */
+  among?: string[];
 }
 
-/**
- * A page of ids in three tiers: the whole name, then words of the name, then words anywhere; newest first in each.
- * Reading tier by tier avoids ranking every match of a common word.
- */
-export async function findEntries(
-  { db, engine }: Reading,
-  { viewer, kind, q, facets, cursor, where }: Search,
-): Promise<Page<string>> {
-  const tiers = tiersFor(q);
-  const filters = facetTokens({ ...facets, kind }).map((token) => ({ token }));
-  const start = readCursor(cursor);
-  const hits: { id: string; position: string }[] = [];
-
-  for (let tier = start.tier; tier < tiers.length && hits.length <= pageSize; tier += 1) {
-    let query = db.selectFrom(matching(engine, [...(tiers[tier] ?? []), ...filters], tiers[tier - 1]));
-    if (tier === start.tier && start.seq) query = query.where('seq', '<', start.seq);
-    if (where) query = query.where(where(sql.ref('matches.id')));
-    const rows = await query
-      .where(visibleTo(viewer, 'matches.id'))
-      .select(['seq', 'id'])
-      .orderBy('seq', 'desc')
-      .limit(pageSize + 1 - hits.length)
-      .execute();
-    hits.push(...rows.map(({ id, seq }) => ({ id, position: `${tier}_${seq}` })));
-  }
-  const nextCursor = hits.length > pageSize ? (hits[pageSize - 1]?.position ?? null) : null;
-  return { items: hits.slice(0, pageSize).map(({ id }) => id), nextCursor };
+export interface Found extends Page<string> {
+  understood: Understood;
+  sought: Sought;
+  centre: City | undefined;
 }
 
-/** Each tier includes the one before it. No text matches everything, and text without a word, nothing. */
-function tiersFor(q: string): Term[][] {
-  if (q.trim() === '') return [[]];
-  const words = wordsOf(q);
-  if (words.length === 0) return [];
-  return [
-    [{ token: wholeNameToken(q) }],
-    words.map((word) => ({ token: nameWordToken(word), prefix: true })),
-    words.map((token) => ({ token, prefix: true })),
-  ];
+interface Hit {
+  id: string;
+  position: number;
 }
 
-function readCursor(cursor: string | undefined): { tier: number; seq?: number } {
-  if (!cursor) return { tier: 0 };
-  const match = /^(\d)_(\d{1,15})$/.exec(cursor);
-  if (!match) throw badCursor();
-  return { tier: Number(match[1]), seq: Number(match[2]) };
-}
+type ReadTier = (tier: Tier, limit: number, but?: Match[], before?: number) => Promise<Hit[]>;
 
-/** For lists with an order of their own: each word is in the thing's entry, or in the name of its owner. */
-export function hasWords(
-  { db, engine }: Reading,
-  q: string,
-  thing: { kind: string; id: Expression<string> },
-  owner: { kind: string; id: Expression<string> },
-): Expression<SqlBool> {
-  const among = ({ kind, id }: typeof thing, token: string): Expression<SqlBool> => {
-    const terms = [{ token, prefix: true }, ...facetTokens({ kind }).map((facet) => ({ token: facet }))];
-    return sql`${id} in ${db.selectFrom(matching(engine, terms)).select('id')}`;
+const everything: Plan = { tiers: [{ all: [] }], proof: [] };
+const noMatch: Plan = { tiers: [], proof: [] };
+
+/** A page of ids, best first. Reading tier by tier, each in the index's own order, avoids ranking every match. */
+export async function findEntries(read: Reading, search: Search): Promise<Found> {
+  const { q, cursor, tradeId, cityId } = search.query;
+  const wanted = { trade: !search.textOnly && !tradeId, place: !search.textOnly && !cityId };
+  const query = await readQuery(read, search.viewer, q, wanted);
+  const radiusKm = search.query.radiusKm ?? query.radiusKm ?? usualRadiusKm;
+  // No text matches everything, and text without a word, nothing.
+  const plans = query.words.length > 0 ? plansFor(query, { ...search, radiusKm }) : [q.trim() ? noMatch : everything];
+
+  const readTier = tierReader(read, search);
+  const start = cursor
+    ? readCursor(cursor)
+    : { plan: search.among ? 0 : await firstFruitful(plans, readTier), step: 0 };
+  const plan = plans[start.plan] ?? noMatch;
+  return {
+    ...(await readPage(plan.tiers, facetTokens(search.favoured ?? {}), start, readTier)),
+    understood: understoodBy(plan, query, radiusKm),
+    sought: soughtIn(query.words, plan.trade?.tradeIds ?? (tradeId ? [tradeId] : [])),
+    centre: cityId ? chosenCity(cityId) : plan.place?.city,
   };
-  const tests = wordsOf(q).map((word) => sql`(${among(thing, word)} or ${among(owner, nameWordToken(word))})`);
-  return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : sql`false`;
+}
+
+function tierReader({ db, engine }: Reading, search: Search): ReadTier {
+  const { viewer, kind, facets, where = [], worksIn, among } = search;
+  const { tradeId, cityId, radiusKm = 0 } = search.query;
+  const filters: Tier[] = [{ all: facetTokens({ ...facets, kind }), where }];
+  if (cityId) filters.push(around(chosenCity(cityId), radiusKm));
+  if (tradeId)
+    filters.push(worksIn ? { all: [], where: [worksIn([tradeId])] } : { all: facetTokens({ trade: tradeId }) });
+  if (among) {
+    const positions = db.selectFrom('searchEntries').select('position').where('id', 'in', among);
+    filters.push({ all: [], where: [sql`matches.position in ${positions}`] });
+  }
+  return (tier, limit, but, before = Number.MAX_SAFE_INTEGER) => {
+    const { all, where = [] } = both(tier, ...filters);
+    return db
+      .selectFrom(matching(engine, { all, but }))
+      .select(['position', 'id'])
+      .where('position', '<', before)
+      .where((eb) => eb.and([...where, visibleTo(viewer, 'matches.id')]))
+      .orderBy('position', 'desc')
+      .limit(limit)
+      .execute();
+  };
+}
+
+async function firstFruitful(plans: Plan[], readTier: ReadTier): Promise<number> {
+  if (plans.length === 1) return 0;
+  for (const [at, { proof }] of plans.entries()) {
+    for (const tier of proof) if ((await readTier(tier, 1)).length > 0) return at;
+  }
+  return 0;
+}
+
+/** Each tier is read in two steps: the favoured, then the others. */
+interface Place {
+  plan: number;
+  step: number;
+  before?: number;
+}
+
+async function readPage(tiers: Tier[], favoured: string[], start: Place, readTier: ReadTier): Promise<Page<string>> {
+  const hits: (Hit & { step: number })[] = [];
+  const firstTier = Math.floor(start.step / 2);
+  const better: Match[] = tiers.slice(0, firstTier).map(({ all }) => ({ all }));
+
+  async function take(step: number, tier: Tier, but: Match[]): Promise<void> {
+    if (step < start.step || hits.length > pageSize) return;
+    const rows = await readTier(tier, pageSize + 1 - hits.length, but, step === start.step ? start.before : undefined);
+    hits.push(...rows.map((row) => ({ ...row, step })));
+  }
+
+  for (const [at, tier] of tiers.entries()) {
+    if (at < firstTier || hits.length > pageSize) continue;
+    const count = hits.length;
+    if (favoured.length === 0) await take(2 * at + 1, tier, better);
+    else if ((await readTier(tier, 1, better)).length > 0) {
+      await take(2 * at, both(tier, { all: [{ any: favoured }] }), better);
+      await take(2 * at + 1, tier, [...better, ...favoured]);
+    }
+    // A tier that added nothing has nothing to leave out of the next ones.
+    if (hits.length > count || start.before !== undefined) better.push({ all: tier.all });
+  }
+  const last = hits.length > pageSize ? hits[pageSize - 1] : undefined;
+  return {
+    items: hits.slice(0, pageSize).map(({ id }) => id),
+    nextCursor: last ? `${start.plan}_${last.step}_${last.position}` : null,
+  };
+}
+
+function readCursor(cursor: string): Place {
+  const match = /^(\d)_(\d{1,2})_(\d{1,15})$/.exec(cursor);
+  if (!match) throw badCursor();
+  return { plan: Number(match[1]), step: Number(match[2]), before: Number(match[3]) };
+}
+
+function understoodBy({ trade, place, ignored = [] }: Plan, query: ReadQuery, radiusKm: number): Understood {
+  return {
+    trade: trade ? { tradeIds: trade.tradeIds, without: textWithout(query, trade.words) } : null,
+    place: place ? { city: place.city, radiusKm, without: textWithout(query, place.words) } : null,
+    ignored: ignored.map(({ text }) => text),
+  };
 }

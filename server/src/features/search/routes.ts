@@ -1,48 +1,61 @@
 import { searchOrganisations, searchPeople, searchProjects } from '@coulisses/contract/search';
 import { sql } from 'kysely';
-import { mapPage } from '../../platform/db/paging.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { projectCardsById } from '../projects/queries.ts';
 import { findEntries } from '../search-index/find.ts';
-import { inOrder, organisationsById, peopleById } from '../summaries/queries.ts';
+import { explain } from '../search-index/reasons.ts';
+import { inOrder, organisationsById } from '../summaries/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
+import { findPeople } from './people.ts';
 import { worksInTrade } from './works-in-trade.ts';
 
 export const routes: Route[] = [
-  route(searchPeople, async ({ query: { q, cursor, tradeId, field, cityId }, viewer, read }) => {
-    const page = await findEntries(read, {
-      viewer,
-      kind: 'person',
-      q,
-      cursor,
-      facets: { trade: tradeId, field, city: cityId },
-    });
-    return mapPage(page, async (ids) => inOrder(ids, await peopleById(read, ids)));
-  }),
+  route(searchPeople, ({ query, viewer, read }) => findPeople(read, viewer, query)),
 
-  route(searchOrganisations, async ({ query: { q, cursor, tradeId, field, cityId, type }, viewer, read }) => {
-    const where = tradeId ? worksInTrade(read, tradeId) : undefined;
-    const page = await findEntries(read, {
+  route(searchOrganisations, async ({ query, viewer, read }) => {
+    const found = await findEntries(read, {
       viewer,
       kind: 'organisation',
-      q,
-      cursor,
-      facets: { field, city: cityId, type },
-      where,
+      query,
+      facets: { field: query.field, type: query.type },
+      worksIn: (tradeIds) => worksInTrade(read, 'matches.id', tradeIds),
     });
-    return mapPage(page, async (ids) => inOrder(ids, await organisationsById(read, ids)));
+    const [organisations, texts] = await Promise.all([
+      organisationsById(read, found.items),
+      read.db.selectFrom('organisations').select(['id', 'description']).where('id', 'in', found.items).execute(),
+    ]);
+    const items = inOrder(found.items, organisations).map((organisation) => ({
+      ...organisation,
+      ...explain(found, organisation.city.id, [
+        { kind: 'name', text: organisation.name },
+        { kind: 'text', text: texts.find(({ id }) => id === organisation.id)?.description ?? '' },
+      ]),
+    }));
+    return { ...found, items };
   }),
 
-  route(searchProjects, async ({ query: { q, cursor, field }, viewer, read }) => {
-    const page = await findEntries(read, {
+  route(searchProjects, async ({ query, viewer, read }) => {
+    const found = await findEntries(read, {
       viewer,
       kind: 'project',
-      q,
-      cursor,
-      facets: { field },
-      where: (id) =>
-        sql`exists (select 1 from projects where projects.id = ${id} and ${visibleTo(viewer, 'projects.ownerId')})`,
+      query,
+      facets: { field: query.field },
+      textOnly: true,
+      where: [
+        sql`exists (select 1 from projects where projects.id = matches.id and ${visibleTo(viewer, 'projects.ownerId')})`,
+      ],
     });
-    return mapPage(page, async (ids) => inOrder(ids, await projectCardsById(read, viewer, ids)));
+    const [projects, texts] = await Promise.all([
+      projectCardsById(read, viewer, found.items),
+      read.db.selectFrom('projects').select(['id', 'summary']).where('id', 'in', found.items).execute(),
+    ]);
+    const items = inOrder(found.items, projects).map((project) => ({
+      ...project,
+      ...explain(found, undefined, [
+        { kind: 'name', text: project.title },
+        { kind: 'text', text: texts.find(({ id }) => id === project.id)?.summary ?? '' },
+      ]),
+    }));
+    return { ...found, items };
   }),
 ];

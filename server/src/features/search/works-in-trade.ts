@@ -5,11 +5,8 @@ import { facetTokens } from '../search-index/tokens.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
 /** Whether an organisation has a member or an open opportunity in a trade. Read live, so it is never stale. */
-export function worksInTrade(
-  { db, engine, now }: Reading,
-  tradeId: string,
-): (orgId: Expression<string>) => Expression<SqlBool> {
-  const terms = facetTokens({ kind: 'person', trade: tradeId }).map((token) => ({ token }));
+export function worksInTrade({ db, engine, now }: Reading, column: string, tradeIds: string[]): Expression<SqlBool> {
+  const terms = { all: [...facetTokens({ kind: 'person' }), { any: facetTokens({ trade: tradeIds }) }] };
   const byMember = db
     .selectFrom('memberships')
     .select('orgId')
@@ -19,9 +16,9 @@ export function worksInTrade(
     .selectFrom('opportunities')
     .select((eb) => eb.ref('orgId').$notNull().as('orgId'))
     .where('orgId', 'is not', null)
-    .where('tradeId', '=', tradeId)
+    .where('tradeId', 'in', tradeIds)
     .where('status', '=', 'open')
     .where('closesAt', '>', now)
     .where(visibleTo(undefined, 'opportunities.id'));
-  return (orgId) => sql`${orgId} in ${byMember.union(byOpportunity)}`;
+  return sql`${sql.ref(column)} in ${byMember.union(byOpportunity)}`;
 }

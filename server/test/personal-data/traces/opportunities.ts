@@ -12,7 +12,7 @@ export async function leave({ world, person, marker }) {
 
 export const stays = Object.values(texts).map((label) => ({
   label,
-  tables: ['opportunities', 'searchEntries', 'searchText', 'searchText_data'],
+  tables: ['opportunities', 'searchEntries', 'searchWords', 'searchText', 'searchText_data'],
   because: 'An opportunity is its organisation’s, and does not record who wrote it.',
   exported: false,
 }));

@@ -27,7 +27,7 @@ export async function leave({ world, person, marker }) {
 export const stays = [
   {
     label: 'foundedOrganisation',
-    tables: ['organisations', 'notifications', 'searchEntries', 'searchText', 'searchText_data'],
+    tables: ['organisations', 'notifications', 'searchEntries', 'searchWords', 'searchText', 'searchText_data'],
     because: 'An organisation outlives an admin who is not its last.',
   },
 ];

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+
+const shares = 16;
+const alphabet = 'abcdefghijklmnopqrstuvwxyz';
+const counted = /^([\p{L}\p{N}]{3,30}|=city=\w+)$/u;
+
+/** Every spelling one slip away: a letter added, dropped or changed, or two letters swapped. */
+export function slipsOf(word: string): string[] {
+  const letters = [...word];
+  const candidates = new Set([...alphabet, ...letters]);
+  const slips = new Set<string>();
+  for (let at = 0; at <= letters.length; at += 1) {
+    const [head, here = '', tail] = [letters.slice(0, at).join(''), letters[at], letters.slice(at + 1).join('')];
+    slips.add(head + tail).add(head + (letters[at + 1] ?? '') + here + letters.slice(at + 2).join(''));
+    for (const letter of candidates) slips.add(head + letter + tail).add(head + letter + here + tail);
+  }
+  slips.delete(word);
+  return [...slips];
+}
+
+/** Those of these words and city tokens that some entry holds. */
+export async function inUse({ db }: Reading, words: string[]): Promise<Set<string>> {
+  if (words.length === 0) return new Set();
+  const rows = await db.selectFrom('searchWords').select('word').distinct().where('word', 'in', words).execute();
+  return new Set(rows.map(({ word }) => word));
+}
+
+/** Follows one entry's change of tokens. A word leaves the table with its last use. */
+export async function recount({ db, engine }: Transaction, seq: number, before: string, after: string): Promise<void> {
+  const [old, current] = [new Set(before.split(' ')), new Set(after.split(' '))];
+  const changes = [...old.symmetricDifference(current)].filter((token) => counted.test(token));
+  if (changes.length === 0) return;
+  const share = seq % shares;
+  const steps = JSON.stringify(Object.fromEntries(changes.map((word) => [word, current.has(word) ? 1 : -1])));
+  const rows = engine === 'postgres' ? sql`json_each_text(${steps}::json)` : sql`json_each(${steps})`;
+  // Sorted, so that two writers lock the words that they share in one order.
+  await sql`insert into "searchWords" (word, share, uses)
+    select key, ${share}, cast(value as integer) from ${rows} where true order by key
+    on conflict (word, share) do update set uses = "searchWords".uses + excluded.uses`.execute(db);
+  const dropped = changes.filter((word) => old.has(word));
+  if (dropped.length === 0) return;
+  await db
+    .deleteFrom('searchWords')
+    .where('word', 'in', dropped)
+    .where('share', '=', share)
+    .where('uses', '=', 0)
+    .execute();
+}

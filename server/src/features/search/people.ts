@@ -1,0 +1,93 @@
+import type { Query, Reply } from '@coulisses/contract/core/endpoint';
+import type { searchPeople } from '@coulisses/contract/search';
+import type { Reason } from '@coulisses/contract/search-query';
+import { sql } from 'kysely';
+import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
+import { availabilityOf, freeBetween } from '../availability/queries.ts';
+import { agreedCredits, confirmedProjectIds } from '../projects/index-credits.ts';
+import { findEntries, type Search } from '../search-index/find.ts';
+import { explain } from '../search-index/reasons.ts';
+import { inOrder, peopleById } from '../summaries/queries.ts';
+import { circleOf } from './circle.ts';
+
+type PeopleQuery = Query<typeof searchPeople>;
+
+function periodOf({ freeFrom, freeTo }: PeopleQuery): { from: string; to: string } | undefined {
+  const from = freeFrom ?? freeTo;
+  return from ? { from, to: freeTo ?? from } : undefined;
+}
+
+export function peopleSearch(viewer: { id: string }, query: PeopleQuery): Search {
+  const period = periodOf(query);
+  const where = period ? [freeBetween('matches.id', period)] : [];
+  return { viewer, kind: 'person', query, facets: { field: query.field }, where, mayIgnoreWords: true };
+}
+
+export async function findPeople(
+  read: Reading,
+  viewer: { id: string },
+  query: PeopleQuery,
+): Promise<Reply<typeof searchPeople>> {
+  const circle = await circleOf(read, viewer);
+  const found = await findEntries(read, { ...peopleSearch(viewer, query), favoured: { project: [...circle.keys()] } });
+  const ids = found.items;
+  const period = periodOf(query);
+  const [people, passages, credits, availability] = await Promise.all([
+    peopleById(read, ids),
+    passagesOf(read, ids),
+    agreedCredits(read, ids, viewer),
+    period && availabilityOf(read, ids, period),
+  ]);
+  const items = inOrder(ids, people).map((person) => {
+    const held = credits.get(person.id) ?? [];
+    const projectIds = confirmedProjectIds(held);
+    const met = new Set(person.id === viewer.id ? [] : projectIds.flatMap((id) => circle.get(id) ?? []));
+    return {
+      ...person,
+      ...explain(found, person.city.id, [
+        { kind: 'name', text: person.displayName },
+        ...(passages.get(person.id) ?? []),
+        ...held.map(({ role, title }): Reason => ({ kind: 'credit', text: title ? `${title}, ${role}` : role })),
+      ]),
+      confirmedCredits: projectIds.length,
+      workedWithViewer: met.has(viewer.id),
+      sharedCollaborators: met.difference(new Set([viewer.id, person.id])).size,
+      availability: availability?.get(person.id) ?? null,
+    };
+  });
+  return { ...found, items };
+}
+
+async function passagesOf({ db }: Reading, ids: string[]): Promise<Map<string, Reason[]>> {
+  const [users, sections] = await Promise.all([
+    db
+      .selectFrom('users')
+      .select(['id', 'tradeId', 'furtherTradeIds', 'skills', 'bio'])
+      .where('id', 'in', ids)
+      .execute(),
+    db
+      .selectFrom('works')
+      .select(['userId', sql<Reason['kind']>`'work'`.as('kind'), 'title', 'role as detail'])
+      .where('userId', 'in', ids)
+      .unionAll(
+        db
+          .selectFrom('careerEntries')
+          .select(['userId', sql<Reason['kind']>`'career'`.as('kind'), 'title', 'employer as detail'])
+          .where('userId', 'in', ids),
+      )
+      .execute(),
+  ]);
+  const byPerson = Map.groupBy(sections, ({ userId }) => userId);
+  return new Map(
+    users.map(({ id, tradeId, furtherTradeIds, skills, bio }) => [
+      id,
+      [
+        ...[tradeId, ...fromJson(furtherTradeIds)].map((text): Reason => ({ kind: 'trade', text })),
+        ...fromJson(skills).map((text): Reason => ({ kind: 'skill', text })),
+        ...(byPerson.get(id) ?? []).map(({ kind, title, detail }) => ({ kind, text: `${title}, ${detail}` })),
+        { kind: 'bio', text: bio },
+      ],
+    ]),
+  );
+}
