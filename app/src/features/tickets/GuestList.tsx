@@ -1,5 +1,6 @@
 import type { EventDetail } from '@coulisses/contract/events';
-import { type GuestOrder, listGuests, refundOrder } from '@coulisses/contract/orders';
+import { exportGuests, type GuestOrder, listGuests, refundOrder } from '@coulisses/contract/orders';
+import { wallTime } from '@coulisses/contract/rules/venue-time';
 import { mdiAccountGroupOutline, mdiGiftOutline, mdiTrayArrowDown } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { eventPhrases } from '@/features/events/wording';
@@ -14,13 +15,14 @@ import { SearchBox } from '@/ui/SearchBox';
 import { Status } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
+import { useDownload } from '@/ui/use-download';
 import { words } from '@/ui/words';
-import { useGuestExport } from './use-guest-export';
 import { cancellationOf, ticketPhrases } from './wording';
 
 const phrases = {
   search: { en: 'Name or e-mail address', fr: 'Nom ou adresse e-mail' },
   export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
+  fileName: { en: 'guests-{day}.csv', fr: 'public-{day}.csv' },
   none: { en: 'No booking yet', fr: 'Aucune réservation pour l’instant' },
   noMatch: { en: 'No booking by that name', fr: 'Aucune réservation à ce nom' },
   complimentary: { en: 'Complimentary', fr: 'Invitation' },
@@ -43,7 +45,8 @@ export function GuestList({ event }: { event: EventDetail }): ReactNode {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const pages = usePages(listGuests, { params: { id: event.id }, query: { q }, keepPrevious: true });
-  const download = useGuestExport(event);
+  const download = useDownload(exportGuests);
+  const day = wallTime(event.startsAt, event.timeZone).slice(0, 10);
   const open = event.status === 'upcoming' || event.status === 'started';
   return (
     <Column fill>
@@ -56,8 +59,8 @@ export function GuestList({ event }: { event: EventDetail }): ReactNode {
           kind="text"
           icon={mdiTrayArrowDown}
           label={t(phrases.export)}
-          busy={download.isPending}
-          onPress={() => download.mutate()}
+          busy={download.busy}
+          onPress={() => download.run({ id: event.id }, t(phrases.fileName, { day }))}
         />
       </Row>
       <PagedList

@@ -1,9 +1,6 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { type Phrase, translate } from '@coulisses/contract/core/language';
-import { foldWords } from '@coulisses/contract/rules/fold';
 import { wallTime } from '@coulisses/contract/rules/venue-time';
-import Papa from 'papaparse';
+import { csvFile } from '../../platform/csv-file.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import type { Download } from '../../platform/http/route.ts';
 import type { EventWithRun } from '../events/tables.ts';
@@ -34,17 +31,14 @@ const phrases = {
 
 export function guestListFile(read: Reading, event: EventWithRun): Download {
   const date = wallTime(event.startsAt, event.run.timeZone).slice(0, 10);
-  return { name: `${[...foldWords(event.run.title), date].join('-')}.csv`, stream: Readable.from(lines(read, event)) };
+  return csvFile(read.language, { title: `${event.run.title} ${date}`, headings, batches: batches(read, event) });
 }
 
-/** As a spreadsheet in the reader's language opens it: marked as UTF-8, and in French with `;` and decimal commas. */
-async function* lines(read: Reading, { id, run }: EventWithRun): AsyncGenerator<string> {
+async function* batches(read: Reading, { id, run }: EventWithRun): AsyncGenerator<unknown[][]> {
   const say = (phrase: Phrase): string => translate(phrase, read.language);
-  const [delimiter, point] = read.language === 'fr' ? [';', ','] : [',', '.'];
-  const csv = (rows: unknown[][]): string => `${Papa.unparse(rows, { delimiter, escapeFormulae: true })}\r\n`;
+  const point = read.language === 'fr' ? ',' : '.';
   const time = (at: number | null): string => (at === null ? '' : wallTime(at, run.timeZone).replace('T', ' '));
 
-  yield `\ufeff${csv([headings.map(say)])}`;
   for (let after = 0; ; after += batchSize) {
     const tickets = await ticketsWithAdmission(read)
       .innerJoin('orders', 'orders.id', 'tickets.orderId')
@@ -55,14 +49,11 @@ async function* lines(read: Reading, { id, run }: EventWithRun): AsyncGenerator<
       .limit(batchSize)
       .execute();
     if (tickets.length === 0) return;
-    yield csv(
-      tickets.map(({ serial, name, email, category, price, currency, payAtDoor, status, createdAt, at }) => [
-        ...[serial, name, email, category, (price / 100).toFixed(2).replace('.', point), currency],
-        say(payAtDoor ? phrases.door : price > 0 ? phrases.card : phrases.free),
-        say(status === 'confirmed' ? phrases.valid : phrases.cancelled),
-        ...[time(createdAt), time(at)],
-      ]),
-    );
-    await setImmediate();
+    yield tickets.map(({ serial, name, email, category, price, currency, payAtDoor, status, createdAt, at }) => [
+      ...[serial, name, email, category, (price / 100).toFixed(2).replace('.', point), currency],
+      say(payAtDoor ? phrases.door : price > 0 ? phrases.card : phrases.free),
+      say(status === 'confirmed' ? phrases.valid : phrases.cancelled),
+      ...[time(createdAt), time(at)],
+    ]);
   }
 }
