@@ -82,6 +82,8 @@ export const opportunityCard = z.object({
   endsOn: z.string().nullable(),
   /** When applicants will have had an answer. */
   replyBy: z.string().nullable(),
+  /** The percentage of its applicants whom the organisation answers, once it has had enough of them. */
+  answerRate: z.number().nullable(),
   pay: pay.nullable(),
   entryFee: entryFee.nullable(),
   status: z.enum(opportunityStatuses),

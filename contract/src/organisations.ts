@@ -28,6 +28,8 @@ const organisation = organisationSummary.extend({
   fields: z.array(field),
   /** The admin who receives its messages. */
   contactId: z.string(),
+  /** The percentage of its applicants whom it answers, once it has had enough of them. */
+  answerRate: z.number().nullable(),
   viewerRole: z.enum(roles).nullable(),
 });
 export type Organisation = z.infer<typeof organisation>;

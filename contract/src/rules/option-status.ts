@@ -20,8 +20,8 @@ export type OptionSide = (typeof optionSides)[number];
 export const optionMoves = ['accepted', 'refused', 'confirmed', 'cancelled'] as const;
 export type OptionMove = (typeof optionMoves)[number];
 
-/** The statuses from which each side can make each move. */
+/** The statuses from which each side can make each move. Accepting again only says what else fits on its days. */
 export const movesFrom: Record<OptionSide, Partial<Record<OptionMove, OptionStatus[]>>> = {
-  person: { accepted: openStatuses, refused: ['requested'], cancelled: ['accepted', 'confirmed'] },
+  person: { accepted: liveStatuses, refused: ['requested'], cancelled: ['accepted', 'confirmed'] },
   hirer: { confirmed: ['accepted'], cancelled: liveStatuses },
 };

@@ -1,4 +1,4 @@
-import { notFound } from '@coulisses/contract/core/problem';
+import { notAllowed, notFound } from '@coulisses/contract/core/problem';
 import type { Reading } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
@@ -33,6 +33,12 @@ export async function visibleApplication(read: Reading, viewer: Viewer, id: stri
     await db.selectFrom('opportunities').selectAll().where('id', '=', opportunityId).executeTakeFirst(),
   );
   return { application, opportunity, side: 'applicant' };
+}
+
+export async function managedApplication(read: Reading, viewer: Viewer, id: string): Promise<ApplicationRow> {
+  const { application, side } = await visibleApplication(read, viewer, id);
+  if (side !== 'admin') throw new Refusal(notAllowed);
+  return application;
 }
 
 /** Withdrawing takes the note and the document back from the organisation. */

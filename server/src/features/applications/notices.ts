@@ -31,8 +31,9 @@ const decisions = {
   },
 };
 
+/** `targetId` is the application, or the opportunity when several people are told at once. */
 export function decision(
-  applicationId: string,
+  targetId: string,
   status: keyof typeof decisions,
   organisation: string,
   title: string,
@@ -41,7 +42,35 @@ export function decision(
     ...decisions[status],
     type: 'application',
     values: { organisation, title },
-    targetId: applicationId,
+    targetId,
+    path: '/applications',
+  };
+}
+
+export function answersDue({ id, title }: OpportunityRow, count: number): Notice {
+  return {
+    type: 'application',
+    title: { en: 'Answers are due', fr: 'Des réponses sont attendues' },
+    body: {
+      en: '{count, plural, one {# applicant} other {# applicants}} to “{title}” will soon be past your reply-by date.',
+      fr: '{count, plural, one {# candidature} other {# candidatures}} à « {title} » sans réponse, et la date annoncée approche.',
+    },
+    values: { count, title },
+    targetId: id,
+    path: `/opportunities/${id}/applicants`,
+  };
+}
+
+export function noAnswer({ id, title }: OpportunityRow, organisation: string): Notice {
+  return {
+    type: 'application',
+    title: { en: 'No answer in time', fr: 'Pas de réponse à la date prévue' },
+    body: {
+      en: '{organisation} did not answer your application for “{title}” by the date it gave. Do not keep your dates for it.',
+      fr: '{organisation} n’a pas répondu à votre candidature pour « {title} » à la date annoncée. Ne gardez pas vos dates.',
+    },
+    values: { organisation, title },
+    targetId: id,
     path: '/applications',
   };
 }

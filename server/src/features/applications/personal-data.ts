@@ -8,7 +8,10 @@ export const applicationsData: PersonalData = {
   async erase(tx, userId) {
     const own = tx.db.updateTable('applications').where('applicantId', '=', userId);
     await own.set({ status: 'withdrawn', updatedAt: tx.now }).where('status', 'in', ['sent', 'shortlisted']).execute();
-    const emptied = await own.set({ applicantId: null, note: '' }).returning('id').execute();
+    const emptied = await own
+      .set({ applicantId: null, note: '', answer: '', privateNote: '' })
+      .returning('id')
+      .execute();
     await dropAttachments(
       tx,
       emptied.map(({ id }) => id),
@@ -25,6 +28,13 @@ export const applicationsData: PersonalData = {
       .forUpdate()
       .execute();
     for (const opportunity of standing) await retireOpportunity(tx, opportunity);
+    await tx.db.deleteFrom('answerRates').where('id', '=', orgId).execute();
+    const opportunityIds = tx.db.selectFrom('opportunities').select('id').where('orgId', '=', orgId);
+    await tx.db
+      .updateTable('applications')
+      .set({ privateNote: '' })
+      .where('opportunityId', 'in', opportunityIds)
+      .execute();
   },
 
   async export(read, userId) {

@@ -1,13 +1,17 @@
 import {
   type Application,
+  answerApplicants,
   apply,
+  countApplicantsLeft,
   createDocumentLink,
+  exportApplicants,
   followDocumentLink,
   getApplication,
   getApplicationDocument,
   listApplicants,
   listMyApplications,
   setApplicationStatus,
+  setPrivateNote,
 } from '@coulisses/contract/applications';
 import { notFound } from '@coulisses/contract/core/problem';
 import { deleteOpportunity } from '@coulisses/contract/opportunities';
@@ -18,9 +22,11 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import { lockManagedOpportunity, managedOpportunity } from '../opportunities/access.ts';
 import { viewerOfSession } from '../sessions/gate.ts';
 import { openDocument } from '../uploads/queries.ts';
-import { readableApplication, visibleApplication } from './access.ts';
+import { managedApplication, readableApplication, visibleApplication } from './access.ts';
+import { answerMany, applicantsLeft } from './answer-many.ts';
+import { applicantList } from './applicant-list.ts';
 import { moveApplication } from './move-application.ts';
-import { applicationsWhere, shapeApplications } from './queries.ts';
+import { applicationsOf, applicationsTo, filtered, pageOfApplications, shapeApplications } from './queries.ts';
 import { retireOpportunity } from './retire-opportunity.ts';
 import { sendApplication } from './send-application.ts';
 
@@ -35,13 +41,37 @@ export const routes: Route[] = [
   ),
 
   route(listMyApplications, ({ query, viewer, read }) =>
-    applicationsWhere(read, viewer.id, { applicantId: viewer.id }, query.cursor),
+    pageOfApplications(read, viewer.id, applicationsOf(read, viewer.id), query.cursor),
   ),
 
-  route(listApplicants, async ({ params, query: { status, cursor }, viewer, read }) => {
+  route(listApplicants, async ({ params, query, viewer, read }) => {
     const opportunity = await managedOpportunity(read, viewer, params.id);
-    return applicationsWhere(read, viewer.id, { opportunityId: opportunity.id, status }, cursor);
+    const matching = filtered(applicationsTo(read, viewer, opportunity.id), opportunity, query);
+    return pageOfApplications(read, viewer.id, matching, query.cursor);
   }),
+
+  route(exportApplicants, async ({ params, viewer, read, services }) =>
+    applicantList(read, viewer, await managedOpportunity(read, viewer, params.id), services.config.publicUrl),
+  ),
+
+  route(countApplicantsLeft, async ({ params, viewer, read }) =>
+    applicantsLeft(read, viewer, (await managedOpportunity(read, viewer, params.id)).id),
+  ),
+
+  route(answerApplicants, ({ params, body, viewer, write }) =>
+    write(async (tx) => ({
+      answered: await answerMany(tx, viewer, await managedOpportunity(tx, viewer, params.id), body),
+    })),
+  ),
+
+  route(setPrivateNote, ({ params, body, viewer, write }) =>
+    write(async (tx) => {
+      const { id } = await managedApplication(tx, viewer, params.id);
+      // Nothing is kept about someone who has deleted their account.
+      const application = tx.db.updateTable('applications').where('id', '=', id).where('applicantId', 'is not', null);
+      found(await application.set({ privateNote: body.text }).returning('id').executeTakeFirst());
+    }),
+  ),
 
   route(getApplication, ({ params, viewer, read }) => show(read, viewer, params.id)),
 

@@ -25,7 +25,17 @@ export async function sendApplication(
   const id = newId(now);
   const inserted = await db
     .insertInto('applications')
-    .values({ id, opportunityId, applicantId: viewer.id, note, status: 'sent', createdAt: now, updatedAt: now })
+    .values({
+      id,
+      opportunityId,
+      applicantId: viewer.id,
+      note,
+      status: 'sent',
+      createdAt: now,
+      updatedAt: now,
+      answer: '',
+      privateNote: '',
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

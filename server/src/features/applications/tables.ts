@@ -8,11 +8,21 @@ export interface ApplicationRow {
   status: ApplicationStatus;
   createdAt: number;
   updatedAt: number;
+  /** The first time that the organisation answered. */
+  answeredAt: number | null;
+  /** When the admins were reminded of it. */
+  remindedAt: number | null;
+  /** When the applicant was told that the reply-by date had passed. */
+  overdueAt: number | null;
   note: string;
+  answer: string;
+  privateNote: string;
 }
 
 declare module '../../platform/db/database.ts' {
   interface Tables {
     applications: ApplicationRow;
+    /** By organisation. Null while it has too few applications to judge by. */
+    answerRates: { id: string; percent: number | null };
   }
 }

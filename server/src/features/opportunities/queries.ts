@@ -7,6 +7,7 @@ import { fromJson } from '../../platform/db/json.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
+import { answerRatesById } from '../organisations/queries.ts';
 import { organisationsById, projectsById } from '../summaries/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import type { SeenOpportunity } from './access.ts';
@@ -90,11 +91,10 @@ export async function cardsById(read: Reading, viewerId: string, ids: string[]):
 }
 
 export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
-  const [organisations, applications] = await Promise.all([
-    organisationsById(
-      read,
-      rows.flatMap(({ orgId }) => orgId ?? []),
-    ),
+  const orgIds = rows.flatMap(({ orgId }) => orgId ?? []);
+  const [organisations, answerRates, applications] = await Promise.all([
+    organisationsById(read, orgIds),
+    answerRatesById(read, orgIds),
     read.db
       .selectFrom('applications')
       .select(['id', 'opportunityId', 'status', 'createdAt'])
@@ -113,6 +113,7 @@ export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[
     return {
       ...row,
       organisation,
+      answerRate: answerRates.get(row.orgId ?? '') ?? null,
       city: citySummary(row.cityId, read.language),
       closesAt: toInstant(row.closesAt),
       source: row.source && fromJson(row.source),

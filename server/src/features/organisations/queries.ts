@@ -13,8 +13,14 @@ export async function loadOrganisation(read: Reading, viewer: Viewer, row: Organ
     ...row,
     fields: fromJson(row.fields),
     city: citySummary(row.cityId, read.language),
+    answerRate: (await answerRatesById(read, [row.id])).get(row.id) ?? null,
     viewerRole: await roleIn(read, viewer, row.id),
   };
+}
+
+export async function answerRatesById({ db }: Reading, orgIds: string[]): Promise<Map<string, number | null>> {
+  const rows = await db.selectFrom('answerRates').selectAll().where('id', 'in', orgIds).execute();
+  return new Map(rows.map(({ id, percent }) => [id, percent]));
 }
 
 export async function organisationsOf(read: Reading, userId: string): Promise<Me['organisations']> {

@@ -1,12 +1,16 @@
 import {
+  answerApplicants,
   apply,
+  countApplicantsLeft,
   createDocumentLink,
+  exportApplicants,
   followDocumentLink,
   getApplication,
   getApplicationDocument,
   listApplicants,
   listMyApplications,
   setApplicationStatus,
+  setPrivateNote,
 } from '@coulisses/contract/applications';
 import { applyTo, publishOpportunity, uploadDocument } from '../../cast.ts';
 import { everyone, members } from '../callers.ts';
@@ -21,6 +25,11 @@ async function withdrawnApplication(scene) {
   const request = await application(scene);
   await scene.owner.call(setApplicationStatus, { ...request, body: { status: 'withdrawn' } });
   return request;
+}
+
+async function appliedTo({ admin, owner }) {
+  const { opportunity } = await applyTo(owner, await publishOpportunity(admin));
+  return { params: { id: opportunity.id } };
 }
 
 const movingTo = (status) => async (scene) => ({ ...(await application(scene)), body: { status } });
@@ -44,13 +53,23 @@ export const rows = [
     },
   },
   { endpoint: listMyApplications, gives: members(200) },
-  {
-    endpoint: listApplicants,
+  ...[listApplicants, exportApplicants, countApplicantsLeft].map((endpoint) => ({
+    endpoint,
     gives: members(404, { admin: 200 }),
-    async request({ admin, owner }) {
-      const { opportunity } = await applyTo(owner, await publishOpportunity(admin));
-      return { params: { id: opportunity.id } };
-    },
+    request: appliedTo,
+  })),
+  {
+    endpoint: answerApplicants,
+    gives: members(404, { admin: 200 }),
+    request: async (scene) => ({
+      ...(await appliedTo(scene)),
+      body: { to: 'left', status: 'declined', message: 'No.' },
+    }),
+  },
+  {
+    endpoint: setPrivateNote,
+    gives: members(404, { owner: 403, admin: 204 }),
+    request: async (scene) => ({ ...(await application(scene)), body: { text: 'Call back.' } }),
   },
   { endpoint: getApplication, gives: bothSides, request: application },
   {
