@@ -1,47 +1,66 @@
-import { type Application, listApplicants } from '@coulisses/contract/applications';
+import { answersAtOnce, countApplicantsLeft, exportApplicants, listApplicants } from '@coulisses/contract/applications';
 import { getOpportunity } from '@coulisses/contract/opportunities';
-import {
-  applicationStatuses,
-  type ApplicationStatus as StatusName,
-} from '@coulisses/contract/rules/application-status';
-import { mdiAccountGroupOutline } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiCheckboxMultipleOutline, mdiReplyAllOutline, mdiTableArrowDown } from '@mdi/js';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { itemsOf, usePages, useRead } from '@/platform/api/hooks';
-import { dotted, useFormat } from '@/platform/format';
+import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
-import { Avatar } from '@/ui/Avatar';
-import { Chip, ChipBar } from '@/ui/Chip';
+import { Button } from '@/ui/Button';
 import { Column, Hairline, Row } from '@/ui/layout';
+import { Menu } from '@/ui/Menu';
 import { PagedList } from '@/ui/PagedList';
-import { Screen } from '@/ui/Screen';
+import { HeaderButton, PinnedBar, Screen } from '@/ui/Screen';
 import { SplitView } from '@/ui/SplitView';
-import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { margin, useColors, useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/theme';
+import { useDownload } from '@/ui/use-download';
 import { words } from '@/ui/words';
+import { answerHref } from './AnswerScreen';
+import { ApplicantFilters, type Filters } from './ApplicantFilters';
+import { ApplicantRow, isDecidable } from './ApplicantRow';
 import { ApplicationDetail } from './ApplicationDetail';
-import { ApplicationStatus, forAdmin } from './ApplicationStatus';
+import { applicationPhrases } from './phrases';
 
 const phrases = {
+  ...applicationPhrases,
   title: { en: 'Applicants', fr: 'Candidatures' },
-  all: { en: 'All', fr: 'Toutes' },
   none: { en: 'No applicants here yet', fr: 'Aucune candidature ici pour l’instant' },
   find: { en: 'Search for people', fr: 'Chercher des profils' },
+  due: { en: '{count} to review, by {date}', fr: '{count} à étudier, d’ici le {date}' },
+  select: { en: 'Select several', fr: 'En sélectionner plusieurs' },
+  all: { en: 'Select all shown', fr: 'Sélectionner celles affichées' },
+  selected: { en: '{count} selected', fr: '{count, plural, one {# sélectionnée} other {# sélectionnées}}' },
+  export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
+  fileName: { en: 'applicants.csv', fr: 'candidatures.csv' },
 };
 
 export function ApplicantsScreen(): ReactNode {
   const t = useTranslate();
+  const format = useFormat();
   const wide = useIsWide();
   const params = useRouteId();
-  const [status, setStatus] = useState<StatusName>();
+  const [filters, setFilters] = useState<Filters>({});
   const [picked, setPicked] = useState<string>();
+  const [selection, setSelection] = useState<string[]>();
   const opportunity = useRead(getOpportunity, { params }).data;
-  const pages = usePages(listApplicants, { params, query: { status } });
-  const first = itemsOf(pages.data)[0]?.id;
+  const left = useRead(countApplicantsLeft, { params }).data;
+  const download = useDownload(exportApplicants);
+  const pages = usePages(listApplicants, { params, query: filters });
+  const loaded = itemsOf(pages.data);
   // Held once shown, so that a new applicant cannot slide under the admin's next click.
-  if (wide && !picked && first) setPicked(first);
+  if (wide && !picked && loaded[0]) setPicked(loaded[0].id);
+
+  function press(id: string): void {
+    if (!selection) setPicked(id);
+    else setSelection(selection.includes(id) ? selection.filter((other) => other !== id) : [...selection, id]);
+  }
+  function filter(next: Filters): void {
+    setFilters(next);
+    // No one is answered who is out of sight.
+    setSelection(selection && []);
+  }
 
   const list = (
     <PagedList
@@ -50,81 +69,89 @@ export function ApplicantsScreen(): ReactNode {
         <ApplicantRow
           application={application}
           current={wide && application.id === picked}
-          onPress={wide ? () => setPicked(application.id) : undefined}
+          checked={selection?.includes(application.id)}
+          onPress={wide || selection ? () => press(application.id) : undefined}
         />
       )}
       empty={{
         icon: mdiAccountGroupOutline,
         title: t(phrases.none),
-        action: { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
+        action: Object.values(filters).some(Boolean)
+          ? { label: t(words.clearFilters), onPress: () => filter({}) }
+          : { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
       }}
     />
   );
+  const anyLeft = Boolean(left?.toReview || left?.shortlisted);
+  const actions = selection ? (
+    <HeaderButton label={t(words.cancel)} onPress={() => setSelection(undefined)} />
+  ) : (
+    <Menu
+      title={t(phrases.title)}
+      items={[
+        { icon: mdiCheckboxMultipleOutline, label: t(phrases.select), onPress: () => setSelection([]) },
+        anyLeft && { icon: mdiReplyAllOutline, label: t(phrases.answerLeft), href: answerHref(params.id) },
+        { icon: mdiTableArrowDown, label: t(phrases.export), onPress: () => download.run(params, t(phrases.fileName)) },
+      ]}
+    />
+  );
   return (
-    <Screen wide title={t(phrases.title)}>
+    <Screen wide title={t(phrases.title)} actions={actions}>
       <Column gap={6}>
         <Column inset>
           <Text tone="muted">{opportunity?.title ?? ' '}</Text>
+          {opportunity?.replyBy && left?.toReview ? (
+            <Text kind="smallStrong">
+              {t(phrases.due, { count: left.toReview, date: format.date(opportunity.replyBy) })}
+            </Text>
+          ) : null}
         </Column>
-        <ChipBar>
-          {[undefined, ...applicationStatuses].map((value) => (
-            <Chip
-              key={value ?? 'all'}
-              label={t(value ? forAdmin[value].label : phrases.all)}
-              selected={value === status}
-              aria-pressed={value === status}
-              onPress={() => setStatus(value)}
-            />
-          ))}
-        </ChipBar>
+        <ApplicantFilters filters={filters} dated={Boolean(opportunity?.startsOn)} onChange={filter} />
         <Hairline inset={!wide} />
       </Column>
       {wide && picked ? <SplitView list={list} detail={<ApplicationDetail key={picked} id={picked} />} /> : list}
+      {selection && (
+        <SelectionBar
+          opportunityId={params.id}
+          selection={selection}
+          shown={loaded.filter(isDecidable).map(({ id }) => id)}
+          onChange={setSelection}
+        />
+      )}
     </Screen>
   );
 }
 
-interface RowProps {
-  application: Application;
-  current: boolean;
-  onPress?(): void;
+interface BarProps {
+  opportunityId: string;
+  selection: string[];
+  shown: string[];
+  onChange(selection: string[] | undefined): void;
 }
 
-function ApplicantRow({
-  application: { id, applicant, status, note, createdAt },
-  current,
-  onPress,
-}: RowProps): ReactNode {
+function SelectionBar({ opportunityId, selection, shown, onChange }: BarProps): ReactNode {
   const t = useTranslate();
-  const format = useFormat();
-  const { surface } = useColors();
+  const disabled = selection.length === 0;
+  function answer(status: 'shortlisted' | 'declined'): void {
+    onChange(undefined);
+    router.push(answerHref(opportunityId, status, selection));
+  }
   return (
-    <Tappable
-      href={`/applications/${id}`}
-      onPress={onPress}
-      style={[{ gap: 6, paddingVertical: 12, paddingHorizontal: margin }, current && { backgroundColor: surface }]}
-    >
-      <Row gap={12}>
-        <Avatar of={applicant} />
-        <Column fill>
-          <Row spread wrap>
-            <Text kind="strong">{applicant?.displayName ?? t(words.deletedUser)}</Text>
-            <ApplicationStatus admin status={status} />
-          </Row>
-          <Text kind="small" tone="muted">
-            {dotted(
-              applicant && format.trade(applicant.tradeId, applicant.tradeForm),
-              applicant?.city.name,
-              format.ago(createdAt),
-            )}
-          </Text>
-        </Column>
+    <PinnedBar>
+      <Row spread>
+        <Text kind="strong">{t(phrases.selected, { count: selection.length })}</Text>
+        <Button kind="text" label={t(phrases.all)} onPress={() => onChange(shown.slice(0, answersAtOnce))} />
       </Row>
-      {note !== '' && (
-        <Text kind="small" numberOfLines={2}>
-          {note.replace(/\s+/g, ' ')}
-        </Text>
-      )}
-    </Tappable>
+      <Row>
+        <Button fill label={t(phrases.decline)} disabled={disabled} onPress={() => answer('declined')} />
+        <Button
+          fill
+          kind="filled"
+          label={t(phrases.shortlist)}
+          disabled={disabled}
+          onPress={() => answer('shortlisted')}
+        />
+      </Row>
+    </PinnedBar>
   );
 }

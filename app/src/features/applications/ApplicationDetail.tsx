@@ -7,6 +7,7 @@ import {
 import { canMove } from '@coulisses/contract/rules/application-status';
 import { mdiFilePdfBox } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { hiringPhrases } from '@/features/hiring/phrases';
 import { MessageButton } from '@/features/messages/MessageButton';
 import { useRead } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
@@ -23,13 +24,17 @@ import { Body, Loaded } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
+import { isDecidable } from './ApplicantRow';
 import { ApplicationStatus } from './ApplicationStatus';
+import { PrivateNoteRow } from './PrivateNote';
 import { applicationPhrases } from './phrases';
 
 const phrases = {
   ...applicationPhrases,
-  shortlist: { en: 'Shortlist', fr: 'Présélectionner' },
-  decline: { en: 'Decline', fr: 'Refuser' },
+  answer: { en: 'The organisation’s answer', fr: 'Réponse de la structure' },
+  replyBy: { en: 'An answer is due by {date}', fr: 'Réponse attendue avant le {date}' },
+  seeOffer: { en: 'See the offer', fr: 'Voir la proposition' },
+  seeBooking: { en: 'See the booking', fr: 'Voir l’engagement' },
   declineQuestion: { en: 'Decline this application?', fr: 'Refuser cette candidature ?' },
   declineText: { en: '{name} is told at once.', fr: '{name} en aura connaissance aussitôt.' },
   withdraw: { en: 'Withdraw', fr: 'Retirer ma candidature' },
@@ -50,7 +55,8 @@ export function ApplicationDetail({ id }: { id: string }): ReactNode {
 function Detail({ application }: { application: Application }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
-  const { id, applicant, opportunity, status, createdAt, note, document } = application;
+  const { id, applicant, opportunity, status, createdAt, note, document, answer, overdue, offerId, privateNote } =
+    application;
   const own = applicant?.id === useMe().id;
   const download = useAction(createDocumentLink, ({ path }) => openDownload(serverOrigin + path));
   return (
@@ -70,8 +76,13 @@ function Detail({ application }: { application: Application }): ReactNode {
           <Text kind="small" tone="muted">
             {t(phrases.sentOn, { date: format.day(createdAt) })}
           </Text>
-          <ApplicationStatus status={status} admin={!own} />
+          <ApplicationStatus status={status} admin={!own} overdue={overdue} offerId={offerId} />
         </Row>
+        {own && status === 'sent' && !overdue && opportunity.status !== 'archived' && opportunity.replyBy && (
+          <Text kind="small" tone="muted">
+            {t(phrases.replyBy, { date: format.date(opportunity.replyBy) })}
+          </Text>
+        )}
         <Hairline />
       </Column>
       {note !== '' && <Text selectable>{note}</Text>}
@@ -83,8 +94,32 @@ function Detail({ application }: { application: Application }): ReactNode {
           onPress={() => download.run({ params: { id } })}
         />
       )}
-      <Decisions application={application} side={own ? 'applicant' : 'admin'} />
-      {!own && applicant && <MessageButton to={{ applicationId: id }} />}
+      {answer !== '' && (
+        <Column gap={4}>
+          <Text kind="smallStrong">{t(phrases.answer)}</Text>
+          <Text selectable>{answer}</Text>
+        </Column>
+      )}
+      {applicant && privateNote !== null && <PrivateNoteRow id={id} text={privateNote} />}
+      <Column gap={8}>
+        {offerId ? (
+          <Button
+            kind="filled"
+            label={t(status === 'hired' ? phrases.seeBooking : phrases.seeOffer)}
+            href={`/options/${offerId}`}
+          />
+        ) : (
+          <Decisions application={application} side={own ? 'applicant' : 'admin'} />
+        )}
+        {!own && isDecidable(application) && (
+          <Button
+            kind={status === 'shortlisted' ? 'filled' : 'outlined'}
+            label={t(hiringPhrases.makeOffer)}
+            href={`/applications/${id}/offer`}
+          />
+        )}
+        {!own && applicant && <MessageButton to={{ applicationId: id }} />}
+      </Column>
     </Body>
   );
 }

@@ -1,30 +1,53 @@
-import type { Phrase } from '@coulisses/contract/core/language';
-import type { ApplicationStatus as StatusName } from '@coulisses/contract/rules/application-status';
-import { mdiCheck, mdiClose, mdiInboxArrowDownOutline, mdiStar, mdiUndoVariant } from '@mdi/js';
+import {
+  type ApplicationStatus as StatusName,
+  statusLabels,
+  statusLabelsForAdmin,
+} from '@coulisses/contract/rules/application-status';
+import {
+  mdiCheck,
+  mdiCheckDecagram,
+  mdiClockAlertOutline,
+  mdiClose,
+  mdiEmailOutline,
+  mdiInboxArrowDownOutline,
+  mdiStar,
+  mdiUndoVariant,
+} from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
 import { Status } from '@/ui/Status';
 import type { Tone } from '@/ui/Text';
 
-interface Look {
-  label: Phrase;
-  icon: string;
-  tone: Tone;
+const looks: Record<StatusName, { icon: string; tone: Tone }> = {
+  sent: { icon: mdiCheck, tone: 'confirmed' },
+  shortlisted: { icon: mdiStar, tone: 'confirmed' },
+  declined: { icon: mdiClose, tone: 'muted' },
+  withdrawn: { icon: mdiUndoVariant, tone: 'muted' },
+  hired: { icon: mdiCheckDecagram, tone: 'confirmed' },
+};
+
+const phrases = {
+  offerMade: { en: 'Offer made', fr: 'Proposition envoyée' },
+  offerReceived: { en: 'Offer received', fr: 'Proposition reçue' },
+  overdue: { en: 'No answer in time', fr: 'Restée sans réponse' },
+};
+
+interface Props {
+  status: StatusName;
+  admin?: boolean;
+  overdue?: boolean;
+  offerId?: string | null;
 }
 
-const forApplicant: Record<StatusName, Look> = {
-  sent: { label: { en: 'Applied', fr: 'Candidature envoyée' }, icon: mdiCheck, tone: 'confirmed' },
-  shortlisted: { label: { en: 'Shortlisted', fr: 'Présélectionnée' }, icon: mdiStar, tone: 'confirmed' },
-  declined: { label: { en: 'Declined', fr: 'Non retenue' }, icon: mdiClose, tone: 'muted' },
-  withdrawn: { label: { en: 'Withdrawn', fr: 'Retirée' }, icon: mdiUndoVariant, tone: 'muted' },
-};
-
-export const forAdmin: Record<StatusName, Look> = {
-  ...forApplicant,
-  sent: { label: { en: 'To review', fr: 'À étudier' }, icon: mdiInboxArrowDownOutline, tone: 'accent' },
-};
-
-export function ApplicationStatus({ status, admin }: { status: StatusName; admin?: boolean }): ReactNode {
-  const { label, ...look } = (admin ? forAdmin : forApplicant)[status];
-  return <Status {...look} label={useTranslate()(label)} />;
+export function ApplicationStatus({ status, admin, overdue, offerId }: Props): ReactNode {
+  const t = useTranslate();
+  if (status === 'shortlisted' && offerId) {
+    const label = t(admin ? phrases.offerMade : phrases.offerReceived);
+    return <Status icon={mdiEmailOutline} tone={admin ? 'confirmed' : 'accent'} label={label} />;
+  }
+  if (admin && status === 'sent') {
+    return <Status icon={mdiInboxArrowDownOutline} tone="accent" label={t(statusLabelsForAdmin.sent)} />;
+  }
+  if (overdue) return <Status icon={mdiClockAlertOutline} tone="muted" label={t(phrases.overdue)} />;
+  return <Status {...looks[status]} label={t(statusLabels[status])} />;
 }

@@ -36,7 +36,7 @@ export function MyApplicationsScreen(): ReactNode {
 }
 
 function ApplicationRow({
-  application: { id, opportunity, status, createdAt },
+  application: { id, opportunity, status, createdAt, answer, overdue, offerId },
 }: {
   application: Application;
 }): ReactNode {
@@ -46,11 +46,16 @@ function ApplicationRow({
     <Tappable href={`/applications/${id}`} style={{ gap: 2, paddingVertical: 14, paddingHorizontal: margin }}>
       <Text kind="name">{opportunity.title}</Text>
       <Text tone="muted">{dotted(opportunity.organisation?.name, opportunity.city.name)}</Text>
+      {answer !== '' && (
+        <Text kind="small" numberOfLines={2}>
+          {answer}
+        </Text>
+      )}
       <Row spread wrap style={{ marginTop: 4 }}>
         <Text kind="small" tone="muted">
           {dotted(sentOn, opportunity.status === 'archived' && t(phrases.removed))}
         </Text>
-        <ApplicationStatus status={status} />
+        <ApplicationStatus status={status} overdue={overdue} offerId={offerId} />
       </Row>
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import { deleteOpportunity, type Opportunity, setOpportunityStatus } from '@coulisses/contract/opportunities';
 import { mdiLockOpenVariantOutline, mdiLockOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { offerToAnswer } from '@/features/applications/offer-to-answer';
 import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
@@ -26,7 +27,9 @@ export function AdminMenu({
   opportunity: Opportunity;
 }): ReactNode {
   const t = useTranslate();
-  const setStatus = useAction(setOpportunityStatus);
+  const setStatus = useAction(setOpportunityStatus, (saved) => {
+    if (saved.status === 'closed') void offerToAnswer(id, t);
+  });
   const remove = useAction(deleteOpportunity, goBack);
   const params = { id };
   const question = {

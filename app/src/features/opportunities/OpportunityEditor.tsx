@@ -10,6 +10,7 @@ import { defaultReplyBy } from '@coulisses/contract/rules/reply-by';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { offerToAnswer } from '@/features/applications/offer-to-answer';
 import { offerPush } from '@/features/notifications/push-permission';
 import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
@@ -94,6 +95,7 @@ function Editor({
 }: {
   opportunity: Opportunity;
 }): ReactNode {
+  const t = useTranslate();
   const ifAmount = { currency: localCurrency(useMe().profile.countryCode), unit: 'day' as const };
   const form = useForm(replaceOpportunity, {
     params: { id },
@@ -106,7 +108,10 @@ function Editor({
       replyBy: content.deadline && replyBy === defaultReplyBy(content.deadline) ? null : replyBy,
       status: status === 'archived' ? 'closed' : status,
     },
-    onSaved: goBack,
+    onSaved(saved) {
+      goBack();
+      if (status === 'open' && saved.status === 'closed') void offerToAnswer(id, t);
+    },
   });
   const lead = <ProjectField onlyRun form={form} name="projectId" linked={project} />;
   return (

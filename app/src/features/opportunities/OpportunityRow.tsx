@@ -1,6 +1,7 @@
 import type { OpportunityCard } from '@coulisses/contract/opportunities';
 import { mdiOpenInNew } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { AnswerRate } from '@/features/applications/AnswerRate';
 import { ApplicationStatus } from '@/features/applications/ApplicationStatus';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -19,12 +20,13 @@ interface Props {
 }
 
 export function OpportunityRow({ opportunity, aside, inset }: Props): ReactNode {
-  const { id, myApplication } = opportunity;
+  const { id, myApplication, answerRate } = opportunity;
+  const rate = answerRate === null ? undefined : <AnswerRate percent={answerRate} />;
   return (
     <Tappable href={`/opportunities/${id}`} style={{ paddingVertical: 14, paddingHorizontal: inset ? margin : 0 }}>
       <ListingSummary
         listing={opportunity}
-        aside={aside ?? (myApplication && <ApplicationStatus status={myApplication.status} />)}
+        aside={aside ?? (myApplication ? <ApplicationStatus status={myApplication.status} /> : rate)}
       />
     </Tappable>
   );

@@ -12,6 +12,7 @@ import {
   mdiWeb,
 } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { AnswerRate } from '@/features/applications/AnswerRate';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
 import { useRead } from '@/platform/api/hooks';
@@ -74,7 +75,7 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   const { title, status, organisation, project, tradeId, city, deadline, description, requirements } = opportunity;
-  const { source, replyBy, publicUrl } = opportunity;
+  const { source, replyBy, answerRate, publicUrl } = opportunity;
   const { kind, pay, dates, fee, standing } = useWording(opportunity);
   return (
     <Body>
@@ -86,6 +87,7 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
         ) : (
           <OrganisationRow organisation={organisation} />
         )}
+        <AnswerRate percent={answerRate} />
       </Column>
       <Column gap={12}>
         {tradeId !== null && <Fact icon={mdiToolboxOutline} text={format.trade(tradeId)} />}

@@ -43,7 +43,7 @@ interface Wording {
 }
 
 /** What a row shows of an opportunity, or of one that is about to be imported. */
-export type Listing = Omit<OpportunityCard, 'id' | 'replyBy' | 'myApplication'>;
+export type Listing = Omit<OpportunityCard, 'id' | 'replyBy' | 'answerRate' | 'myApplication'>;
 
 /** Who offers it, as far as that is known. */
 export function employerOf({ organisation, source }: Pick<Listing, 'organisation' | 'source'>): string {

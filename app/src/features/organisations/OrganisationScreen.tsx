@@ -2,6 +2,7 @@ import { fieldLabels } from '@coulisses/contract/fields';
 import { getOrganisation, type Organisation } from '@coulisses/contract/organisations';
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
+import { AnswerRate } from '@/features/applications/AnswerRate';
 import { OrganisationEvents } from '@/features/events/sections';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
@@ -38,7 +39,7 @@ export function OrganisationScreen(): ReactNode {
 
 function OrganisationPage({ organisation }: { organisation: Organisation }): ReactNode {
   const t = useTranslate();
-  const { id, name, type, city, description, fields, viewerRole } = organisation;
+  const { id, name, type, city, description, fields, answerRate, viewerRole } = organisation;
   const admin = viewerRole === 'admin';
   return (
     <Body>
@@ -52,6 +53,7 @@ function OrganisationPage({ organisation }: { organisation: Organisation }): Rea
         </Masthead>
         {description !== '' && <Text tone="muted">{description}</Text>}
         <Tags labels={fields.map((field) => t(fieldLabels[field]))} />
+        <AnswerRate percent={answerRate} />
         {!admin && (
           <Row>
             <FollowButton fill id={id} />

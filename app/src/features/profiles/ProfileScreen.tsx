@@ -1,9 +1,11 @@
 import { getProfile, type Profile } from '@coulisses/contract/profiles';
 import { mdiCogOutline, mdiTicketOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { AvailabilitySection } from '@/features/availability/AvailabilitySection';
 import { eventPhrases } from '@/features/events/wording';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
+import { AgendaButton } from '@/features/hiring/AgendaScreen';
 import { MessageButton } from '@/features/messages/MessageButton';
 import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
@@ -33,6 +35,7 @@ export function OwnProfileScreen(): ReactNode {
       header="tab"
       actions={
         <>
+          <AgendaButton />
           <RequestsButton />
           <IconButton icon={mdiCogOutline} label={t(words.settings)} href="/settings" />
         </>
@@ -81,6 +84,7 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
       {own && <Bio {...section} />}
       <Works {...section} />
       <ProfileCredits userId={profile.id} own={own} />
+      <AvailabilitySection userId={profile.id} own={own} />
       <OwnedProjects ownerId={profile.id} runs={own} />
       <WorkedWith userId={profile.id} />
       <Career {...section} kind="work" />

@@ -1,0 +1,1 @@
+export { PrivateNoteScreen as default } from '@/features/applications/PrivateNote';

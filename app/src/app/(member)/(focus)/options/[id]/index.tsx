@@ -1,0 +1,1 @@
+export { OptionScreen as default } from '@/features/hiring/OptionScreen';

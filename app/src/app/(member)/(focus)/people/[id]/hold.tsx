@@ -1,0 +1,1 @@
+export { HoldScreen as default } from '@/features/hiring/HoldScreen';
