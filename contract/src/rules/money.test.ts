@@ -53,3 +53,8 @@ test('no amount loses a cent when shown', () =>
 test('cents are shown only when there are some', () => {
   expect([formatMoney(22_000, 'EUR', 'en'), formatMoney(1250, 'EUR', 'fr')]).toEqual(['€220', '12,50\u00a0€']);
 });
+
+test('in French a pound is a pound, and the two dollars are told apart', () => {
+  const written = ['GBP', 'CAD', 'USD'].map((currency) => formatMoney(700, currency, 'fr'));
+  expect(written).toEqual(['7\u00a0£', '7\u00a0$CA', '7\u00a0$US']);
+});

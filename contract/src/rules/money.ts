@@ -19,10 +19,12 @@ export function parseAmount(typed: string): number {
 
 export function formatMoney(minorUnits: number, currency: Currency, language: Language): string {
   const digits = minorUnits % 100 === 0 ? 0 : 2;
-  return new Intl.NumberFormat(locales[language], {
+  const written = new Intl.NumberFormat(locales[language], {
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   }).format(minorUnits / 100);
+  // French marks a pound's country as it does a dollar's, and we know only one pound.
+  return written.replace('£GB', '£');
 }
