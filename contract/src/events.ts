@@ -59,6 +59,8 @@ export const eventCard = eventDate.extend({
   url: z.string(),
   /** How many of the run's dates are still to come. */
   upcomingDates: z.number(),
+  /** By a moderator. Only its admins, its door and its ticket holders still see it, and nothing is on sale. */
+  removed: z.boolean(),
   createdAt: instant,
 });
 export type EventCard = z.infer<typeof eventCard>;
@@ -202,6 +204,10 @@ export const eventHasOrders = problem(409, 'event_has_orders', {
 export const eventCancelled = problem(409, 'event_cancelled', {
   en: 'This date is cancelled.',
   fr: 'Cette date est annulée.',
+});
+export const eventRemoved = problem(409, 'event_removed', {
+  en: 'A moderator has removed this event, and nothing is on sale. Its tickets stay valid unless the date is cancelled.',
+  fr: 'La modération a retiré cet événement, et la vente est arrêtée. Ses billets restent valables tant que la date n’est pas annulée.',
 });
 export const eventOver = problem(409, 'event_over', { en: 'This date is over.', fr: 'Cette date est passée.' });
 export const cardsUnavailable = problem(409, 'cards_unavailable', {

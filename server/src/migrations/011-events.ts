@@ -3,6 +3,7 @@ import { integer, optional, primaryId, reference, type Schema, text } from '../p
 export function events(schema: Schema): void {
   runsAndDates(schema);
   orders(schema);
+  archivedOrders(schema);
   door(schema);
 }
 
@@ -130,10 +131,36 @@ function orders(schema: Schema): void {
   );
 }
 
+function archivedOrders(schema: Schema): void {
+  schema.table(
+    'archivedOrders',
+    {
+      id: primaryId,
+      orgId: text,
+      seller: text,
+      title: text,
+      startsAt: integer,
+      name: text,
+      email: text,
+      lines: text,
+      firstSerial: optional(integer),
+      places: integer,
+      currency: text,
+      paidByCard: integer,
+      refunded: integer,
+      takenAtDoor: integer,
+      chargeIds: optional(text),
+      disowned: integer,
+      createdAt: integer,
+    },
+    { indexes: [['orgId'], ['email'], ['startsAt']] },
+  );
+}
+
 function door(schema: Schema): void {
   schema.table(
     'admissions',
-    { ticketId: reference('tickets'), scanId: text, outcome: text, at: integer },
+    { ticketId: reference('tickets', 'cascade'), scanId: text, outcome: text, at: integer },
     { primaryKey: ['ticketId', 'scanId'] },
   );
   schema.raw(`create unique index "admissions_once" on "admissions" ("ticketId") where "outcome" = 'admitted'`);

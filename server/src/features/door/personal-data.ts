@@ -2,7 +2,7 @@ import type { PersonalData } from '../../platform/feature.ts';
 import { lockEventsOf } from '../events/access.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 
-/** An admission does not record who scanned it. */
+/** An admission does not record who scanned it, and goes with its ticket. */
 export const doorData: PersonalData = {
   async erase({ db }, userId) {
     await db.deleteFrom('doorKeepers').where('userId', '=', userId).execute();
@@ -11,11 +11,8 @@ export const doorData: PersonalData = {
   export: ({ db }, userId) => db.selectFrom('doorKeepers').select('eventId').where('userId', '=', userId).execute(),
 
   async eraseOrganisation(tx, orgId) {
-    const { db } = tx;
     const { eventIds } = await lockEventsOf(tx, orgId);
-    const tickets = db.selectFrom('tickets').select('id').where('eventId', 'in', eventIds);
-    await db.deleteFrom('admissions').where('ticketId', 'in', tickets).execute();
-    await db.deleteFrom('doorKeepers').where('eventId', 'in', eventIds).execute();
+    await tx.db.deleteFrom('doorKeepers').where('eventId', 'in', eventIds).execute();
     await dropNotificationsAbout(tx, eventIds);
   },
 };

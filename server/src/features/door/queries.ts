@@ -4,7 +4,7 @@ import { findByName } from '@coulisses/contract/rules/door';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
-import { doorStaysOpenMs, standingDate, standingRun } from '../events/access.ts';
+import { doorStaysOpenMs } from '../events/access.ts';
 import { cardsByDate } from '../events/cards.ts';
 import { loadCard } from '../events/queries.ts';
 import type { EventWithRun } from '../events/tables.ts';
@@ -63,12 +63,9 @@ export async function doorsOf(read: Reading, origin: string, userId: string): Pr
   const dates = await read.db
     .selectFrom('doorKeepers')
     .innerJoin('events', 'events.id', 'doorKeepers.eventId')
-    .innerJoin('runs', 'runs.id', 'events.runId')
     .select('events.id')
     .where('userId', '=', userId)
     .where('endsAt', '>', read.now - doorStaysOpenMs)
-    .where(standingDate)
-    .where(standingRun)
     .orderBy('startsAt')
     .limit(maxDoorsListed)
     .execute();

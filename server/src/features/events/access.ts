@@ -1,4 +1,5 @@
 import { notAllowed, notFound } from '@coulisses/contract/core/problem';
+import { eventRemoved } from '@coulisses/contract/events';
 import { day } from '../../platform/clock.ts';
 import type { Db, Reading, Transaction } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
@@ -39,7 +40,16 @@ export async function lockVisibleEvent(tx: Transaction, id: string): Promise<Eve
   return withRun(tx, await lockVisibleDate(tx, { id }), visibleRun);
 }
 
-/** The date of an order, which a removal does not take from its buyer. */
+export async function isRemoved(read: Reading, { id, runId }: Pick<EventRow, 'id' | 'runId'>): Promise<boolean> {
+  return (await visibleDate(read, { id })).length === 0 || (await visibleRun(read, { id: runId })).length === 0;
+}
+
+/** For what would promote a removed event or sell it, as opposed to honouring or undoing its sales. */
+export async function checkNotRemoved(read: Reading, event: EventRow): Promise<void> {
+  if (await isRemoved(read, event)) throw new Refusal(eventRemoved);
+}
+
+/** A removal takes a date neither from its buyers nor from those who answer to them. */
 export async function bookedEvent(read: Reading, id: string): Promise<EventWithRun> {
   return withRun(read, await anyDate(read, { id }), anyRun);
 }
@@ -48,17 +58,42 @@ export async function lockBookedEvent(tx: Transaction, id: string): Promise<Even
   return withRun(tx, await lockAnyDate(tx, { id }), anyRun);
 }
 
+/** For its page in the app. */
+export async function reachableEvent(read: Reading, viewer: Viewer, id: string): Promise<EventWithRun> {
+  const event = await bookedEvent(read, id);
+  if ((await isRemoved(read, event)) && !(await isStaff(read, viewer, event)) && !(await hasBooked(read, viewer, id))) {
+    throw new Refusal(notFound);
+  }
+  return event;
+}
+
+async function hasBooked({ db }: Reading, viewer: Viewer, eventId: string): Promise<boolean> {
+  const order = await db
+    .selectFrom('orders')
+    .innerJoin('accounts', 'accounts.email', 'orders.email')
+    .select('orders.id')
+    .where('accounts.id', '=', viewer.id)
+    .where('eventId', '=', eventId)
+    .where('status', 'in', ['confirmed', 'cancelled'])
+    .where('disowned', '=', 0)
+    .executeTakeFirst();
+  return order !== undefined;
+}
+
+async function checkAdmin(read: Reading, viewer: Viewer, event: EventWithRun): Promise<EventWithRun> {
+  if (await isAdmin(read, viewer, event.run.orgId)) return event;
+  throw new Refusal((await isRemoved(read, event)) ? notFound : notAllowed);
+}
+
 /** For reading what only its admins may see. */
 export async function managedEvent(read: Reading, viewer: Viewer, id: string): Promise<EventWithRun> {
-  const event = await visibleEvent(read, id);
+  const event = await bookedEvent(read, id);
   if (!(await isAdmin(read, viewer, event.run.orgId))) throw new Refusal(notFound);
   return event;
 }
 
 export async function lockManagedEvent(tx: Transaction, viewer: Viewer, id: string): Promise<EventWithRun> {
-  const event = await lockVisibleEvent(tx, id);
-  if (!(await isAdmin(tx, viewer, event.run.orgId))) throw new Refusal(notAllowed);
-  return event;
+  return checkAdmin(tx, viewer, await lockBookedEvent(tx, id));
 }
 
 /** Long enough after the end for a door that was offline to report. */
@@ -71,6 +106,10 @@ export async function keepsDoor({ db, now }: Reading, viewer: Viewer, event: Eve
   return (await keeper.where('userId', '=', viewer.id).executeTakeFirst()) !== undefined;
 }
 
+export async function isStaff(read: Reading, viewer: Viewer, event: EventWithRun): Promise<boolean> {
+  return (await isAdmin(read, viewer, event.run.orgId)) || keepsDoor(read, viewer, event);
+}
+
 export interface LockedRun {
   run: RunRow;
   /** The date that the request named. */
@@ -80,8 +119,7 @@ export interface LockedRun {
 
 /** For changing what the dates share, or which dates there are. */
 export async function lockManagedRun(tx: Transaction, viewer: Viewer, eventId: string): Promise<LockedRun> {
-  const { run: seen } = await visibleEvent(tx, eventId);
-  if (!(await isAdmin(tx, viewer, seen.orgId))) throw new Refusal(notAllowed);
+  const { run: seen } = await checkAdmin(tx, viewer, await bookedEvent(tx, eventId));
   const run = found(
     await tx.db.selectFrom('runs').selectAll().where('id', '=', seen.id).forUpdate().executeTakeFirst(),
   );

@@ -1,5 +1,6 @@
 import type { EventCard, EventDate } from '@coulisses/contract/events';
 import { priceRange } from '@coulisses/contract/rules/ticket-price';
+import type { SqlBool } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
@@ -28,34 +29,33 @@ const cardColumns = [
   'outsidePrice',
   'createdAt',
 ] as const;
-type CardRun = Pick<RunRow, (typeof cardColumns)[number]>;
+type Standing = { standing: SqlBool };
+type CardRun = Pick<RunRow, (typeof cardColumns)[number]> & Standing;
+type CardDate = EventRow & Standing;
+
+const cardRuns = ({ db }: Reading) => db.selectFrom('runs').select(cardColumns).select(standingRun.as('standing'));
 
 /** One card for each run, by the run's id. Ids of other things, and runs with every date cancelled, are left out. */
 export async function cardsByRun(read: Reading, origin: string, runIds: string[]): Promise<Map<string, EventCard>> {
-  const runs = await read.db
-    .selectFrom('runs')
-    .select(cardColumns)
-    .where('id', 'in', runIds)
-    .where(standingRun)
-    .execute();
+  const runs = await cardRuns(read).where('id', 'in', runIds).where(standingRun).execute();
   const cards = await shapeCards(read, origin, runs, (dates) => leadingDate(dates, read.now));
   return new Map(cards.map((card) => [card.runId, card]));
 }
 
 /** One card for each of these dates, by the date's id. The caller has checked that they may be shown. */
 export async function cardsByDate(read: Reading, origin: string, ids: string[]): Promise<Map<string, EventCard>> {
-  const { db } = read;
-  const runIds = db.selectFrom('events').select('runId').where('id', 'in', ids);
-  const runs = await db.selectFrom('runs').select(cardColumns).where('id', 'in', runIds).execute();
+  const runIds = read.db.selectFrom('events').select('runId').where('id', 'in', ids);
+  const runs = await cardRuns(read).where('id', 'in', runIds).execute();
   const cards = await shapeCards(read, origin, runs, (dates) => dates.filter(({ id }) => ids.includes(id)), ids);
   return new Map(cards.map((card) => [card.id, card]));
 }
 
 /** In order. A removed date is left out, unless it is among `kept`. */
-export function datesOf({ db }: Reading, runIds: string[], kept: string[] = []): Promise<EventRow[]> {
+export function datesOf({ db }: Reading, runIds: string[], kept: string[] = []): Promise<CardDate[]> {
   return db
     .selectFrom('events')
     .selectAll()
+    .select(standingDate.as('standing'))
     .where('runId', 'in', runIds)
     .where((eb) => eb.or([standingDate, eb('id', 'in', kept)]))
     .orderBy('startsAt')
@@ -64,7 +64,7 @@ export function datesOf({ db }: Reading, runIds: string[], kept: string[] = []):
 }
 
 /** The next date with places; or else the next, one under way, or the last. */
-function leadingDate(dates: EventRow[], now: number): EventRow[] {
+function leadingDate(dates: CardDate[], now: number): CardDate[] {
   const standing = dates.filter(({ cancelledAt }) => cancelledAt === null);
   const upcoming = standing.filter(({ startsAt }) => startsAt > now);
   const date = upcoming.find((candidate) => hasRoomFor(candidate, 1)) ?? upcoming[0] ?? standing.at(-1);
@@ -75,7 +75,7 @@ async function shapeCards(
   read: Reading,
   origin: string,
   runs: CardRun[],
-  choose: (dates: EventRow[]) => EventRow[],
+  choose: (dates: CardDate[]) => CardDate[],
   kept: string[] = [],
 ): Promise<EventCard[]> {
   if (runs.length === 0) return [];
@@ -91,7 +91,7 @@ async function shapeCards(
     ),
   ]);
   const datesByRun = Map.groupBy(dates, ({ runId }) => runId);
-  return runs.flatMap(({ orgId, cityId, ticketTypes, outsidePrice, ...run }) => {
+  return runs.flatMap(({ orgId, cityId, ticketTypes, outsidePrice, standing, ...run }) => {
     const organisation = organisations.get(orgId);
     if (!organisation) return [];
     const own = datesByRun.get(run.id) ?? [];
@@ -105,6 +105,7 @@ async function shapeCards(
       priceLabel: outsidePrice ?? priceRange(fromJson(ticketTypes), read.language),
       url: origin + eventPath(date.id),
       upcomingDates: own.filter((other) => statusOf(other, read.now) === 'upcoming').length,
+      removed: !(standing && date.standing),
       createdAt: toInstant(run.createdAt),
     }));
   });

@@ -14,11 +14,14 @@ import { byStart } from './by-start.ts';
 import { cardsByDate, cardsByRun, datesOf, shapeDate } from './cards.ts';
 import type { EventWithRun } from './tables.ts';
 
-const standingEvents = ({ db }: Reading) =>
-  db.selectFrom('events').innerJoin('runs', 'runs.id', 'events.runId').where(standingDate).where(standingRun);
+const allEvents = ({ db }: Reading) => db.selectFrom('events').innerJoin('runs', 'runs.id', 'events.runId');
 
 const stillOn = (read: Reading) =>
-  standingEvents(read).where('events.endsAt', '>', read.now).where('events.cancelledAt', 'is', null);
+  allEvents(read)
+    .where(standingDate)
+    .where(standingRun)
+    .where('events.endsAt', '>', read.now)
+    .where('events.cancelledAt', 'is', null);
 
 /** Each run once, in the order of its first date that is not over. */
 export async function whatsOn(
@@ -57,7 +60,7 @@ export async function managedEvents(
   orgId: string,
   { when, cursor }: Query<typeof listManagedEvents>,
 ): Promise<Page<ManagedEvent>> {
-  const dates = standingEvents(read)
+  const dates = allEvents(read)
     .select(['events.id', 'sold', 'held'])
     .where('orgId', '=', orgId)
     .where('endsAt', when === 'past' ? '<=' : '>', read.now);
@@ -86,18 +89,19 @@ export async function loadEvent(
   const { id, run } = event;
   const [card, dates, images, projects, viewerIsAdmin, isDoorKeeper] = await Promise.all([
     loadCard(read, origin, id),
-    datesOf(read, [run.id]),
+    datesOf(read, [run.id], [id]),
     attachmentsByHolder(read, run.imageId ? [run.id] : []),
     projectsById(read, viewer, run.projectId ? [run.projectId] : []),
     viewer ? isAdmin(read, viewer, run.orgId) : false,
     viewer ? keepsDoor(read, viewer, event) : false,
   ]);
+  const bookingUrl = run.boxOffice === 'website' ? `${card.url}/book` : run.outsideUrl;
   return {
     ...card,
     description: run.description,
     image: images.get(run.id)?.[0] ?? null,
     project: projects.get(run.projectId ?? '') ?? null,
-    bookingUrl: run.boxOffice === 'website' ? `${card.url}/book` : run.outsideUrl,
+    bookingUrl: card.removed ? null : bookingUrl,
     calendarUrl: `${card.url}/calendar.ics`,
     ticketTypes: fromJson(run.ticketTypes),
     dates: dates.map((date) => shapeDate(date, run, read.now)),

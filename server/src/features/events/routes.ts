@@ -1,4 +1,5 @@
 import { fillPath } from '@coulisses/contract/core/endpoint';
+import { notFound } from '@coulisses/contract/core/problem';
 import {
   createEvent,
   type EventDetail,
@@ -11,8 +12,16 @@ import {
   setPlacesRemaining,
 } from '@coulisses/contract/events';
 import { type Call, type Route, route } from '../../platform/http/route.ts';
-import { managedOrganisation, representedOrganisation } from '../organisations/access.ts';
-import { lockManagedEvent, lockManagedRun, lockVisibleEvent, managedEvent, visibleEvent } from './access.ts';
+import { Refusal } from '../../platform/refusal.ts';
+import { isAdmin, representedOrganisation } from '../organisations/access.ts';
+import {
+  lockManagedEvent,
+  lockManagedRun,
+  lockVisibleEvent,
+  managedEvent,
+  reachableEvent,
+  visibleEvent,
+} from './access.ts';
 import { checkSignature, correctPlaces, recordReport, reportKeyOf, retireReportKey } from './outside-sales.ts';
 import { loadEvent, managedEvents, whatsOn } from './queries.ts';
 import { addRun } from './save-run.ts';
@@ -21,7 +30,7 @@ import { checkCanCharge } from './sellers.ts';
 type Showing = Pick<Call<typeof getEvent>, 'read' | 'viewer' | 'services'>;
 
 export async function showEvent({ read, viewer, services }: Showing, id: string): Promise<EventDetail> {
-  return loadEvent(read, services.config.publicUrl, viewer, await visibleEvent(read, id));
+  return loadEvent(read, services.config.publicUrl, viewer, await reachableEvent(read, viewer, id));
 }
 
 async function showReportKey(
@@ -37,8 +46,9 @@ export const routes: Route[] = [
   route(listEvents, ({ query, read, services }) => whatsOn(read, services.config.publicUrl, query)),
 
   route(listManagedEvents, async ({ params, query, viewer, read, services }) => {
-    const organisation = await managedOrganisation(read, viewer, params.id);
-    return managedEvents(read, services.config.publicUrl, organisation.id, query);
+    // Even of an organisation that a moderator has removed.
+    if (!(await isAdmin(read, viewer, params.id))) throw new Refusal(notFound);
+    return managedEvents(read, services.config.publicUrl, params.id, query);
   }),
 
   route(getEvent, (call) => showEvent(call, call.params.id)),

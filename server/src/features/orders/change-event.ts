@@ -6,7 +6,7 @@ import type { Viewer } from '../../platform/http/route.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
-import { type LockedRun, lockBookedEvent } from '../events/access.ts';
+import { checkNotRemoved, type LockedRun, lockBookedEvent } from '../events/access.ts';
 import { statusOf } from '../events/places.ts';
 import { cancelDate, removeDate, rewriteRun } from '../events/save-run.ts';
 import { checkCanCharge } from '../events/sellers.ts';
@@ -39,6 +39,7 @@ export async function reviseEvent(
   locked: LockedRun,
   input: EventInput,
 ): Promise<void> {
+  await checkNotRemoved(tx, locked.event);
   const types = fromJson(locked.run.ticketTypes);
   const sellsAsBefore = input.ticketed && input.ticketTypes[0]?.currency === types[0]?.currency;
   if (!sellsAsBefore && (await areBooked(tx, locked.dates))) throw new Refusal(salesUnderWay, { field: 'ticketTypes' });

@@ -14,11 +14,23 @@ import { createOrder, futureSales, listMyOrders, openRefunds, refundOrder } from
 import { deleteOrganisation } from '@coulisses/contract/organisations';
 import { describe, expect } from 'vitest';
 import { refusal, times } from '../../../test/answers.ts';
-import { daysLater, eventInput, freeEntry, fullPrice, soldOutside } from '../../../test/events.ts';
-import { buy, buyer, hold, invite, orderRequest, payAt, reserve, startPayment, visit } from '../../../test/orders.ts';
+import { atTheDoor, daysLater, eventInput, freeEntry, fullPrice, soldOutside } from '../../../test/events.ts';
+import {
+  buy,
+  buyer,
+  hold,
+  invite,
+  orderRequest,
+  payAt,
+  reserve,
+  startPayment,
+  submit,
+  visit,
+} from '../../../test/orders.ts';
 import { boxOffice, headingsTo, minutes, refundsMade, textOf, wait } from '../../../test/selling.ts';
 import { attachmentOf } from '../../../test/tickets.ts';
 import { test } from '../../../test/world.ts';
+import { moveOrders } from './move-orders.ts';
 
 const tomorrow = { startsAt: '2027-01-16T20:00', endsAt: '2027-01-16T22:00' };
 
@@ -210,9 +222,18 @@ describe('deleting an organisation', () => {
     expect((await admin.send(getEvent, { params })).status).toBe(404);
   });
 
-  test('takes its past events and their guest lists with it', async ({ world }) => {
-    const { admin, params, seen, dissolve } = await sold(world, tomorrow);
-    await admin.call(scanTicket, { params, body: { id: 'scan', code: (await seen()).tickets[0].code } });
+  test('takes its past events and their guest lists with it, and keeps its paid orders for the accounts', async ({
+    world,
+  }) => {
+    const { admin, event, params, order, dissolve } = await sold(world, {
+      ...tomorrow,
+      ticketTypes: [fullPrice, atTheDoor],
+    });
+    await admin.call(refundOrder, { params: { id: (await buy(world, event)).id } });
+    const cameIn = await order(await reserve(world, event, { type: 1, quantity: 2 }));
+    await admin.call(scanTicket, { params, body: { id: 'scan', code: cameIn.tickets[0].code } });
+    await reserve(world, event, { type: 1 });
+    await invite(admin, event);
     world.travel('2027-01-17T10:00:00Z');
     expect((await dissolve()).status).toBe(204);
 
@@ -220,6 +241,25 @@ describe('deleting an organisation', () => {
     for (const table of ['runs', 'events', 'orders', 'tickets', 'payments', 'admissions', 'sellers']) {
       expect(await db.selectFrom(table).selectAll().execute(), table).toEqual([]);
     }
+    const archive = db.selectFrom('archivedOrders').selectAll().orderBy('firstSerial');
+    expect(await archive.execute()).toMatchObject([
+      {
+        ...buyer,
+        seller: event.organisation.name,
+        title: event.title,
+        firstSerial: 1,
+        places: 2,
+        paidByCard: 3600,
+        refunded: 0,
+      },
+      { ...buyer, firstSerial: 3, paidByCard: 1800, refunded: 1800, chargeIds: expect.any(String) },
+      { name: '', email: '', firstSerial: 4, paidByCard: 0, takenAtDoor: 1000 },
+    ]);
+
+    await wait(world, '2037-12-31T23:00:00Z');
+    expect(await archive.execute()).toHaveLength(3);
+    await wait(world, '2038-02-01T00:00:00Z');
+    expect(await archive.execute()).toEqual([]);
   });
 });
 
@@ -244,4 +284,16 @@ test('a member sees the tickets booked with their address, until they delete the
   expect(await sales()).toMatchObject({ sold: 3, held: 0 });
   await world.runJobs();
   expect((await (await world.member({ email: buyer.email })).call(listMyOrders)).items).toEqual([]);
+});
+
+test('orders and places in line follow an account to its new address', async ({ world }) => {
+  const { event, guests, sales } = await sold(world, { capacity: 2 });
+  const moved = await world.member({ email: 'moved@example.test' });
+  for (const { email } of [buyer, moved]) await submit(world, `${event.url}/waiting-list`, { email });
+
+  await world.services.database.write((tx) => moveOrders(tx, buyer.email, moved.email));
+
+  expect((await moved.call(listMyOrders)).items).toMatchObject([{ places: 2 }]);
+  expect((await (await world.member(buyer)).call(listMyOrders)).items).toEqual([]);
+  expect([(await guests('moved')).length, (await sales()).waiting]).toEqual([1, 1]);
 });

@@ -5,7 +5,7 @@ import { newId } from '../../platform/ids.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
 import { ProviderFailure } from '../../platform/payments/payments.ts';
 import type { Services } from '../../platform/services.ts';
-import { bookedEvent } from '../events/access.ts';
+import { bookedEvent, isRemoved } from '../events/access.ts';
 import { ensureSeller, providerOf } from '../events/sellers.ts';
 import { wordEvent } from '../events/wording.ts';
 import { lockOrder, orderById, orderPath } from './access.ts';
@@ -24,10 +24,11 @@ export async function paymentPage(services: Services, order: OrderRow): Promise<
   const { database, config, keys } = services;
   const read = database.read();
   if (!isOnHold(order, read.now) || order.total === 0) return null;
+  const event = await bookedEvent(read, order.eventId);
+  if (await isRemoved(read, event)) return null;
   if (order.checkoutId) return order.checkoutUrl;
   if (!services.payments) throw new ProviderFailure('STRIPE_SECRET_KEY is not set', true);
 
-  const event = await bookedEvent(read, order.eventId);
   const { title, shortDay } = wordEvent(event, order.language);
   const { accountId } = await ensureSeller(services, event.run.orgId);
   const expiresAt = read.now + sessionMs;

@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
+import { forgetArchivedOrders } from './archive.ts';
 import { announceMove, cancelOrders } from './change-event.ts';
 import { closeCheckout } from './checkout.ts';
 import { writeTicketMail } from './mail/ticket-mail.ts';
@@ -16,6 +17,7 @@ export const orders: Feature = {
     cancelOrders,
     closeCheckout,
     followRefund,
+    forgetArchivedOrders,
     forgetLapsedOrders,
     releaseHolds,
     writeTicketMail,

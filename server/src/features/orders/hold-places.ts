@@ -27,8 +27,8 @@ import type { OrderRow } from './tables.ts';
 
 const heldPerAddress = 2 * maxPlacesPerOrder;
 
-/** Half the hall, but enough for a class on one network to book a small one together. */
-const heldPerNetwork = (capacity: number | null): number => (capacity === null ? 400 : Math.max(40, capacity / 2));
+/** Half of what is not sold, so that the other half stays open to everyone else. */
+const fairShare = ({ capacity, sold }: EventWithRun): number => (capacity === null ? 400 : (capacity - sold) / 2);
 
 const mailsPerAddress: Limit = { name: 'booking-mails-per-address', max: 20, windowMs: hour };
 const mailsPerNetwork: Limit = { name: 'booking-mails-per-network', max: 1000, windowMs: hour };
@@ -60,7 +60,12 @@ export async function holdPlaces(tx: Transaction, services: Services, holding: H
   const lines = chosenLines(event.run, holding.tickets);
   const network = keys.hash('network', holding.network);
   const order = await openOrder(tx, event, { channel: 'website', name, email, lines, network });
-  await checkHoldCaps(tx, event, order);
+  // A local server's trial payments all come from one machine, and take no place from anyone.
+  await checkHoldCaps(
+    tx,
+    order,
+    config.mode === 'local' && order.total > 0 ? Number.POSITIVE_INFINITY : fairShare(event),
+  );
   if (order.total === 0) {
     await spendMail(tx, email, holding.network);
     await queueMail(tx, confirmationRequest({ order, event }, config.publicUrl + confirmationPath(keys, order.id)));
@@ -78,9 +83,11 @@ const heldAlongside = prepared((db, { eventId, email, network }: OrderRow) => {
   ]);
 });
 
-async function checkHoldCaps(tx: Transaction, event: EventWithRun, order: OrderRow): Promise<void> {
+/** One order is always allowed, or the last places could never be sold together. */
+async function checkHoldCaps(tx: Transaction, order: OrderRow, share: number): Promise<void> {
   const [held] = await heldAlongside(tx, order);
-  if (Number(held?.byAddress) > heldPerAddress || Number(held?.byNetwork) > heldPerNetwork(event.capacity)) {
+  const most = Math.max(share, order.places);
+  if (Number(held?.byAddress) > Math.min(most, heldPerAddress) || Number(held?.byNetwork) > most) {
     throw new Refusal(tooManyHolds);
   }
 }

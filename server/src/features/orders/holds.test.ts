@@ -132,6 +132,16 @@ test('one address, or one network, cannot empty a hall for nothing', async () =>
   expect((await sales()).placesRemaining).toBe(20);
 });
 
+test('one network holds at most half of a small hall, and more as its holds are confirmed', async ({ world }) => {
+  const { event, sales } = await boxOffice(world, { capacity: 30, ticketTypes: [freeEntry] });
+  const answers = await times(30, (n) => tryToHold(world, event, { email: `pupil${n}@example.test` }));
+  expect(statusesOf(answers)).toEqual([...Array(15).fill(201), ...Array(15).fill(429)]);
+
+  await wait(world, minutes(15));
+  for (const n of [1, 2, 3]) await reserve(world, event, { email: `class${n}@example.test`, quantity: 10 });
+  expect(await sales()).toMatchObject({ sold: 30, placesRemaining: 0 });
+});
+
 describe('a reservation with nothing to pay online', () => {
   test('is confirmed by a tap behind the link in its mail, and by nothing else', async ({ world }) => {
     const { event, sales } = await boxOffice(world, { ticketTypes: [atTheDoor] });

@@ -8,6 +8,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { type Limit, spend } from '../../platform/limits.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { checkNotRemoved } from '../events/access.ts';
 import { statusOf } from '../events/places.ts';
 import type { EventWithRun } from '../events/tables.ts';
 import { chosenLines, confirmOrder, openOrder } from './order-status.ts';
@@ -20,6 +21,7 @@ async function issue(tx: Transaction, event: EventWithRun, buyer: Parameters<typ
   const status = statusOf(event, tx.now);
   if (status === 'cancelled' || status === 'over') throw new Refusal(status === 'over' ? eventOver : eventCancelled);
   if (event.run.boxOffice !== 'website') throw new Refusal(notSoldHere);
+  await checkNotRemoved(tx, event);
   const order = await openOrder(tx, event, buyer);
   await confirmOrder(tx, order);
   return order.id;

@@ -39,6 +39,10 @@ export function chosenLines(run: RunRow, choice: TicketChoice): OrderLine[] {
     });
 }
 
+export function searchKeyOf({ name, email }: Pick<OrderRow, 'name' | 'email'>): string {
+  return fold(`${name} ${email}`);
+}
+
 interface NewOrder {
   channel: OrderChannel;
   name: string;
@@ -66,7 +70,7 @@ export async function openOrder(
     id: newId(tx.now),
     eventId: event.id,
     status: 'held',
-    searchKey: fold(`${buyer.name} ${buyer.email}`),
+    searchKey: searchKeyOf(buyer),
     language: tx.language,
     lines: toJson(lines),
     places,

@@ -1,7 +1,14 @@
 import { createHmac } from 'node:crypto';
 import { scanTicket } from '@coulisses/contract/door';
 import { cardsUnavailable, createEvent, sellerNotReady } from '@coulisses/contract/events';
-import { cardsPaused, createOrder, getSeller, providerDown, startSellerOnboarding } from '@coulisses/contract/orders';
+import {
+  cardsPaused,
+  createOrder,
+  getSeller,
+  providerDown,
+  startSellerOnboarding,
+  tooManyHolds,
+} from '@coulisses/contract/orders';
 import { describe, expect } from 'vitest';
 import { refusal, times } from '../../../test/answers.ts';
 import { atTheDoor, eventInput, freeEntry, fullPrice, publishEvent, soldOutside } from '../../../test/events.ts';
@@ -238,6 +245,16 @@ describe('in production', () => {
 
   test('one of Stripe’s two keys alone stops the start', async () => {
     await expect(startProductionWorld({ STRIPE_SECRET_KEY: 'sk_test_alone' })).rejects.toThrow('STRIPE_WEBHOOK_SECRET');
+  });
+
+  test('one network cannot hold a small hall by going to pay and never paying', async () => {
+    const world = await startSellingWorld();
+    const admin = await world.admin();
+    await onboard(world, admin);
+    await admin.call(getSeller, { params: { id: admin.orgId } });
+    const event = await publishEvent(admin, { capacity: 20 });
+    await hold(world, event, { quantity: 10 });
+    expect(await world.visitor.send(createOrder, orderRequest(event, other))).toMatchObject(refusal(tooManyHolds));
   });
 
   test('a sale opens once the organiser is onboarded, and pauses if Stripe stops their charges', async () => {

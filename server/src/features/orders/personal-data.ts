@@ -1,12 +1,13 @@
-import { futureSales, openRefunds } from '@coulisses/contract/orders';
 import { toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
 import type { PersonalData } from '../../platform/feature.ts';
-import { Refusal } from '../../platform/refusal.ts';
 import { lockEventsOf } from '../events/access.ts';
 import { lockOrder } from './access.ts';
+import { archiveOrders } from './archive.ts';
 import { dropOrders } from './change-event.ts';
 import { endOrder } from './checkout.ts';
+import { whatIsOwed } from './owed.ts';
 import { emailOf, shapeOrders } from './queries.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -15,6 +16,7 @@ export const ordersData: PersonalData = {
     const email = await emailOf(tx, userId);
     const orders = tx.db.selectFrom('orders').select(['id', 'eventId']).where('email', '=', email).orderBy('eventId');
     for (const order of await orders.execute()) await disown(tx, order);
+    await tx.db.updateTable('archivedOrders').set({ disowned: 1 }).where('email', '=', email).execute();
     await tx.db.deleteFrom('waitingList').where('email', '=', email).execute();
   },
 
@@ -33,15 +35,28 @@ export const ordersData: PersonalData = {
     const events = new Map(
       orders.map(({ eventId, title, startsAt }) => [eventId, { title, startsAt: toInstant(startsAt) }]),
     );
+    const archived = await read.db
+      .selectFrom('archivedOrders')
+      .select(['seller', 'title', 'startsAt', 'name', 'lines', 'currency', 'paidByCard', 'refunded'])
+      .where('email', '=', email)
+      .where('disowned', '=', 0)
+      .execute();
     return {
       orders: (await shapeOrders(read, orders)).map((order) => ({ ...order, event: events.get(order.eventId) })),
+      fromDeletedOrganisations: archived.map((order) => ({
+        ...order,
+        startsAt: toInstant(order.startsAt),
+        lines: fromJson(order.lines),
+      })),
       waitingFor: await read.db.selectFrom('waitingList').select('eventId').where('email', '=', email).execute(),
     };
   },
 
   async eraseOrganisation(tx, orgId) {
     const { eventIds } = await lockEventsOf(tx, orgId);
-    await checkNothingOwed(tx, eventIds);
+    const owed = await whatIsOwed(tx, orgId);
+    if (owed) throw owed;
+    await archiveOrders(tx, orgId);
     await dropOrders(tx, eventIds);
   },
 };
@@ -57,25 +72,4 @@ async function disown(tx: Transaction, known: Pick<OrderRow, 'id' | 'eventId'>):
     .set({ ...nameless, disowned: 1 })
     .where('id', '=', order.id)
     .execute();
-}
-
-async function checkNothingOwed({ db, now }: Transaction, eventIds: string[]): Promise<void> {
-  const orders = db
-    .selectFrom('orders')
-    .innerJoin('events', 'events.id', 'orders.eventId')
-    .innerJoin('runs', 'runs.id', 'events.runId')
-    .leftJoin('payments', 'payments.orderId', 'orders.id')
-    .select(['title', 'cancelledAt'])
-    .where('eventId', 'in', eventIds)
-    .limit(1);
-  const booked = await orders
-    .where('status', 'in', ['held', 'confirmed'])
-    .where((eb) => eb('endsAt', '>', now).or('cancelledAt', 'is not', null))
-    .executeTakeFirst();
-  if (booked)
-    throw new Refusal(booked.cancelledAt === null ? futureSales : openRefunds, { values: { title: booked.title } });
-  const unsettled = await orders
-    .where((eb) => eb('refund', 'in', ['pending', 'failed']).or('checkoutUrl', 'is not', null))
-    .executeTakeFirst();
-  if (unsettled) throw new Refusal(openRefunds, { values: { title: unsettled.title } });
 }

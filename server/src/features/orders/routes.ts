@@ -1,3 +1,4 @@
+import { notFound } from '@coulisses/contract/core/problem';
 import { cancelEvent, cardsUnavailable, deleteEvent, replaceEvent } from '@coulisses/contract/events';
 import {
   createOrder,
@@ -19,7 +20,7 @@ import { found, Refusal } from '../../platform/refusal.ts';
 import { lockManagedEvent, lockManagedRun, managedEvent } from '../events/access.ts';
 import { showEvent } from '../events/routes.ts';
 import { onboardingLink, refreshSeller, sellerOf, sellerStatus } from '../events/sellers.ts';
-import { managedOrganisation } from '../organisations/access.ts';
+import { isAdmin, managedOrganisation } from '../organisations/access.ts';
 import { lockManagedOrder, orderById, orderPath } from './access.ts';
 import { callOff, dropEvent, reviseEvent } from './change-event.ts';
 import { guestListFile } from './guest-list.ts';
@@ -85,7 +86,9 @@ export const routes: Route[] = [
   }),
 
   route(getSeller, async ({ params, viewer, read, services }) => {
-    const { id } = await managedOrganisation(read, viewer, params.id);
+    const { id } = params;
+    // Its list of events shows this, also once a moderator has removed the organisation.
+    if (!(await isAdmin(read, viewer, id))) throw new Refusal(notFound);
     const seller = services.payments && (await sellerOf(read, id));
     // The organiser may be back before the webhook. If the provider is down, what we last knew will do.
     if (seller)

@@ -66,9 +66,26 @@ export interface PaymentRow {
   createdAt: number;
 }
 
+/** What accounting needs of a paid order whose organiser is gone. A sale at the door keeps no name or address. */
+export interface ArchivedOrderRow
+  extends Pick<OrderRow, 'id' | 'name' | 'email' | 'lines' | 'places' | 'currency' | 'disowned' | 'createdAt'> {
+  orgId: string;
+  seller: string;
+  title: string;
+  startsAt: number;
+  /** An order's serial numbers follow each other. Null for money that found no place. */
+  firstSerial: number | null;
+  paidByCard: number;
+  refunded: number;
+  takenAtDoor: number;
+  /** The provider's, with a space between them. */
+  chargeIds: string | null;
+}
+
 declare module '../../platform/db/database.ts' {
   interface Tables {
     orders: OrderRow;
+    archivedOrders: ArchivedOrderRow;
     tickets: TicketRow;
     payments: PaymentRow;
     waitingList: { id: string; eventId: string; email: string; language: Language; calledAt: number | null };

@@ -4,7 +4,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import type { Job } from '../../platform/jobs/job.ts';
 import { queueMail } from '../../platform/mail/outbox.ts';
-import { lockBookedEvent, lockVisibleEvent } from '../events/access.ts';
+import { isRemoved, lockBookedEvent, lockVisibleEvent } from '../events/access.ts';
 import { eventPath } from '../events/cards.ts';
 import { placesRemaining, statusOf } from '../events/places.ts';
 import { checkOnSale, spendMail } from './hold-places.ts';
@@ -53,6 +53,8 @@ async function callNext(tx: Transaction, origin: string, eventId: string): Promi
     await db.deleteFrom('waitingList').where('eventId', '=', eventId).execute();
     return;
   }
+  // The line keeps its order, since a removal can be reversed.
+  if (await isRemoved(tx, event)) return;
   const line = db.selectFrom('waitingList').where('eventId', '=', eventId);
   const { deciding } = await line
     .select((eb) => eb.fn.countAll<number>().as('deciding'))

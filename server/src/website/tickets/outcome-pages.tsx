@@ -1,4 +1,5 @@
 import type { Phrase } from '@coulisses/contract/core/language';
+import { eventRemoved } from '@coulisses/contract/events';
 import type { GuestOrder, RefundStatus } from '@coulisses/contract/orders';
 import { formatMoney } from '@coulisses/contract/rules/money';
 import { clockTime } from '@coulisses/contract/rules/venue-time';
@@ -57,18 +58,21 @@ export function showTickets(visit: Visit, view: OrderView, { tickets }: GuestOrd
       <p>
         <b class="confirmed">{say(phrases.confirmed)}</b> {notes.filter(Boolean).join(' ')}
       </p>
+      {event.removed && <p class="notice">{say(eventRemoved.message)}</p>}
       {faces.map((face, at) => {
         const usedAt = tickets[at]?.admittedAt;
         return <Ticket visit={visit} face={face} usedAt={usedAt && clockTime(usedAt, event.timeZone)} />;
       })}
-      <p class="actions">
-        <a class="link" href={`${eventPath(event.id)}/calendar.ics`}>
-          {say(addToCalendar)}
-        </a>
-        <a class="link" href={eventPath(event.id)}>
-          {say(phrases.event)}
-        </a>
-      </p>
+      {!event.removed && (
+        <p class="actions">
+          <a class="link" href={`${eventPath(event.id)}/calendar.ics`}>
+            {say(addToCalendar)}
+          </a>
+          <a class="link" href={eventPath(event.id)}>
+            {say(phrases.event)}
+          </a>
+        </p>
+      )}
     </>,
   );
 }
@@ -142,7 +146,7 @@ export function showEnded(visit: Visit, view: OrderView, { refund }: GuestOrder)
     <>
       <p class="notice">{`${say(hadTickets ? phrases.void : phrases.lapsedText)} ${refund ? say(refundWords[refund]) : ''}`}</p>
       <OrderSummary visit={visit} {...view} />
-      {event.status === 'upcoming' && (
+      {event.status === 'upcoming' && !event.removed && (
         <a class="button" href={`${eventPath(event.id)}/book`}>
           {say(phrases.again)}
         </a>

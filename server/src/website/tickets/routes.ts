@@ -39,8 +39,8 @@ async function showOrder(visit: Visit, order: OrderRow, trouble?: Phrase): Promi
   const view = { order, event: await loadCard(read, origin, order.eventId) };
   const dateStands = view.event.status !== 'cancelled';
   const mayBePaid = order.checkoutUrl !== null && order.status !== 'confirmed' && order.status !== 'cancelled';
-  const canGoOn = dateStands && isOnHold(order, read.now);
-  if (dateStands && mayBePaid && ('paid' in query || (!canGoOn && order.status === 'held')))
+  const canGoOn = dateStands && !view.event.removed && isOnHold(order, read.now);
+  if (dateStands && mayBePaid && ('paid' in query || (!isOnHold(order, read.now) && order.status === 'held')))
     return showChecking(visit, view);
   if (canGoOn) return showHold(visit, view, trouble);
   const details = await loadOrder(read, order.id);
