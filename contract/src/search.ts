@@ -16,6 +16,9 @@ export const foundPerson = personSummary.extend({
 });
 export type FoundPerson = z.infer<typeof foundPerson>;
 
+export const searchKinds = ['people', 'organisations', 'projects', 'opportunities'] as const;
+export type SearchKind = (typeof searchKinds)[number];
+
 /** One date alone is a single day. */
 export const freeDates = { freeFrom: date.optional(), freeTo: date.optional() };
 

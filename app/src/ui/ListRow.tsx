@@ -19,9 +19,11 @@ interface Props extends Destination {
   end?: ReactNode;
   /** Keeps the page's side margins, as in a list that runs edge to edge. */
   inset?: boolean;
+  /** Further lines, under the detail. */
+  below?: ReactNode;
 }
 
-export function ListRow({ title, detail, tone, start, end, inset, href, onPress }: Props): ReactNode {
+export function ListRow({ title, detail, tone, start, end, inset, below, href, onPress }: Props): ReactNode {
   const content = (
     <>
       {start}
@@ -34,6 +36,7 @@ export function ListRow({ title, detail, tone, start, end, inset, href, onPress 
             {detail}
           </Text>
         ) : null}
+        {below}
       </Column>
     </>
   );
@@ -74,7 +77,9 @@ export function ActionRow({
   return <ListRow {...props} title={label} tone={tone} start={<Icon path={icon} tone={tone} />} />;
 }
 
-type Extras = Pick<Props, 'end' | 'inset' | 'detail' | 'onPress'> & { /** Follows the usual detail. */ note?: string };
+type Extras = Pick<Props, 'end' | 'inset' | 'detail' | 'below' | 'onPress'> & {
+  /** Follows the usual detail. */ note?: string;
+};
 
 export function PersonRow({ person, note, ...props }: Extras & { person: PersonSummary }): ReactNode {
   const detail = dotted(useFormat().trade(person.tradeId, person.tradeForm), person.city.name, note);

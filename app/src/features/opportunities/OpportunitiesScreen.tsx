@@ -1,22 +1,14 @@
-import { type ContractType, listOpportunities } from '@coulisses/contract/opportunities';
-import { contractLabels } from '@coulisses/contract/rules/opportunity-wording';
-import { mdiBriefcaseSearchOutline, mdiPlus } from '@mdi/js';
-import { type ReactNode, useState } from 'react';
-import { usePages } from '@/platform/api/hooks';
+import { mdiPlus } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { SearchPane } from '@/features/search/SearchPane';
+import { useSearch } from '@/features/search/use-search';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations } from '@/platform/session/use-me';
-import { useDebounced } from '@/platform/use-debounced';
 import { Button } from '@/ui/Button';
-import { ChipBar } from '@/ui/Chip';
-import { optionsFrom } from '@/ui/Choices';
-import { Column, Hairline, Row } from '@/ui/layout';
-import { PagedList } from '@/ui/PagedList';
-import { CommonFilterChips, type CommonFilters, FilterChip } from '@/ui/pickers/FilterChip';
-import { OptionPicker } from '@/ui/pickers/OptionList';
+import { Hairline, Row } from '@/ui/layout';
 import { HeaderButton, Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 import { words } from '@/ui/words';
-import { OpportunityRow } from './OpportunityRow';
 import { opportunityPhrases } from './wording';
 
 const phrases = {
@@ -27,51 +19,17 @@ const phrases = {
   of: { en: 'Opportunities of {name}', fr: 'Offres de {name}' },
 };
 
-type Filters = CommonFilters & { contractType?: ContractType };
-
 export function OpportunitiesScreen(): ReactNode {
   const t = useTranslate();
-  const [typed, setTyped] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
-  const q = useDebounced(typed.trim());
-  const pages = usePages(listOpportunities, { query: { ...filters, q }, keepPrevious: true });
-  const change = (changed: Filters): void => setFilters({ ...filters, ...changed });
-  const filtered = q !== '' || Object.values(filters).some(Boolean);
-
-  function clear(): void {
-    setTyped('');
-    setFilters({});
-  }
-
+  const search = useSearch('opportunities');
   return (
     <Screen
       title={t(words.opportunities)}
       header="tab"
       actions={<HeaderButton label={t(phrases.myApplications)} href="/applications" />}
     >
-      <Column gap={6}>
-        <SearchBox label={t(phrases.search)} value={typed} onChange={setTyped} />
-        <ChipBar>
-          <CommonFilterChips filters={filters} onChange={change} />
-          <FilterChip<ContractType>
-            name={t(phrases.contract)}
-            shown={filters.contractType && t(contractLabels[filters.contractType])}
-            onChange={(contractType) => change({ contractType })}
-            picker={(props) => <OptionPicker {...props} options={optionsFrom(contractLabels, t)} />}
-          />
-        </ChipBar>
-        <Hairline inset />
-      </Column>
-      <PagedList
-        pages={pages}
-        header={<AdminShortcuts />}
-        renderItem={(opportunity) => <OpportunityRow inset opportunity={opportunity} />}
-        empty={{
-          icon: mdiBriefcaseSearchOutline,
-          title: t(phrases.none),
-          action: filtered && { label: t(words.clearFilters), onPress: clear },
-        }}
-      />
+      <SearchBox label={t(phrases.search)} value={search.typed} onChange={search.type} />
+      <SearchPane search={search} none={phrases.none} header={<AdminShortcuts />} />
     </Screen>
   );
 }

@@ -17,9 +17,10 @@ interface Props {
   /** Takes the place of the viewer's application, at the foot. */
   aside?: ReactNode;
   inset?: boolean;
+  below?: ReactNode;
 }
 
-export function OpportunityRow({ opportunity, aside, inset }: Props): ReactNode {
+export function OpportunityRow({ opportunity, aside, inset, below }: Props): ReactNode {
   const { id, myApplication, answerRate } = opportunity;
   const rate = answerRate === null ? undefined : <AnswerRate percent={answerRate} />;
   return (
@@ -28,6 +29,7 @@ export function OpportunityRow({ opportunity, aside, inset }: Props): ReactNode 
         listing={opportunity}
         aside={aside ?? (myApplication ? <ApplicationStatus status={myApplication.status} /> : rate)}
       />
+      {below}
     </Tappable>
   );
 }

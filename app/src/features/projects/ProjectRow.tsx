@@ -17,6 +17,7 @@ interface Props {
   /** Its owner, where the page does not already say. */
   byline?: string;
   inset?: boolean;
+  below?: ReactNode;
   onPress?(): unknown;
 }
 
@@ -24,6 +25,7 @@ export function ProjectRow({
   project: { id, title, status, year, coverId },
   byline,
   inset,
+  below,
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -42,6 +44,7 @@ export function ProjectRow({
         <Text kind="small" tone="muted">
           {dotted(byline, status === 'done' ? String(year) : t(statusLabels[status]))}
         </Text>
+        {below}
       </Column>
     </Tappable>
   );
