@@ -19,6 +19,7 @@ const careerEntry = z.object({
   kind: z.enum(careerKinds),
   title: z.string(),
   employer: z.string(),
+  description: z.string(),
   startYear: z.number(),
   endYear: z.number().nullable(),
   /** Until its school has confirmed it, only its holder sees this. */
@@ -72,6 +73,10 @@ export const identityInput = z.object({
 
 export const skill = line({ min: 1, max: 50 });
 
+export const linkInput = z.object({ label: line({ max: 40 }).default(''), url: webAddress });
+
+export const bio = paragraphs({ max: 500 });
+
 export const getProfile = endpoint({
   method: 'GET',
   path: '/users/:id',
@@ -87,10 +92,10 @@ export const updateProfile = endpoint({
   audience: 'member',
   body: identityInput
     .extend({
-      bio: paragraphs({ max: 500 }),
+      bio,
       furtherTradeIds: setOf(tradeId).max(profileLimits.furtherTrades),
       skills: setOf(skill).max(profileLimits.skills),
-      links: z.array(z.object({ label: line({ max: 40 }).default(''), url: webAddress })).max(profileLimits.links),
+      links: z.array(linkInput).max(profileLimits.links),
     })
     .partial(),
   reply: profile,
@@ -101,6 +106,7 @@ export const careerEntryInput = z
     kind: z.enum(careerKinds).default('work'),
     title: line({ min: 1, max: 120 }),
     employer: line({ min: 1, max: 120 }),
+    description: paragraphs({ max: 2000 }).default(''),
     startYear: year,
     endYear: year.nullable().default(null),
   })

@@ -23,6 +23,7 @@ export function profiles(schema: Schema): void {
       kind: text,
       title: text,
       employer: text,
+      description: text,
       startYear: integer,
       endYear: optional(integer),
     },

@@ -108,6 +108,7 @@ export function Career({ profile, own, kind }: SectionProps & { kind: CareerKind
             year={String(entry.startYear)}
             title={entry.title}
             detail={dotted(entry.employer, ending(entry, t))}
+            note={entry.description || undefined}
             end={
               own && (
                 <IconButton

@@ -2,9 +2,11 @@ import { limitReached } from '@coulisses/contract/core/problem';
 import { type careerEntryInput, profileLimits, type workInput } from '@coulisses/contract/profiles';
 import type * as z from 'zod';
 import type { Transaction } from '../../platform/db/database.ts';
+import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { dropAttachments, setAttachments } from '../uploads/attachments.ts';
 import { indexProfile } from './index-profile.ts';
+import type { WorkRow } from './tables.ts';
 
 // The lists on a profile. Each step expects the profile to be locked, and `id` to be new or the person's own.
 
@@ -57,6 +59,21 @@ export async function saveWork(
 export async function removeWork(tx: Transaction, userId: string, id: string): Promise<void> {
   await tx.db.deleteFrom('works').where('id', '=', id).execute();
   await dropAttachments(tx, [id]);
+  await indexProfile(tx, userId);
+}
+
+/** Many at once, none of them with an image or a project. */
+export async function addEntries(
+  tx: Transaction,
+  userId: string,
+  career: z.infer<typeof careerEntryInput>[],
+  works: Omit<WorkRow, 'id' | 'userId' | 'projectId'>[],
+): Promise<void> {
+  const owned = <Entry>(entry: Entry) => ({ ...entry, id: newId(tx.now), userId });
+  if (career.length > 0) await tx.db.insertInto('careerEntries').values(career.map(owned)).execute();
+  if (works.length > 0) await tx.db.insertInto('works').values(works.map(owned)).execute();
+  await checkLimit(tx, 'careerEntries', userId);
+  await checkLimit(tx, 'works', userId);
   await indexProfile(tx, userId);
 }
 

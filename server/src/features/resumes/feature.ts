@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
 
-export const resumes: Feature = {};
+export const resumes: Feature = { routes };

@@ -10,7 +10,12 @@ export async function leave({ person, marker, photo }) {
     },
   });
   await person.call(addCareerEntry, {
-    body: { title: marker('careerTitle'), employer: marker('employer'), startYear: 2020 },
+    body: {
+      title: marker('careerTitle'),
+      employer: marker('employer'),
+      description: marker('careerDescription'),
+      startYear: 2020,
+    },
     headers: { 'idempotency-key': 'a-stored-reply' },
   });
   const imageId = await photo('workImage');

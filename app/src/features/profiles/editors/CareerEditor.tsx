@@ -74,7 +74,7 @@ function CareerForm({ kind, entry }: { kind: CareerKind; entry?: CareerEntry }):
   const params = entry && { id: entry.id };
   const form = useForm(entry ? replaceCareerEntry : addCareerEntry, {
     params,
-    defaults: entry ?? { kind, title: '', employer: '', startYear: undefined, endYear: null },
+    defaults: entry ?? { kind, title: '', employer: '', description: '', startYear: undefined, endYear: null },
     onSaved: goBack,
   });
   const remove = useAction(deleteCareerEntry, () => form.leave(goBack));
@@ -87,6 +87,7 @@ function CareerForm({ kind, entry }: { kind: CareerKind; entry?: CareerEntry }):
         <NumberField form={form} name="startYear" label={t(phrases.start)} />
         <NumberField form={form} name="endYear" label={t(phrases.end)} hint={t(phrases.ongoing)} />
       </Columns>
+      <TextField optional form={form} name="description" label={t(words.description)} lines={4} />
       {entry?.diploma && (
         <Text kind="small" tone="muted">
           {t(phrases.askedAgain, { school: entry.diploma.school.name })}

@@ -1,0 +1,108 @@
+import { fold } from '@coulisses/contract/rules/fold';
+import { readTables, type Table } from '../../platform/reading/tables.ts';
+import type { Draft } from './drafts.ts';
+
+/** LinkedIn's headings, folded, and those of someone who put them into French. */
+const headings = {
+  company: ['company name', 'nom de l entreprise', 'entreprise', 'employeur'],
+  title: ['title', 'titre', 'poste'],
+  role: ['role'],
+  description: ['description', 'notes'],
+  start: ['started on', 'start date', 'published on', 'date de debut', 'debut'],
+  end: ['finished on', 'end date', 'date de fin', 'fin'],
+  school: ['school name', 'nom de l ecole', 'ecole', 'etablissement'],
+  degree: ['degree name', 'diplome'],
+  name: ['name', 'nom'],
+  authority: ['authority'],
+  publisher: ['publisher'],
+  proficiency: ['proficiency'],
+  url: ['url'],
+  summary: ['summary'],
+  websites: ['websites'],
+};
+type Column = keyof typeof headings;
+
+const columns = new Map(
+  Object.entries(headings).flatMap(([column, names]) =>
+    names.map((name) => [name.replaceAll(' ', ''), column as Column]),
+  ),
+);
+const columnOf = (heading: string): Column | undefined => columns.get(fold(heading).replaceAll(' ', ''));
+
+type Cell = (column: Column) => string;
+
+const dated = (cell: Cell) => ({ description: cell('description'), start: cell('start'), end: cell('end') });
+
+const job = (cell: Cell): Draft => ({
+  ...{ section: 'career', kind: 'work', ...dated(cell) },
+  title: cell('title') || cell('role'),
+  employer: cell('company'),
+});
+
+const course = (cell: Cell): Draft => ({
+  ...{ section: 'career', kind: 'education', ...dated(cell) },
+  title: cell('degree'),
+  employer: cell('school'),
+});
+
+// Its “Finished On” is when it expires.
+const certificate = (cell: Cell): Draft => ({
+  ...{ section: 'career', kind: 'education', ...dated(cell), end: cell('start') },
+  title: cell('name'),
+  employer: cell('authority'),
+});
+
+const work = (cell: Cell): Draft => ({
+  ...{ section: 'works', ...dated(cell) },
+  title: cell('title') || cell('name'),
+  role: cell('role'),
+  link: cell('url'),
+});
+
+const skill = (cell: Cell): Draft => ({ section: 'skills', name: cell('name') });
+
+/** Sites come as `[PORTFOLIO:https://a.example,BLOG:b.example]`. */
+function profile(cell: Cell): Draft[] {
+  const sites = cell('websites').split(/[[\]]|,\s*(?=[A-Z_]+:|https?:|\[)/);
+  const urls = sites.map((site) => site.trim().replace(/^[A-Z_]+:(?!\/\/)/, '')).filter(Boolean);
+  return [
+    { section: 'bio', text: cell('summary') },
+    ...urls.map((url): Draft => ({ section: 'links', label: '', url })),
+  ];
+}
+
+/** A file is known by its columns, since people rename it. The first kind that fits is taken. */
+const kinds: { needs: Column[]; read(cell: Cell): Draft | Draft[] }[] = [
+  { needs: ['company', 'title', 'start', 'end'], read: job },
+  { needs: ['company', 'role', 'start', 'end'], read: job },
+  { needs: ['school', 'start', 'end'], read: course },
+  { needs: ['name', 'authority'], read: certificate },
+  { needs: ['title', 'url', 'start'], read: work },
+  { needs: ['name', 'publisher'], read: work },
+  { needs: ['name', 'proficiency'], read: skill },
+  { needs: ['summary', 'websites'], read: profile },
+  { needs: ['summary'], read: profile },
+];
+
+function readerFor(cells: string[]): (typeof kinds)[number]['read'] | undefined {
+  const present = cells.filter(Boolean).map(columnOf);
+  if (present.length === 1 && present[0] === 'name') return skill;
+  return kinds.find(({ needs }) => needs.every((column) => present.includes(column)))?.read;
+}
+
+function draftsIn(table: Table): Draft[] | undefined {
+  const read = readerFor(table.headings);
+  const order = table.headings.map(columnOf);
+  return read && table.rows.flatMap(({ cells }) => read((column) => cells[order.indexOf(column)] ?? ''));
+}
+
+/** The files of an export that make a profile. Messages, contacts and the rest are never unpacked. */
+export const linkedInFile =
+  /(^|\/)(profile|positions|education|skills|languages|certifications|projects|publications|volunteering)[\d ()_-]*\.csv$/i;
+
+/** Undefined when no table of the file has LinkedIn's columns. */
+export async function linkedInDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {
+  const tables = await readTables(bytes, (cells) => (readerFor(cells) ? cells.filter(columnOf).length : 0));
+  const read = tables.map(draftsIn).filter((drafts) => drafts !== undefined);
+  return read.length > 0 ? read.flat() : undefined;
+}

@@ -1,0 +1,4 @@
+import { serveCalls } from '../../platform/thread.ts';
+import { readResume } from './read-resume.ts';
+
+serveCalls(readResume);
