@@ -1,6 +1,6 @@
 import { type Stylesheet, stylesheet } from '../platform/pages/page.tsx';
 
-const frame = `
+export const frame: string = `
 body { display: flex; flex-direction: column; min-height: 100dvh; }
 main { flex: 1; }
 .wide { width: 100%; max-width: 1080px; margin: 0 auto; padding: 0 20px; }

@@ -13,7 +13,7 @@ import { readFiles } from '../../../test/personal-data/storage.ts';
 import { test } from '../../../test/world.ts';
 import { day } from '../../platform/clock.ts';
 import { spend } from '../../platform/limits.ts';
-import { uploadsPerAccount } from './routes.ts';
+import { uploadsPerAccount } from './store-upload.ts';
 
 const send = (person, file, { name, headers } = {}) =>
   person.send(createUpload, { query: { kind: 'document', name }, file, headers });

@@ -5,13 +5,14 @@ import { create, type Font } from 'fontkit';
 const { resolve } = createRequire(import.meta.url);
 
 interface Typeface {
+  file: string;
   bytes: Buffer;
   font: Font;
 }
 
 function load(file: string): Typeface {
   const bytes = readFileSync(resolve(file));
-  return { bytes, font: create(bytes) as Font };
+  return { file, bytes, font: create(bytes) as Font };
 }
 
 /** Inter has the Latin, Greek and Cyrillic alphabets. Europe has two more. */
@@ -38,6 +39,10 @@ export interface Style {
 
 const hasGlyph = ({ font }: Typeface, character: string): boolean =>
   font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+
+/** By name, since PDFKit would otherwise parse the file again for each word. */
+const use = (pdf: PDFKit.PDFDocument, { file, bytes }: Typeface, size: number): PDFKit.PDFDocument =>
+  pdf.registerFont(file, bytes).font(file, size);
 
 interface Run {
   text: string;
@@ -76,7 +81,7 @@ export function layOut(
   let { x, y } = box;
 
   function place(run: Run): void {
-    const width = pdf.font(run.typeface.bytes, size).widthOfString(run.text.trimEnd(), options);
+    const width = use(pdf, run.typeface, size).widthOfString(run.text.trimEnd(), options);
     if (width > box.width && [...run.text].length > 1) {
       for (const character of run.text) place({ ...run, text: character });
       return;
@@ -91,8 +96,7 @@ export function layOut(
     bottom: y + leading,
     draw() {
       for (const run of placed)
-        pdf
-          .font(run.typeface.bytes, size)
+        use(pdf, run.typeface, size)
           .fillColor(colour)
           .text(run.text, run.x, run.y + size, options);
     },

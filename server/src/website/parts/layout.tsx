@@ -17,31 +17,39 @@ const phrases = {
   test: { en: 'Test server: no money moves.', fr: 'Serveur de test : aucun argent ne circule.' },
 };
 
-interface Frame extends Pick<PageFrame, 'title' | 'isPublic' | 'head'> {
+interface Frame extends Pick<PageFrame, 'title' | 'isPublic' | 'head' | 'styles'> {
+  /** For someone’s own page, which the site’s masthead would talk over. */
+  bare?: boolean;
   /** Where the page can be opened again, when it answers a form at another address. */
   path?: string;
 }
 
-export function show(visit: Visit, { path, ...frame }: Frame, main: ComponentChildren): FastifyReply {
+export function show(
+  visit: Visit,
+  { path, bare, styles = siteStyles, ...frame }: Frame,
+  main: ComponentChildren,
+): FastifyReply {
   const { reply, request, query, language, say, services } = visit;
   const other = language === 'fr' ? 'en' : 'fr';
   const here = path ?? (request.method === 'GET' ? '' : '/whats-on');
   return sendPage(
     reply,
-    { ...frame, language, styles: siteStyles },
+    { ...frame, language, styles },
     <>
-      <header>
-        {services.config.mode === 'local' && <p class="test-banner small">{say(phrases.test)}</p>}
-        <div class="masthead">
-          <nav class="wide" aria-label={say(phrases.site)}>
-            <a class="brand serif" href="/whats-on">
-              Coulisses
-            </a>
-            <a href="/whats-on">{say(sitePhrases.whatsOn)}</a>
-            <a href="/tickets">{say(sitePhrases.myTickets)}</a>
-          </nav>
-        </div>
-      </header>
+      {!bare && (
+        <header>
+          {services.config.mode === 'local' && <p class="test-banner small">{say(phrases.test)}</p>}
+          <div class="masthead">
+            <nav class="wide" aria-label={say(phrases.site)}>
+              <a class="brand serif" href="/whats-on">
+                Coulisses
+              </a>
+              <a href="/whats-on">{say(sitePhrases.whatsOn)}</a>
+              <a href="/tickets">{say(sitePhrases.myTickets)}</a>
+            </nav>
+          </div>
+        </header>
+      )}
       {main}
       <footer class="colophon muted small">
         <nav class="wide" aria-label={say(phrases.more)}>
