@@ -5,7 +5,7 @@ import { getSales } from '@coulisses/contract/orders';
 import { expect } from '@playwright/test';
 import { publishEvent } from '../server/test/events.ts';
 import { buy, invite } from '../server/test/orders.ts';
-import { control, expectAccessible, fill, shown, tap, tapInSheet } from './support/gestures.ts';
+import { control, expectAccessible, fill, heading, shown, tap, tapInSheet } from './support/gestures.ts';
 import { test } from './support/test.ts';
 
 const verdict = (page) => page.getByRole('alert');
@@ -81,6 +81,33 @@ test('offline, the door carries on across a restart, and then reports the double
   await expect(shown(door, /^Also let in at \d\d:\d\d$/)).toBeVisible();
   await expect(shown(door, /to send/)).toHaveCount(0);
   expect(await admin.call(getSales, { params })).toMatchObject({ admitted: 2 });
+});
+
+test('signing out warns of unreported entries, which leave from any screen once the network is back', async ({
+  world,
+  open,
+}) => {
+  const admin = await world.admin();
+  const event = await publishEvent(admin);
+  await invite(admin, event);
+  const page = await open(admin, `/events/${event.id}/door`);
+  await tap(page, 'Names');
+  await page.route('**/api/events/**', (route) => route.abort());
+  await tap(page, 'Admit, Maëlle Roux · No. 1');
+  await expect(shown(page, /^1 entry to send/)).toBeVisible();
+
+  await page.goto('/settings');
+  await tap(page, 'Sign out');
+  await expect(heading(page, 'An entry at the door has not been sent')).toBeVisible();
+  await tapInSheet(page, 'Cancel');
+
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('/scans/');
+  expect(await admin.call(getSales, { params: { id: event.id } })).toMatchObject({ admitted: 1 });
+  await tap(page, 'Sign out');
+  await expect(control(page, 'Continue with e-mail')).toBeVisible();
 });
 
 test('an admin reads the sales, gives tickets, exports the guest list and refunds an order', async ({

@@ -3,7 +3,6 @@ import { terms } from '@coulisses/contract/legal/terms';
 import { setLanguage } from '@coulisses/contract/sessions';
 import { mdiFileDocumentOutline, mdiLogout, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { useSignOut } from '@/features/messages/use-sign-out';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
@@ -17,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { deleteAccountLabel } from './DeleteAccountScreen';
+import { useSignOut } from './use-sign-out';
 
 const phrases = {
   language: { en: 'Language', fr: 'Langue' },

@@ -19,7 +19,7 @@ import { Segments } from '@/ui/Segments';
 import { Status } from '@/ui/Status';
 import { Placeholder } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/toast';
+import { dismissToast, toast } from '@/ui/toast';
 import { type Door, ticketsAt, type Verdict } from './door';
 import { type CameraState, ScanPane } from './ScanPane';
 import { TicketList } from './TicketList';
@@ -40,8 +40,8 @@ const phrases = {
   },
   alone: { en: 'Working from the list saved at {time}', fr: 'Contrôle sur la liste enregistrée à {time}' },
   unreported: {
-    en: '{count, plural, one {# entry} other {# entries}} to send: have this screen open once back online',
-    fr: '{count, plural, one {# entrée} other {# entrées}} à transmettre : ouvrez cet écran au retour du réseau',
+    en: '{count, plural, one {# entry} other {# entries}} to send once back online',
+    fr: '{count, plural, one {# entrée} other {# entrées}} à transmettre au retour du réseau',
   },
   unsaved: {
     en: 'This device could not save the list. Keep this screen open.',
@@ -63,7 +63,8 @@ export function DoorScreen(): ReactNode {
   const online = useIsOnline();
   // Fetched while there is a network. A failure shows when the camera is started.
   useEffect(() => void loadQrDecoder().catch(() => {}), []);
-  const sells = list && list.ticketTypes.length > 0 && ['upcoming', 'started'].includes(list.event.status);
+  const sells =
+    list && list.ticketTypes.length > 0 && !list.event.removed && ['upcoming', 'started'].includes(list.event.status);
   return (
     <Screen
       title={t(eventPhrases.door)}
@@ -94,6 +95,8 @@ function OpenDoor({ door, list }: { door: Door; list: DoorList }): ReactNode {
     setVerdict(undefined);
     const next = await door.admit(code);
     Vibration.vibrate(next.outcome === 'admitted' ? 60 : [0, 200, 100, 200]);
+    // An alert would cover the verdict.
+    dismissToast();
     setVerdict(next);
   }
 

@@ -50,23 +50,31 @@ export function openDoor(server: DoorServer, saved: SavedDoor, newId: () => stri
   const newer = new Map<string, DoorTicket>();
   let syncing: Promise<void> | undefined;
 
-  async function watch(part: 'list' | 'entries', saving: Promise<void>): Promise<void> {
-    const failed = await saving.then(
-      () => false,
-      () => true,
-    );
+  function flag(part: 'list' | 'entries', failed: boolean): void {
     setState(({ unsaved }) => ({ unsaved: { ...unsaved, [part]: failed } }));
   }
+
+  const watchList = (saving: Promise<void>): Promise<void> =>
+    saving.then(
+      () => flag('list', false),
+      () => flag('list', true),
+    );
 
   function keepList(list: DoorList): Promise<void> {
     const tickets = [...new Map([...list.tickets.map((ticket) => [ticket.id, ticket] as const), ...newer]).values()];
     setState({ list: { ...list, tickets } });
-    return watch('list', saved.keepList({ ...list, tickets }));
+    return watchList(saved.keepList({ ...list, tickets }));
   }
 
-  function keepEntries(change: (entries: OfflineEntry[]) => OfflineEntry[]): Promise<void> {
-    setState({ entries: change(getState().entries) });
-    return watch('entries', saved.keepEntries(getState().entries));
+  function keepEntry(entry: OfflineEntry): Promise<void> {
+    setState(({ entries }) => ({ entries: [...entries, entry] }));
+    return saved.keepEntry(entry).catch(() => flag('entries', true));
+  }
+
+  async function forgetEntries(done: OfflineEntry[]): Promise<void> {
+    setState(({ entries }) => ({ entries: entries.filter((entry) => !done.includes(entry)) }));
+    if (getState().entries.length === 0) flag('entries', false);
+    await Promise.all(done.map(saved.forgetEntry));
   }
 
   async function learn(tickets: (DoorTicket | null)[]): Promise<void> {
@@ -79,7 +87,7 @@ export function openDoor(server: DoorServer, saved: SavedDoor, newId: () => stri
     setState({ error });
     if (!isWithheld(error)) return;
     setState({ list: undefined });
-    await watch('list', saved.forgetList());
+    await watchList(saved.forgetList());
   }
 
   async function catchUp(): Promise<void> {
@@ -87,7 +95,7 @@ export function openDoor(server: DoorServer, saved: SavedDoor, newId: () => stri
     while (getState().entries.length > 0) {
       const batch = getState().entries.slice(0, maxOfflineScans);
       await learn((await server.report(batch)).map(({ ticket }) => ticket));
-      await keepEntries((entries) => entries.filter((entry) => !batch.includes(entry)));
+      await forgetEntries(batch);
     }
     newer.clear();
     const list = await server.list();
@@ -99,8 +107,7 @@ export function openDoor(server: DoorServer, saved: SavedDoor, newId: () => stri
     const code = ticketCodeIn(scanned);
     const ticket = ticketsAt(getState()).find((ticket) => ticket.code === code) ?? null;
     const outcome = ticket ? judgeTicket(ticket) : 'unknown';
-    if (ticket && outcome === 'admitted')
-      await keepEntries((entries) => [...entries, { id, code: ticket.code, at: new Date().toISOString() }]);
+    if (ticket && outcome === 'admitted') await keepEntry({ id, code: ticket.code, at: new Date().toISOString() });
     return { id, outcome, ticket, otherStartsAt: null, fromSavedList: true };
   }
 
@@ -138,8 +145,8 @@ export function openDoor(server: DoorServer, saved: SavedDoor, newId: () => stri
     async undo(ticket) {
       // An entry that is being reported must be taken back on the server.
       if (!getState().error) await syncing;
-      if (getState().entries.some(({ code }) => code === ticket.code))
-        return keepEntries((entries) => entries.filter(({ code }) => code !== ticket.code));
+      const unreported = getState().entries.filter(({ code }) => code === ticket.code);
+      if (unreported.length > 0) return forgetEntries(unreported);
       await server.undo(ticket.id);
       await learn([{ ...ticket, admittedAt: null }]);
     },

@@ -1,5 +1,5 @@
 import type { DoorList } from '@coulisses/contract/door';
-import type { AccountStorage } from '@/platform/session/account-storage';
+import type { AccountStorage, UnsentStorage } from '@/platform/session/account-storage';
 
 /** Someone let in while the server could not be asked. */
 export interface OfflineEntry {
@@ -12,7 +12,8 @@ export interface SavedDoor {
   read(): Promise<{ list: DoorList | undefined; entries: OfflineEntry[] }>;
   keepList(list: DoorList): Promise<void>;
   forgetList(): Promise<void>;
-  keepEntries(entries: OfflineEntry[]): Promise<void>;
+  keepEntry(entry: OfflineEntry): Promise<void>;
+  forgetEntry(entry: OfflineEntry): Promise<void>;
 }
 
 /** A season of guest lists would fill a browser's storage. Entries are kept until they are reported. */
@@ -20,12 +21,19 @@ const mostLists = 3;
 
 const listKey = (eventId: string): string => `door/${eventId}/list`;
 
-export function savedDoor(storage: AccountStorage, eventId: string): SavedDoor {
-  const entriesKey = `door/${eventId}/entries`;
+/** Of every door, oldest first. */
+export async function unreportedEntries(unsent: UnsentStorage): Promise<(OfflineEntry & { eventId: string })[]> {
+  return (await unsent.values()).map((value) => JSON.parse(value)).sort((a, b) => a.at.localeCompare(b.at));
+}
+
+export function savedDoor(storage: AccountStorage, unsent: UnsentStorage, eventId: string): SavedDoor {
   const read = async <Value>(key: string): Promise<Value | undefined> =>
     JSON.parse((await storage.getItem(key)) ?? 'null') ?? undefined;
   return {
-    read: async () => ({ list: await read(listKey(eventId)), entries: (await read(entriesKey)) ?? [] }),
+    read: async () => ({
+      list: await read(listKey(eventId)),
+      entries: (await unreportedEntries(unsent)).filter((entry) => entry.eventId === eventId),
+    }),
     async keepList(list) {
       const recent = [...new Set([eventId, ...((await read<string[]>('door/recent')) ?? [])])];
       for (const older of recent.splice(mostLists)) await storage.removeItem(listKey(older));
@@ -33,7 +41,7 @@ export function savedDoor(storage: AccountStorage, eventId: string): SavedDoor {
       await storage.setItem(listKey(eventId), JSON.stringify(list));
     },
     forgetList: () => storage.removeItem(listKey(eventId)),
-    keepEntries: (entries) =>
-      entries.length > 0 ? storage.setItem(entriesKey, JSON.stringify(entries)) : storage.removeItem(entriesKey),
+    keepEntry: (entry) => unsent.set(entry.id, JSON.stringify({ ...entry, eventId })),
+    forgetEntry: ({ id }) => unsent.remove(id),
   };
 }

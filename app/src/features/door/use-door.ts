@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { call } from '@/platform/api/client';
 import { useIsOnline } from '@/platform/connectivity';
 import { newId } from '@/platform/new-id';
-import { accountStorage } from '@/platform/session/account-storage';
+import { accountStorage, unsentStorage } from '@/platform/session/account-storage';
 import { currentSession } from '@/platform/session/session';
 import { type Door, type DoorServer, openDoor } from './door';
 import { savedDoor } from './saved-door';
@@ -24,10 +24,11 @@ function serverFor(id: string): DoorServer {
 }
 
 export function useDoor(eventId: string): Door {
-  const door = useMemo(
-    () => openDoor(serverFor(eventId), savedDoor(accountStorage(currentSession()), eventId), newId),
-    [eventId],
-  );
+  const door = useMemo(() => {
+    const session = currentSession();
+    const saved = savedDoor(accountStorage(session), unsentStorage(session, 'scans'), eventId);
+    return openDoor(serverFor(eventId), saved, newId);
+  }, [eventId]);
   const online = useIsOnline();
   const focused = useIsFocused();
   useEffect(() => {

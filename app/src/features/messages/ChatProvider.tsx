@@ -18,7 +18,7 @@ function createChat(cache: QueryClient, socket: LiveSocket): Chat {
     socket,
     call,
     newId,
-    storage: unsentStorage(session),
+    storage: unsentStorage(session, 'messages'),
     // Once the session has ended, nothing may go out as whoever signs in next.
     isOnline: () => onlineManager.isOnline() && !session.ended,
   });

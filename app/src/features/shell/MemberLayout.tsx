@@ -2,6 +2,7 @@ import { Stack, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoorReports } from '@/features/door/use-door-reports';
 import { ChatProvider } from '@/features/messages/ChatProvider';
 import { Alerts } from '@/features/notifications/Alerts';
 import { SocketProvider } from '@/platform/socket/SocketProvider';
@@ -9,12 +10,12 @@ import { useIsWide } from '@/ui/theme';
 import { NavBar } from './NavBar';
 
 export function MemberLayout(): ReactNode {
+  useDoorReports();
   return (
     <SocketProvider>
       <ChatProvider>
         <Alerts />
         <Frame />
-        <Alerts />
       </ChatProvider>
     </SocketProvider>
   );

@@ -6,7 +6,7 @@ export interface AccountStorage {
   removeItem(name: string): Promise<void>;
 }
 
-/** One entry for each message, so that two browser tabs cannot overwrite each other's. */
+/** One entry for each message or scan, so that two browser tabs cannot overwrite each other's. */
 export interface UnsentStorage {
   values(): Promise<string[]>;
   set(id: string, value: string): Promise<void>;
@@ -26,9 +26,12 @@ export function accountStorage(session: { accountId: string; ended: boolean }): 
   };
 }
 
-/** Like `accountStorage`, for messages not yet sent. These outlive a forced sign-out, for that account alone. */
-export function unsentStorage(session: { accountId: string; ended: boolean }): UnsentStorage {
-  const prefix = unsentPrefixOf(session.accountId);
+/** Like `accountStorage`, for what is not yet sent. It outlives a forced sign-out, for that account alone. */
+export function unsentStorage(
+  session: { accountId: string; ended: boolean },
+  kind: 'messages' | 'scans',
+): UnsentStorage {
+  const prefix = `${unsentPrefixOf(session.accountId)}${kind}/`;
   return {
     values: async () => (await AsyncStorage.multiGet(await keysUnder(prefix))).flatMap(([, value]) => value ?? []),
     set: async (id, value) => (session.ended ? undefined : AsyncStorage.setItem(prefix + id, value)),

@@ -82,7 +82,7 @@ export async function signIn({ accountId, accessToken, refreshToken }: Tokens): 
   useStore.setState({ session: new Session(accountId, accessToken) });
 }
 
-/** The person's own choice, so unsent messages go too: `useSignOut` warns about them first. */
+/** The person's own choice, so unsent messages and scans go too: `useSignOut` warns about them first. */
 export async function signOut(): Promise<void> {
   const session = currentSession();
   await AsyncStorage.setItem(owedSignOutKey, 'yes');
