@@ -4,9 +4,11 @@ import { describe, expect } from 'vitest';
 import { times } from '../../test/answers.ts';
 import { cities, uploadImage } from '../../test/cast.ts';
 import { daysLater, freeEntry, fullPrice, publishEvent, soldOutside } from '../../test/events.ts';
+import { takeDown } from '../../test/feed.ts';
 import { linkIn } from '../../test/mailbox.ts';
 import { buy, buyer, hold, invite, payAt, submit, visit } from '../../test/orders.ts';
 import { boxOffice, textOf } from '../../test/selling.ts';
+import { creditOn, propose, startProject } from '../../test/teams.ts';
 import { attachmentOf } from '../../test/tickets.ts';
 import { test } from '../../test/world.ts';
 
@@ -55,6 +57,17 @@ describe('the event page', () => {
     const picture = await visit(world, structuredData(html).image);
     expect([picture.status, picture.headers.get('x-robots-tag')]).toEqual([200, null]);
     expect((await visit(world, `${event.url}/${(await uploadImage(admin)).id}/small.jpg`)).status).toBe(404);
+  });
+
+  test('names the project’s team, without those who have not agreed or who are suspended', async ({ world }) => {
+    const admin = await world.admin();
+    const project = await startProject(admin);
+    const [agreed, invited, suspended] = await times(3, (n) => world.member({ displayName: `Crew ${'ABC'[n]}` }));
+    for (const person of [agreed, suspended]) await creditOn(admin, project, person, 'Light');
+    await propose(admin, project, invited, 'Sound');
+    await takeDown(world, suspended);
+    const text = await textOf(visit(world, (await publishEvent(admin, { projectId: project.id })).url));
+    expect([text.includes('Team'), text.match(/\w+ · Crew \w/g)]).toEqual([true, ['Light · Crew A']]);
   });
 
   test('has a bar that follows the places left', async ({ world }) => {

@@ -1,6 +1,7 @@
 import { listProjectCredits } from '@coulisses/contract/credits';
-import type { EventDetail } from '@coulisses/contract/events';
+import { type EventDetail, eventRemoved } from '@coulisses/contract/events';
 import { fieldLabels } from '@coulisses/contract/fields';
+import { agreedStatuses } from '@coulisses/contract/rules/credit-status';
 import { fullAddress } from '@coulisses/contract/rules/full-address';
 import { availabilityLabel } from '@coulisses/contract/rules/places-left';
 import { ticketPrice } from '@coulisses/contract/rules/ticket-price';
@@ -62,7 +63,7 @@ export function EventDetails({ event }: Props): ReactNode {
         )}
         <Fact icon={mdiCalendarBlankOutline} text={day} detail={hours} />
         <Fact icon={mdiMapMarkerOutline} text={venueName} detail={fullAddress(event)} />
-        <Shortcuts event={event} />
+        {event.removed ? <Text tone="accent">{t(eventRemoved.message)}</Text> : <Shortcuts event={event} />}
         <StaffButtons event={event} />
         <Hairline />
       </Column>
@@ -116,11 +117,11 @@ function StaffButtons({ event: { id, boxOffice, viewerIsAdmin, viewerKeepsDoor }
 function Team({ projectId }: { projectId: string }): ReactNode {
   const t = useTranslate();
   const credits = useRead(listProjectCredits, { params: { id: projectId } }).data?.items ?? [];
-  const listed = credits.filter(({ status }) => status === 'listed');
-  if (listed.length === 0) return null;
+  const agreed = credits.filter(({ status }) => agreedStatuses.includes(status));
+  if (agreed.length === 0) return null;
   return (
     <Section title={t(phrases.team)}>
-      {listed.map(({ id, role, person }) => (
+      {agreed.map(({ id, role, person }) => (
         <Text key={id} tone="muted">
           {dotted(role, person.displayName)}
         </Text>

@@ -7,6 +7,7 @@ import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { eventPath } from '../../features/events/cards.ts';
+import type { TeamLine } from '../../features/events/team.ts';
 import { EventFacts, picturePath } from '../parts/event-facts.tsx';
 import { Alert } from '../parts/form.tsx';
 import { show } from '../parts/layout.tsx';
@@ -18,6 +19,7 @@ export const addToCalendar = { en: 'Add to calendar', fr: 'Ajouter à l’agenda
 const phrases = {
   cancelled: { en: 'This date is cancelled.', fr: 'Cette date est annulée.' },
   map: { en: 'Open in maps', fr: 'Voir le plan' },
+  team: { en: 'Team', fr: 'Équipe' },
   dates: { en: 'Dates', fr: 'Dates' },
   prices: { en: 'Prices', fr: 'Tarifs' },
   booking: { en: 'Booking', fr: 'Réservation' },
@@ -34,7 +36,7 @@ interface Props {
   event: EventDetail;
 }
 
-export function showEventPage(visit: Visit, event: EventDetail): FastifyReply {
+export function showEventPage(visit: Visit, event: EventDetail, team: TeamLine[]): FastifyReply {
   const { say, language } = visit;
   const dates = event.dates.filter(({ id, status }) => id === event.id || status !== 'over');
   const map = `https://www.openstreetmap.org/search?${new URLSearchParams({ query: fullAddress(event) })}`;
@@ -63,6 +65,16 @@ export function showEventPage(visit: Visit, event: EventDetail): FastifyReply {
       </div>
       <div class="story stack">
         {event.description && <p class="description">{event.description}</p>}
+        {team.length > 0 && (
+          <section>
+            <h2>{say(phrases.team)}</h2>
+            <ul class="muted">
+              {team.map(({ role, name }) => (
+                <li>{`${role} · ${name}`}</li>
+              ))}
+            </ul>
+          </section>
+        )}
         {dates.length > 1 && (
           <section>
             <h2>{say(phrases.dates)}</h2>

@@ -4,6 +4,7 @@ import { citySummary } from '../../features/cities/gazetteer.ts';
 import { visibleEvent } from '../../features/events/access.ts';
 import { calendarFile } from '../../features/events/calendar-file.ts';
 import { citiesWithEvents, loadEvent, whatsOn } from '../../features/events/queries.ts';
+import { teamOf } from '../../features/events/team.ts';
 import { fileKey } from '../../features/uploads/stored-files.ts';
 import { parse } from '../../platform/http/mount.ts';
 import { found } from '../../platform/refusal.ts';
@@ -25,7 +26,8 @@ export const eventPages: Page[] = [
 
   get('/e/:id', async (visit) => {
     const { read, origin, params } = visit;
-    return showEventPage(visit, await loadEvent(read, origin, undefined, await visibleEvent(read, params.id)));
+    const event = await loadEvent(read, origin, undefined, await visibleEvent(read, params.id));
+    return showEventPage(visit, event, event.project ? await teamOf(read, event.project.id) : []);
   }),
 
   get('/e/:id/calendar.ics', async ({ read, origin, params, language, reply }) =>
