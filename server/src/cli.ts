@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { addArchivedSalesCommand } from './commands/archived-sales.ts';
 import { addModeratorsCommand } from './commands/moderators.ts';
 import { addSourcesCommand } from './commands/sources.ts';
 import { startServer } from './main.ts';
@@ -23,6 +24,7 @@ program
   .option('--local', 'try it on this machine, with mail printed here instead of sent')
   .option('--lan', 'listen on the local network, for a phone')
   .action(serve);
+addArchivedSalesCommand(program);
 addModeratorsCommand(program);
 addSourcesCommand(program);
 

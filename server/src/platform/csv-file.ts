@@ -28,3 +28,8 @@ export function csvFile(language: Language, { title, headings, batches }: Table)
   }
   return { name: `${foldWords(title).join('-')}.csv`, stream: Readable.from(lines()) };
 }
+
+/** Minor units as a number that such a spreadsheet can add up. */
+export function csvAmount(minorUnits: number, language: Language): string {
+  return (minorUnits / 100).toFixed(2).replace('.', language === 'fr' ? ',' : '.');
+}

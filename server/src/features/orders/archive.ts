@@ -3,7 +3,7 @@ import { day } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
 
-/** French law has a seller keep its books for ten years from the close of the financial year. */
+/** Ten years of accounts, counted from the close of the financial year. */
 const keptMs = 11 * 366 * day;
 
 /** Copies the orders for which money changed hands out of an organisation that is being deleted. */

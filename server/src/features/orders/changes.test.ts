@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { deleteAccount } from '@coulisses/contract/account';
 import { scanTicket } from '@coulisses/contract/door';
 import {
@@ -12,6 +14,7 @@ import {
 } from '@coulisses/contract/events';
 import { createOrder, futureSales, listMyOrders, openRefunds, refundOrder } from '@coulisses/contract/orders';
 import { deleteOrganisation } from '@coulisses/contract/organisations';
+import { Command } from 'commander';
 import { describe, expect } from 'vitest';
 import { refusal, times } from '../../../test/answers.ts';
 import { atTheDoor, daysLater, eventInput, freeEntry, fullPrice, soldOutside } from '../../../test/events.ts';
@@ -30,6 +33,7 @@ import {
 import { boxOffice, headingsTo, minutes, refundsMade, textOf, wait } from '../../../test/selling.ts';
 import { attachmentOf } from '../../../test/tickets.ts';
 import { test } from '../../../test/world.ts';
+import { addArchivedSalesCommand } from '../../commands/archived-sales.ts';
 import { moveOrders } from './move-orders.ts';
 
 const tomorrow = { startsAt: '2027-01-16T20:00', endsAt: '2027-01-16T22:00' };
@@ -255,6 +259,14 @@ describe('deleting an organisation', () => {
       { ...buyer, firstSerial: 3, paidByCard: 1800, refunded: 1800, chargeIds: expect.any(String) },
       { name: '', email: '', firstSerial: 4, paidByCard: 0, takenAtDoor: 1000 },
     ]);
+
+    const file = join(world.services.config.dataDir, 'sales.csv');
+    const program = new Command();
+    addArchivedSalesCommand(program, (work) => work(world.services));
+    await program.parseAsync(['archived-sales', 'export', admin.orgId, file, '--language', 'fr'], { from: 'user' });
+    const rows = (await readFile(file, 'utf8')).trim().split('\r\n');
+    expect(rows).toHaveLength(4);
+    expect(rows.join()).toContain('Maëlle Roux;maelle@example.test;2 × Full price (18,00);1;36,00;0,00;0,00;EUR');
 
     await wait(world, '2037-12-31T23:00:00Z');
     expect(await archive.execute()).toHaveLength(3);

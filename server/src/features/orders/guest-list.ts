@@ -1,6 +1,6 @@
 import { type Phrase, translate } from '@coulisses/contract/core/language';
 import { wallTime } from '@coulisses/contract/rules/venue-time';
-import { csvFile } from '../../platform/csv-file.ts';
+import { csvAmount, csvFile } from '../../platform/csv-file.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import type { Download } from '../../platform/http/route.ts';
 import type { EventWithRun } from '../events/tables.ts';
@@ -36,7 +36,6 @@ export function guestListFile(read: Reading, event: EventWithRun): Download {
 
 async function* batches(read: Reading, { id, run }: EventWithRun): AsyncGenerator<unknown[][]> {
   const say = (phrase: Phrase): string => translate(phrase, read.language);
-  const point = read.language === 'fr' ? ',' : '.';
   const time = (at: number | null): string => (at === null ? '' : wallTime(at, run.timeZone).replace('T', ' '));
 
   for (let after = 0; ; after += batchSize) {
@@ -50,7 +49,7 @@ async function* batches(read: Reading, { id, run }: EventWithRun): AsyncGenerato
       .execute();
     if (tickets.length === 0) return;
     yield tickets.map(({ serial, name, email, category, price, currency, payAtDoor, status, createdAt, at }) => [
-      ...[serial, name, email, category, (price / 100).toFixed(2).replace('.', point), currency],
+      ...[serial, name, email, category, csvAmount(price, read.language), currency],
       say(payAtDoor ? phrases.door : price > 0 ? phrases.card : phrases.free),
       say(status === 'confirmed' ? phrases.valid : phrases.cancelled),
       ...[time(createdAt), time(at)],
