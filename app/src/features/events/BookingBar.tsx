@@ -20,8 +20,8 @@ export function BookingBar({ event }: { event: EventDetail }): ReactNode {
   const bookable = canBeBooked(event);
   return (
     <PinnedBar>
-      <Row wrap spread>
-        <Column style={{ flexShrink: 1, alignItems: 'flex-start' }}>
+      <Row wrap spread style={{ rowGap: 8 }}>
+        <Column style={{ flex: 1, minWidth: 100, alignItems: 'flex-start' }}>
           <Text kind="heading">{priceLabel}</Text>
           {bookable && availability && (
             <Text kind="small" tone="accent">

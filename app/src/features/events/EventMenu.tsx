@@ -45,7 +45,7 @@ export function EventMenu({ event }: { event: EventDetail }): ReactNode {
     <Menu
       title={title}
       items={[
-        open && { icon: mdiPencilOutline, label: t(words.edit), href: `/events/${id}/edit` },
+        open && !event.removed && { icon: mdiPencilOutline, label: t(words.edit), href: `/events/${id}/edit` },
         open && {
           icon: mdiCalendarRemoveOutline,
           label: t(phrases.cancel),

@@ -40,7 +40,7 @@ export function EventScreen(): ReactNode {
                   <View style={styles.disc}>
                     <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />
                   </View>
-                  <View style={styles.disc}>{menu}</View>
+                  {menu && <View style={styles.disc}>{menu}</View>}
                 </Row>
               )}
               <ScrollView tabIndex={0}>
@@ -72,5 +72,10 @@ function Poster({ image }: { image: Image }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   overPoster: { position: 'absolute', zIndex: 1, top: 8, left: 8, right: 8, pointerEvents: 'box-none' },
-  disc: { borderRadius: touchTarget / 2, backgroundColor: `${colors.background}E0` },
+  disc: {
+    borderRadius: touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -15,18 +15,19 @@ import { EventRow } from './EventCard';
 import { eventPhrases, type Period, periodLabels } from './wording';
 
 const phrases = {
-  title: { en: 'Manage events', fr: 'Gérer les événements' },
   none: { en: 'No dates here yet', fr: 'Aucune date pour l’instant' },
   sold: { en: '{sold, number} booked', fr: '{sold, plural, one {# place réservée} other {# places réservées}}' },
   soldOf: {
     en: '{sold, number} of {capacity, number} booked',
     fr: '{sold, plural, one {# place réservée} other {# places réservées}} sur {capacity, number}',
   },
+  removed: { en: 'Removed by a moderator', fr: 'Retiré par la modération' },
   outside: { en: 'Outside box office', fr: 'Billetterie externe' },
 };
 
-function standingOf({ status, boxOffice, sold, capacity }: ManagedEvent, t: Translate): string {
+function standingOf({ status, removed, boxOffice, sold, capacity }: ManagedEvent, t: Translate): string {
   if (status === 'cancelled') return t(eventPhrases.cancelled);
+  if (removed) return t(phrases.removed);
   if (boxOffice !== 'website') return boxOffice === 'outside' ? t(phrases.outside) : '';
   return capacity === null ? t(phrases.sold, { sold }) : t(phrases.soldOf, { sold, capacity });
 }
@@ -37,7 +38,7 @@ export function ManageEventsScreen(): ReactNode {
   const [when, setWhen] = useState<Period>('upcoming');
   const create = { label: t(eventPhrases.create), href: `/events/new?orgId=${params.id}` };
   return (
-    <Screen title={t(phrases.title)} actions={<IconButton icon={mdiPlus} {...create} />}>
+    <Screen title={t(eventPhrases.manage)} actions={<IconButton icon={mdiPlus} {...create} />}>
       <Segments<Period> options={optionsFrom(periodLabels, t)} chosen={when} onPick={setWhen} />
       <PagedList
         pages={usePages(listManagedEvents, { params, query: { when } })}

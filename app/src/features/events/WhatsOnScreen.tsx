@@ -1,7 +1,7 @@
 import { listMyDoors } from '@coulisses/contract/door';
 import { listEvents } from '@coulisses/contract/events';
 import { type Field, fieldLabels } from '@coulisses/contract/fields';
-import { mdiPlus, mdiTicketOutline } from '@mdi/js';
+import { mdiCalendarEditOutline, mdiPlus, mdiTicketOutline } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { itemsOf, usePages } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
@@ -9,6 +9,7 @@ import { useManagedOrganisations } from '@/platform/session/use-me';
 import { IconButton } from '@/ui/Button';
 import { ChipBar } from '@/ui/Chip';
 import { optionsFrom } from '@/ui/Choices';
+import { ActionRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { CityPicker, useCityName } from '@/ui/pickers/CityPicker';
@@ -58,7 +59,12 @@ export function WhatsOnScreen(): ReactNode {
       </ChipBar>
       <PagedList
         pages={pages}
-        header={<MyDoors />}
+        header={
+          <>
+            <MyBoxOffices />
+            <MyDoors />
+          </>
+        }
         empty={{ icon: mdiTicketOutline, ...empty }}
         renderItem={(event) => (
           <Column inset>
@@ -68,6 +74,22 @@ export function WhatsOnScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** Also the way to the orders of an organisation whose page a moderator has removed. */
+function MyBoxOffices(): ReactNode {
+  const t = useTranslate();
+  return useManagedOrganisations().map(({ id, name }) => (
+    <Column key={id} inset>
+      <ActionRow
+        icon={mdiCalendarEditOutline}
+        label={t(eventPhrases.manage)}
+        detail={name}
+        href={`/organisations/${id}/events`}
+      />
+      <Hairline />
+    </Column>
+  ));
 }
 
 function MyDoors(): ReactNode {

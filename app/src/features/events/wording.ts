@@ -2,6 +2,7 @@ import { type Scheduled, type VenueTime, venueTime } from '@coulisses/contract/r
 import { useLanguage } from '@/platform/language';
 
 export const eventPhrases = {
+  manage: { en: 'Manage events', fr: 'Gérer les événements' },
   event: { en: 'Event', fr: 'Événement' },
   events: { en: 'Events', fr: 'Événements' },
   whatsOn: { en: 'What’s on', fr: 'À l’affiche' },

@@ -47,7 +47,7 @@ export function GuestList({ event }: { event: EventDetail }): ReactNode {
   const pages = usePages(listGuests, { params: { id: event.id }, query: { q }, keepPrevious: true });
   const download = useDownload(exportGuests);
   const day = wallTime(event.startsAt, event.timeZone).slice(0, 10);
-  const open = event.status === 'upcoming' || event.status === 'started';
+  const open = !event.removed && (event.status === 'upcoming' || event.status === 'started');
   return (
     <Column fill>
       <SearchBox label={t(phrases.search)} value={typed} onChange={setTyped} />

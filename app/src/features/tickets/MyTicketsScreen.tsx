@@ -2,7 +2,7 @@ import { listMyOrders, type MyOrder, type Ticket } from '@coulisses/contract/ord
 import { fullAddress } from '@coulisses/contract/rules/full-address';
 import { ticketPrice } from '@coulisses/contract/rules/ticket-price';
 import { clockTime } from '@coulisses/contract/rules/venue-time';
-import { mdiCheck, mdiQrcode, mdiTicketOutline } from '@mdi/js';
+import { mdiCalendarBlankOutline, mdiCheck, mdiMapMarkerOutline, mdiQrcode, mdiTicketOutline } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { EventRow } from '@/features/events/EventCard';
@@ -15,6 +15,7 @@ import { optionsFrom } from '@/ui/Choices';
 import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
+import { Fact } from '@/ui/Section';
 import { Segments } from '@/ui/Segments';
 import { Sheet } from '@/ui/Sheet';
 import { Status } from '@/ui/Status';
@@ -77,10 +78,12 @@ function Tickets({ order, onClose }: { order: MyOrder; onClose(): void }): React
   return (
     <Sheet title={event.title} onClose={onClose}>
       <ScrollView tabIndex={0} contentContainerStyle={{ gap: 20, paddingHorizontal: margin, paddingBottom: 20 }}>
-        <Column>
-          <Text kind="strong">{dotted(day, hours)}</Text>
-          <Text tone="muted">{dotted(event.venueName, fullAddress(event))}</Text>
-          <Text tone="muted">{event.organisation.name}</Text>
+        <Column gap={8}>
+          <Text kind="eyebrow" tone="muted">
+            {event.organisation.name}
+          </Text>
+          <Fact icon={mdiCalendarBlankOutline} text={day} detail={hours} />
+          <Fact icon={mdiMapMarkerOutline} text={event.venueName} detail={fullAddress(event)} />
         </Column>
         {order.tickets.map((ticket) => (
           <OneTicket key={ticket.id} ticket={ticket} order={order} />
