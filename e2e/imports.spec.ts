@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { workbook } from '../server/test/workbook.ts';
-import { chooseFiles, expectAccessible, fill, heading, shown, tap } from './support/gestures.ts';
+import { chooseFiles, control, expectAccessible, fill, heading, shown, tap } from './support/gestures.ts';
+import { addSectorFeed } from './support/sector-feed.ts';
 import { test } from './support/test.ts';
 
 const season = workbook([
@@ -21,8 +22,14 @@ test('an admin imports a French Excel file, and another user applies to one of i
   await expect(shown(desk, 'There is no such date', false)).toBeVisible();
   await expectAccessible(desk);
   await desk.getByRole('radio', { name: '3 April 2099' }).click();
+  await desk.getByRole('switch', { name: 'Also show on the public website' }).click();
   await tap(desk, 'Publish 2 opportunities');
   await expect(shown(desk, '2 published, 0 updated, 1 skipped.')).toBeVisible();
+
+  const visitor = await open(undefined, '/jobs');
+  await visitor.getByRole('link', { name: 'Habilleuse' }).click();
+  await expect(shown(visitor, 'Pay not stated')).toBeVisible();
+  await expectAccessible(visitor);
 
   const page = await open(person, '/opportunities');
   await expect(page.getByRole('link', { name: 'Habilleuse' })).toContainText('Pay not stated');
@@ -31,4 +38,16 @@ test('an admin imports a French Excel file, and another user applies to one of i
   await fill(page, { 'Cover note': 'Free all spring.' });
   await tap(page, 'Send my application');
   await expect(shown(page, 'Applied')).toBeVisible();
+});
+
+test('a sector feed’s listing names its source, invents nothing and leads to its own page', async ({ world, open }) => {
+  const link = `${world.url}/health`;
+  const item = `<item><title>Machiniste</title><link>${link}</link><description>Lieu : Nantes</description></item>`;
+  await addSectorFeed(world, `<rss version="2.0"><channel><title>Scènes</title>${item}</channel></rss>`);
+  const page = await open(await world.member(), '/opportunities');
+  await page.getByRole('link', { name: /Machiniste.*Pay not stated.*Deadline not stated.*Via Scènes/ }).click();
+  await expect(shown(page, 'Gathered from Scènes')).toBeVisible();
+  await expect(control(page, 'Apply')).toHaveCount(0);
+  const [original] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'See the listing')]);
+  await expect(original).toHaveURL(link);
 });

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
 import { confirmImport, previewAddress, previewFile, privateAddress } from '@coulisses/contract/imports';
 import { onTestFinished } from 'vitest';
 import { createFetcher } from '../src/platform/fetcher.ts';
@@ -21,7 +22,7 @@ export async function startSite(pages = {}, host = '127.0.0.1') {
   });
   await once(server.listen(0, host), 'listening');
   onTestFinished(() => void server.close().closeAllConnections());
-  return { url: `http://${host}:${server.address().port}`, pages, answered };
+  return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`, pages, answered };
 }
 
 const reachable = new WeakMap();
@@ -59,8 +60,8 @@ export const addressRequest = (admin, url) => ({ params: { id: admin.orgId }, bo
 export const preview = (admin, content, name) => admin.call(previewFile, fileRequest(admin, content, name));
 export const confirm = (admin, { id }, body = {}) => admin.call(confirmImport, { params: { id }, body });
 
-export async function keepSource(admin, url) {
+export async function keepSource(admin, url, choices = {}) {
   const { id } = await admin.call(previewAddress, addressRequest(admin, url));
-  await confirm(admin, { id }, { keep: true });
+  await confirm(admin, { id }, { keep: true, ...choices });
   return { id };
 }

@@ -41,6 +41,8 @@ export const notStated = {
   deadline: { en: 'Deadline not stated', fr: 'Date limite non précisée' },
 };
 
+export const gatheredFrom = { en: 'Gathered from {source}', fr: 'Source : {source}' };
+
 const entryFeePhrase = { en: 'Entry fee {amount}', fr: 'Frais de dossier : {amount}' };
 
 /** "Performing arts · CDDU" */

@@ -1,5 +1,5 @@
 import { getOpportunity, type ListingSource, type Opportunity } from '@coulisses/contract/opportunities';
-import { notStated } from '@coulisses/contract/rules/opportunity-wording';
+import { gatheredFrom, notStated } from '@coulisses/contract/rules/opportunity-wording';
 import {
   mdiCalendarBlankOutline,
   mdiCashMultiple,
@@ -37,7 +37,6 @@ const phrases = {
     fr: 'Date limite : {date} à minuit, heure locale ({city})',
   },
   replyBy: { en: 'An answer by {date}', fr: 'Réponse avant le {date}' },
-  gathered: { en: 'Gathered from {source}', fr: 'Source : {source}' },
   fromFile: { en: 'Imported from a file', fr: 'Importée depuis un fichier' },
   original: { en: 'Original page on {site}', fr: 'Page d’origine sur {site}' },
   public: { en: 'Public page', fr: 'Page publique' },
@@ -130,7 +129,7 @@ function SourceRow({ source: { name, url } }: { source: ListingSource }): ReactN
   return (
     <ActionRow
       icon={name ? mdiRss : mdiFileImportOutline}
-      label={name ? t(phrases.gathered, { source: name }) : t(phrases.fromFile)}
+      label={name ? t(gatheredFrom, { source: name }) : t(phrases.fromFile)}
       detail={url ? t(phrases.original, { site: hostOf(url) }) : undefined}
       onPress={url ? () => openPage(url) : undefined}
     />

@@ -7,9 +7,9 @@ import { type ListingContent, listingContent } from '@coulisses/contract/opportu
 import { cityById } from '../cities/gazetteer.ts';
 import { type Entry, excerpt, worded } from './formats/entry.ts';
 import type { Topic } from './formats/headings.ts';
-import { certain, datesIn, readingOf, type WrittenDate } from './guess/dates.ts';
+import { certain, datesIn, hintsAtDate, localDay, readingOf, type WrittenDate } from './guess/dates.ts';
 import { readPay } from './guess/pay.ts';
-import { cityEnding, cityIn, namesNoCity } from './guess/place.ts';
+import { cityEnding, cityIn, namesNoCity, saysMoreThan } from './guess/place.ts';
 import { fieldsIn, guessContract, statedContract, tradeIn } from './guess/work.ts';
 
 export const dateNames = ['deadline', 'startsOn', 'endsOn'] as const;
@@ -89,7 +89,7 @@ export function draftOf(entry: Entry, defaults: Defaults): Draft {
   const { city, unknownPlace, cityIsStated } = readPlace(reader, home);
   const { guessed, ...work } = readWork(reader, entry.categories ?? [], defaults.fields);
   const money = readMoney(reader, (city ?? home)?.countryCode ?? '');
-  const dates = readDates(reader);
+  const dates = readDates(reader, (city ?? home)?.timeZone ?? 'UTC');
   const texts = readTexts(reader);
   return {
     content: { ...texts, ...work, ...money, cityId: city?.id ?? null },
@@ -115,10 +115,9 @@ function readPlace(
   const country = home?.countryCode ?? 'FR';
   if (!place) return { city: cityEnding(reader.fact('title') ?? '', country) ?? home };
   const city = cityIn(place, reader.fact('country'), country);
-  // A venue or a street is worth keeping.
-  if (!city || /[,;/]| \p{Pd} /u.test(place)) reader.leftOver.add('place');
+  if (!city || saysMoreThan(city, place)) reader.leftOver.add('place');
   if (city) return { city, cityIsStated: true };
-  return namesNoCity(place) ? { city: home } : { unknownPlace: excerpt(place) };
+  return namesNoCity(place, country) ? { city: home } : { unknownPlace: excerpt(place) };
 }
 
 type Work = Pick<ListingContent, 'field' | 'tradeId' | 'contractType' | 'employmentKind'> & Pick<Draft, 'guessed'>;
@@ -134,7 +133,7 @@ function readWork(reader: Reader, categories: string[], usual: Defaults['fields'
 
   const contractText = reader.fact('contract') ?? '';
   const stated = statedContract(contractText);
-  if (contractText && (!stated || /\d/.test(contractText))) reader.leftOver.add('contract');
+  if (contractText && (!stated || /[\d/]| (ou|or) /.test(contractText))) reader.leftOver.add('contract');
   const description = reader.says.description?.text.slice(0, 8000) ?? '';
   const contract = stated ?? guessContract([title, ...categories.slice(0, 20)].join(' – '), description);
 
@@ -156,6 +155,7 @@ function readMoney(reader: Reader, countryCode: string): Pick<ListingContent, 'p
       currency: reader.fact('currency'),
       unit: reader.fact('unit'),
       countryCode,
+      isFee: topic === 'entryFee',
     });
     if (!whole) reader.leftOver.add(topic);
     return pay;
@@ -168,16 +168,16 @@ function readMoney(reader: Reader, countryCode: string): Pick<ListingContent, 'p
   return { pay, entryFee: fee?.kind === 'amount' ? { amount: fee.min, currency: fee.currency } : null };
 }
 
-function readDates(reader: Reader): Dates {
+function readDates(reader: Reader, timeZone: string): Dates {
   function read(topic: Topic, count: number): WrittenDate[] {
     const text = reader.fact(topic);
     if (!text) return [];
-    const dates = datesIn(text);
+    const dates = datesIn(localDay(text, timeZone) ?? text);
     const impossible = dates.find((date) => !readingOf(date, 'day-first'));
     if (impossible) reader.fault ??= worded(phrases.badDate, { text: impossible.written });
     else if (dates.length === count) return dates;
-    // "As soon as possible" states no deadline, but "15 March" states one that must not be lost.
-    else if (topic === 'deadline' && /\d/.test(text))
+    // "As soon as possible" states no deadline, but "end of March" states one that must not be lost.
+    else if (topic === 'deadline' && hintsAtDate(text))
       reader.fault ??= worded(phrases.badDeadline, { text: excerpt(text) });
     else reader.leftOver.add(topic);
     return [];

@@ -31,7 +31,7 @@ test('a source updates, closes and reopens its listings, but undoes nothing that
   const admin = await world.admin();
   const [a, b, closed, deleted] = ['A1', 'B1', 'C1', 'D1'].map((title) => ({ title }));
   const site = await siteFor(world, { '/feed': rss(a, b, closed, deleted) });
-  const params = await keepSource(admin, `${site.url}/feed`);
+  const params = await keepSource(admin, `${site.url}/feed`, { isPublic: true });
   const ids = Object.fromEntries((await listed(admin)).map(({ id, title }) => [title, id]));
   await admin.call(setOpportunityStatus, { params: { id: ids.C1 }, body: { status: 'closed' } });
   await admin.call(deleteOpportunity, { params: { id: ids.D1 } });
@@ -42,6 +42,7 @@ test('a source updates, closes and reopens its listings, but undoes nothing that
 
   await serve(rss({ id: 'A1', title: 'A2' }, closed, deleted));
   expect(await listed(admin)).toMatchObject([{ id: ids.A1, title: 'A2', source: { name: 'Scènes' } }]);
+  expect(await (await fetch(`${world.url}/jobs/${ids.A1}`)).text()).toMatch(/(Gathered from|Source\s:) Scènes/);
   for (const broken of [undefined, rss(), '', rss(b).replace('</channel></rss>', '')]) {
     expect(await serve(broken)).toMatchObject({ openCount: 1, lastError: expect.any(String) });
   }
@@ -106,7 +107,9 @@ test('a job in two of the operator’s sources shows once, and apart from an org
 
 test('the fetcher refuses private addresses, after a redirect too, and what passes its limits', async ({ world }) => {
   const admin = await world.admin();
-  const forbidden = await startSite({ '/': rss({ title: 'Secret' }) }, '127.0.0.2');
+  // macOS has only one IPv4 loopback address, and containers often have no IPv6.
+  const otherLoopback = process.platform === 'darwin' ? '::1' : '127.0.0.2';
+  const forbidden = await startSite({ '/': rss({ title: 'Secret' }) }, otherLoopback);
   const site = await startSite({
     '/away': (response) => response.writeHead(302, { location: forbidden.url }).end(),
     '/loop': (response) => response.writeHead(302, { location: '/loop' }).end(),

@@ -1,6 +1,7 @@
 import type { Page } from '@coulisses/contract/core/endpoint';
 import type { ListingContent } from '@coulisses/contract/opportunities';
 import type { Reading } from '../../platform/db/database.ts';
+import { fromJson } from '../../platform/db/json.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import { found } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
@@ -14,6 +15,8 @@ export interface PublicOpportunity {
   orgId: string;
   employer: string;
   listing: ListingContent;
+  /** The feed or the site that it was gathered from. */
+  sourceName: string | null;
   publishedAt: number;
   closesAt: number;
   isOpen: boolean;
@@ -41,6 +44,7 @@ function shape({ now }: Reading, row: OpportunityRow & { employer: string; owner
     orgId: ownerId,
     employer,
     listing: listingOf(row),
+    sourceName: row.source && fromJson(row.source).name,
     publishedAt: publishedAt ?? createdAt,
     closesAt,
     isOpen,

@@ -1,6 +1,6 @@
 import { applicationsClosed } from '@coulisses/contract/applications';
 import type { Page } from '@coulisses/contract/core/endpoint';
-import { entryFeeText } from '@coulisses/contract/rules/opportunity-wording';
+import { entryFeeText, gatheredFrom } from '@coulisses/contract/rules/opportunity-wording';
 import { tradeLabel } from '@coulisses/contract/trades/catalogue';
 import type { FastifyReply } from 'fastify';
 import type { PublicOpportunity } from '../../features/opportunities/public.ts';
@@ -28,7 +28,7 @@ const phrases = {
 
 export function showJobPage(visit: Visit, opportunity: PublicOpportunity): FastifyReply {
   const { say, language, origin } = visit;
-  const { id, orgId, isOpen, listing } = opportunity;
+  const { id, orgId, isOpen, listing, sourceName } = opportunity;
   const { title, description, requirements, tradeId, startsOn, endsOn, entryFee } = listing;
   const { kind, byline, pay, deadline } = factsOf(opportunity, language);
   const url = origin + publicPath(id);
@@ -38,6 +38,7 @@ export function showJobPage(visit: Visit, opportunity: PublicOpportunity): Fasti
     startsOn && say(phrases.from, { date: longDate(startsOn, language) }),
     endsOn && say(phrases.until, { date: longDate(endsOn, language) }),
     entryFee && entryFeeText(entryFee, language),
+    sourceName && say(gatheredFrom, { source: sourceName }),
   ];
   const head = (
     <>

@@ -1,5 +1,6 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import { noHeader } from '@coulisses/contract/imports';
+import { fold } from '@coulisses/contract/rules/fold';
 import type { Table, TableRow } from '../../../platform/reading/tables.ts';
 import { Refusal } from '../../../platform/refusal.ts';
 import { type Entries, type Entry, excerpt, worded } from './entry.ts';
@@ -12,6 +13,7 @@ const phrases = {
     en: 'This row has more cells than the header. Put quotation marks around any text that holds the separator.',
     fr: 'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets tout texte qui contient le séparateur.',
   },
+  total: { en: 'This row is a total.', fr: 'Cette ligne est un total.' },
   lone: {
     en: 'This row has only one cell filled, so it looks like a heading or a note.',
     fr: 'Cette ligne n’a qu’une cellule remplie : elle ressemble à un intertitre ou à une note.',
@@ -65,5 +67,7 @@ export function spreadsheetEntries(tables: Table[]): Entries {
 
 function faultOf({ cells }: TableRow, headings: string[], columnsRead: number, isCsv: boolean): Phrase | undefined {
   if (isCsv && cells.slice(headings.length).some(Boolean)) return worded(phrases.overflows);
+  if (/^(sous |sub ?|grand )?tota(l|ux)( general)?$/.test(fold(cells.find(Boolean) ?? '')))
+    return worded(phrases.total);
   return columnsRead > 2 && cells.filter(Boolean).length === 1 ? worded(phrases.lone) : undefined;
 }

@@ -1,4 +1,6 @@
 import type { DateOrder } from '@coulisses/contract/imports';
+import { fold } from '@coulisses/contract/rules/fold';
+import { Temporal } from 'temporal-polyfill';
 
 /** A date under each order of day and month. They are the same unless it is written in figures, year last. */
 export interface WrittenDate {
@@ -65,6 +67,23 @@ export function datesIn(text: string): WrittenDate[] {
     const part = (name: string): string | undefined => [1, 2, 3, 4].map((form) => groups[name + form]).find(Boolean);
     return certain(written, isoDate(part('y'), part('m'), part('d')));
   });
+}
+
+const monthWord = new RegExp(String.raw`\b(?!may\b)${month}\b|\b(of|early|mid|late) may\b`);
+
+export function hintsAtDate(text: string): boolean {
+  return /\d/.test(text) || monthWord.test(fold(text));
+}
+
+/**
+ * The day of an instant where the work is, when that is earlier than the day written: 03:59 UTC is the evening before
+ * in Montréal. Never a later one, which would outlast the source. Midnight is how many sites write a plain date.
+ */
+export function localDay(text: string, timeZone: string): string | undefined {
+  const instant = /^\d{4}-\d\d-\d\dT(?!00:00)[\d:.]+(Z|[+-][\d:]+)$/.test(text) ? Date.parse(text) : Number.NaN;
+  if (Number.isNaN(instant)) return undefined;
+  const local = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timeZone).toPlainDate().toString();
+  return local < text.slice(0, 10) ? local : undefined;
 }
 
 export function certain(written: string, date: string | null): WrittenDate {

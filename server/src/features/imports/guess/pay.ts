@@ -34,12 +34,18 @@ const hasSign = new RegExp(sign, 'i');
 const connectors = /\b(par|per|de|du|l|le|la|a|an|au|entre|between)\b/g;
 const qualifiers = /\b(bruts?|brute|nets?|nette|gross|ht|ttc)\b/g;
 
+/** Sums that are not the pay itself. */
+const extras =
+  /\b(defraiements?|frais|repas|paniers?|tickets?|titres?|transport|primes?|expenses|per diems?|travel|meals?|bonus)\b/;
+
 export interface PayContext {
   /** The column's heading and any cells for the currency or the unit. */
   heading: string;
   currency?: string;
   unit?: string;
   countryCode: string;
+  /** An entry fee, which may well be called expenses. */
+  isFee?: boolean;
 }
 
 export interface ReadPay {
@@ -52,7 +58,10 @@ const unread: ReadPay = { pay: null, whole: false };
 
 /** Pay from "1 200,50 €", "£180–220 a day" or "non rémunéré". What is doubtful gives none. */
 export function readPay(written: string, context: PayContext): ReadPay {
-  const text = written.replace(/\s+/g, ' ').replace(/(\d)€(\d\d)\b/, '$1,$2 €');
+  const text = written
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)€(\d\d)\b/, '$1,$2 €');
   const all = [...text.matchAll(sums)];
   const priced = all.filter(([match]) => hasSign.test(match));
   const [match, rival] = priced.length > 0 ? priced : all;
@@ -63,7 +72,12 @@ export function readPay(written: string, context: PayContext): ReadPay {
   const after = fold(text.slice(match.index + match[0].length));
   const rest = units.reduce((left, [, words]) => left.replace(words, ''), `${before} ${after}`).replace(connectors, '');
   // A bare figure among other words may be a grade, a number of hours or a foreign currency.
-  if (priced.length === 0 && rest.replace(qualifiers, '').trim() !== '')
+  const isBare = priced.length === 0 && rest.replace(qualifiers, '').trim() !== '';
+  // In "200 € + travel" the extra is apart from the sum, and in "selon profil + 8 € de repas" it is the sum.
+  const clause = fold(
+    text.split(/[+(;]|,\s| (?:et|and|plus|hors|avec|dont) /).find((part) => part.includes(match[0])) ?? '',
+  );
+  if (isBare || payInWords(before).pay?.kind === 'unpaid' || (!context.isFee && extras.test(clause)))
     return { ...payInWords(fold(text)), whole: false };
   if (/(jusqu a|up to|max(imum)?)$/.test(before) || /^max/.test(after) || /^-\d/.test(text)) return unread;
 
@@ -77,7 +91,7 @@ export function readPay(written: string, context: PayContext): ReadPay {
     currency: currencyOf(match[0], context),
     unit:
       [
-        after.replace(/(\d|\b(pour|for)\b).*/, ''),
+        after.replace(/(\d|\b(pour|for|et|and)\b).*/, ''),
         /\d/.test(before) ? '' : before,
         fold(context.unit ?? ''),
         fold(context.heading),
@@ -91,6 +105,7 @@ export function readPay(written: string, context: PayContext): ReadPay {
 function payInWords(words: string): ReadPay {
   const unpaid = /\b(non remuneree?|sans remuneration|benevol(e|at)|unpaid|volunteer|voluntary)\b/.exec(words);
   if (unpaid) return { pay: { kind: 'unpaid' }, whole: unpaid[0] === words };
+  if (/\b(hors|sans|non|no) (convention|union)/.test(words)) return unread;
   if (!/\b(convention|conventionnel(le)?|ccn\w*|syndical|collective agreement|union rates?)\b/.test(words))
     return unread;
   return {

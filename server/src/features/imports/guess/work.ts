@@ -13,6 +13,9 @@ const inclusiveEnding =
 
 const singularWords = (text: string): string[] => foldWords(text).map((word) => word.replace(/(?<=...)s$/, ''));
 
+const clauseBreak =
+  /[(/:]|(?<=\s)(?:\p{Pd}|pour|sur|en|à)(?=\s)|\b(?:[hf]\/[hf]|cdd[u]?|cdi|(?:re)?cherch(?:e|ons)|une?|wanted)\b/iu;
+
 const longestName = 7;
 const tradesByName = Map.groupBy(
   trades
@@ -23,11 +26,15 @@ const tradesByName = Map.groupBy(
 
 /** The first trade that a text names, by its longest name. A name that several share goes to the likeliest field. */
 export function tradeIn(text: string, likelyFields: Field[]): Trade | undefined {
-  const words = singularWords(text.slice(0, 300).normalize('NFC').replace(inclusiveEnding, ''));
+  const plain = text.slice(0, 300).normalize('NFC').replace(inclusiveEnding, '');
+  const words = singularWords(plain);
+  const alone = plain.split(clauseBreak).map((clause) => singularWords(clause).join(' '));
   for (let length = Math.min(longestName, words.length); length > 0; length -= 1) {
     for (let at = 0; at + length <= words.length; at += 1) {
-      const named = tradesByName.get(words.slice(at, at + length).join(' '));
-      if (named)
+      const name = words.slice(at, at + length).join(' ');
+      // A one-word alias counts only on its own: a "Director of Development" directs no film.
+      const named = tradesByName.get(name)?.filter(({ isAlias }) => !isAlias || length > 1 || alone.includes(name));
+      if (named?.length)
         return (named.find(({ trade }) => trade.fields.some((field) => likelyFields.includes(field))) ?? named[0])
           ?.trade;
     }
