@@ -41,13 +41,14 @@ test('an admin imports a French Excel file, and another user applies to one of i
 });
 
 test('a sector feed’s listing names its source, invents nothing and leads to its own page', async ({ world, open }) => {
-  const link = `${world.url}/health`;
+  const link = 'https://scenes.example.test/1';
   const item = `<item><title>Machiniste</title><link>${link}</link><description>Lieu : Nantes</description></item>`;
   await addSectorFeed(world, `<rss version="2.0"><channel><title>Scènes</title>${item}</channel></rss>`);
   const page = await open(await world.member(), '/opportunities');
   await page.getByRole('link', { name: /Machiniste.*Pay not stated.*Deadline not stated.*Via Scènes/ }).click();
   await expect(shown(page, 'Gathered from Scènes')).toBeVisible();
   await expect(control(page, 'Apply')).toHaveCount(0);
+  await page.context().route(link, (route) => route.fulfill({ body: 'Machiniste' }));
   const [original] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'See the listing')]);
   await expect(original).toHaveURL(link);
 });

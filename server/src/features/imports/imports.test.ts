@@ -17,11 +17,12 @@ import {
   replaceOpportunity,
   setOpportunityStatus,
 } from '@coulisses/contract/opportunities';
+import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { refusal } from '../../../test/answers.ts';
 import { applyTo, cities, opportunityInput, publishOpportunity } from '../../../test/cast.ts';
-import { addressRequest, allow, confirm, fileRequest, preview } from '../../../test/imports.ts';
+import { addressRequest, allow, confirm, fileRequest, preview, rss } from '../../../test/imports.ts';
 import { workbook } from '../../../test/workbook.ts';
 import { test } from '../../../test/world.ts';
 import { day } from '../../platform/clock.ts';
@@ -162,6 +163,22 @@ test('a file that cannot be read, or is past a limit, is refused with its cause'
     [importTooLarge, new Uint8Array(5 * 1024 ** 2 + 1)],
   ]) {
     expect.soft(await admin.send(previewFile, fileRequest(admin, content))).toMatchObject(refusal(problem));
+  }
+});
+
+test('a file cut or damaged anywhere is read or refused, never a server error', async ({ world }) => {
+  const admin = await world.admin();
+  const files = [workbook([header, row]), rss({ title: 'Machiniste' }), '{"@type":"JobPosting","title":["Son"]}'];
+  const damage = fc.tuple(fc.constantFrom(...files), fc.nat(), fc.uint8Array({ maxLength: 3 }), fc.boolean());
+  for (const [file, place, noise, isCut] of fc.sample(damage, { seed: 7, numRuns: 30 })) {
+    const bytes = Buffer.from(file);
+    const at = place % bytes.length;
+    const damaged = Buffer.concat([
+      bytes.subarray(0, at),
+      noise,
+      bytes.subarray(isCut ? bytes.length : at + noise.length),
+    ]);
+    expect([201, 413, 422]).toContain((await admin.send(previewFile, fileRequest(admin, damaged))).status);
   }
 });
 

@@ -14,7 +14,7 @@ import { jobPosting, StructuredData } from './job-posting.tsx';
 const phrases = {
   requirements: { en: 'Requirements', fr: 'Profil recherché' },
   applying: { en: 'Applying', fr: 'Candidature' },
-  apply: { en: 'Apply on Coulisses', fr: 'Postuler sur Coulisses' },
+  apply: { en: 'Apply', fr: 'Postuler' },
   from: { en: 'First day: {date}', fr: 'Premier jour : {date}' },
   until: { en: 'Last day: {date}', fr: 'Dernier jour : {date}' },
   all: { en: 'All opportunities', fr: 'Toutes les offres' },
