@@ -3,7 +3,7 @@ import { listMessages } from '@coulisses/contract/messages';
 import { signOut } from '@coulisses/contract/sessions';
 import { expect } from '@playwright/test';
 import { applyTo, publishOpportunity } from '../server/test/cast.ts';
-import { converse, pair, say } from '../server/test/chat.ts';
+import { converse, pair, say, unreadOf } from '../server/test/chat.ts';
 import { desk } from './support/device.ts';
 import { control, expectAccessible, field, fill, goToTab, heading, shown, tap } from './support/gestures.ts';
 import { signInByTapping } from './support/sign-in.ts';
@@ -67,6 +67,18 @@ test('acceptance 10, offline message: it shows as pending, and after reconnectin
   await goToTab(phone, 'Messages');
   await expect(row(phone, 'Basile Roux', 'On my way.$')).toBeVisible();
   await expect(control(phone, 'Messages')).toBeVisible();
+
+  await send(other, 'At the stage door.');
+  await row(phone, 'Basile Roux', '1 unread').waitFor();
+  await control(phone, 'Messages, 1 unread').waitFor();
+  await phone.context().setOffline(true);
+  await row(phone, 'Basile Roux').click();
+  await expect(bubble(phone, 'At the stage door.')).toBeVisible();
+  await tap(phone, 'Back');
+  await expect(control(phone, 'Messages')).toBeVisible();
+  expect(await unreadOf(a)).toBe(1);
+  await phone.context().setOffline(false);
+  await expect.poll(() => unreadOf(a)).toBe(0);
 });
 
 test('without a socket the app polls, and after three failures a message can be retried from the list', async ({

@@ -260,6 +260,22 @@ describe('receiving', () => {
     await until(() => expect([phoneA.badge(), tablet.badge()]).toEqual([0, 0]));
   });
 
+  test('a conversation read offline is marked read after a restart, without being opened again', async ({ world }) => {
+    const { a, b, conversation, phoneA, shows } = await scene(world);
+    await say(b, conversation, 'Hello');
+    await shows(phoneA, ['Hello']);
+    phoneA.setOnline(false);
+    await phoneA.chat.markRead(conversation.id, 1);
+    await say(b, conversation, 'Not seen yet');
+    phoneA.restart();
+    expect(await unreadOf(a)).toBe(2);
+
+    phoneA.setOnline(true);
+
+    await until(() => expect([phoneA.badge(), phoneA.saved.size]).toEqual([1, 0]));
+    expect(await unreadOf(a)).toBe(1);
+  });
+
   test('the messages of someone who left can still be read, which clears the badge', async ({ world }) => {
     const { b, conversation, phoneA, shows } = await scene(world);
     for (const text of ['One', 'Two']) await say(b, conversation, text);

@@ -11,10 +11,11 @@ export const until = (check) => vi.waitFor(check, { timeout: 20_000, interval: 5
 
 const briskPace = { heartbeatMs: 25_000, answerMs: 10_000, firstRetryMs: 4, longestRetryMs: 30 };
 
-/** A phone running the app's real socket, queue and merge, without the screens. Only `disk` survives a restart. */
+/** A phone running the app's real socket, queue and merge, without the screens. Only `disk` and `saved` survive a restart. */
 export function createDevice(serverUrl, person, pace = briskPace) {
   const network = createNetwork(serverUrl, person);
   const disk = new Map();
+  const saved = new Map();
   let app;
 
   function launch() {
@@ -31,12 +32,18 @@ export function createDevice(serverUrl, person, pace = briskPace) {
       set: unlessKilled((id, value) => void disk.set(id, value)),
       remove: unlessKilled((id) => void disk.delete(id)),
     };
+    const accountStorage = {
+      getItem: async (name) => saved.get(name) ?? null,
+      setItem: unlessKilled((name, value) => void saved.set(name, value)),
+      removeItem: unlessKilled((name) => void saved.delete(name)),
+    };
     const cache = new QueryClient({ defaultOptions: { queries: { retry: false } } });
     const ticket = async () => (await call(createSocketTicket)).ticket;
     const socket = new LiveSocket({ ticket, connect: network.connect, pace });
     const isOnline = () => network.online;
     const chat = new Chat({
       accountId: person.id,
+      accountStorage,
       cache,
       socket,
       call,
@@ -65,6 +72,7 @@ export function createDevice(serverUrl, person, pace = briskPace) {
   return {
     network,
     disk,
+    saved,
     person,
     get chat() {
       return app.chat;
@@ -87,7 +95,7 @@ export function createDevice(serverUrl, person, pace = briskPace) {
       network.online = online;
       if (!online) return app.socket.stop();
       app.socket.start();
-      app.chat.outbox.flush();
+      app.chat.flush();
     },
     async settled() {
       await app.socket.ask({ type: 'ping' });

@@ -2,7 +2,7 @@ import { onlineManager, type QueryClient, useQueryClient } from '@tanstack/react
 import { createContext, type PropsWithChildren, type ReactNode, useContext, useEffect, useState } from 'react';
 import { call } from '@/platform/api/client';
 import { newId } from '@/platform/new-id';
-import { unsentStorage } from '@/platform/session/account-storage';
+import { accountStorage, unsentStorage } from '@/platform/session/account-storage';
 import { currentSession } from '@/platform/session/session';
 import type { LiveSocket } from '@/platform/socket/live-socket';
 import { useSocket } from '@/platform/socket/SocketProvider';
@@ -14,6 +14,7 @@ function createChat(cache: QueryClient, socket: LiveSocket): Chat {
   const session = currentSession();
   return new Chat({
     accountId: session.accountId,
+    accountStorage: accountStorage(session),
     cache,
     socket,
     call,
@@ -30,7 +31,7 @@ export function ChatProvider({ children }: PropsWithChildren): ReactNode {
   const socket = useSocket();
   const [chat] = useState(() => createChat(cache, socket));
   useEffect(() => chat.start(), [chat]);
-  useEffect(() => onlineManager.subscribe(() => chat.outbox.flush()), [chat]);
+  useEffect(() => onlineManager.subscribe(() => chat.flush()), [chat]);
   return <ChatContext value={chat}>{children}</ChatContext>;
 }
 

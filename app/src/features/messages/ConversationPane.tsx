@@ -1,6 +1,6 @@
 import { type Conversation, conversationClosed, getConversation } from '@coulisses/contract/messages';
 import { type UseQueryResult, useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { isWithheld } from '@/platform/api/api-error';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
@@ -10,9 +10,10 @@ import { Placeholder, ReloadFailure } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
-import { listedConversations, useMarkRead, usePolling, useThread } from './hooks';
+import { useMarkRead, usePolling, useThread } from './hooks';
 import { MessageList } from './MessageList';
-import type { Thread } from './thread';
+import { latestCopy } from './summaries';
+import { merge, type Thread } from './thread';
 
 /** `alone` is for a phone, where no list stands beside it. */
 export function ConversationPane({ id, alone }: { id: string; alone?: boolean }): ReactNode {
@@ -20,7 +21,7 @@ export function ConversationPane({ id, alone }: { id: string; alone?: boolean })
   const details = useRead(getConversation, { params: { id }, ...usePolling() });
   const thread = useThread(id);
   const refused = [details, thread].find(({ error }) => isWithheld(error));
-  const conversation = refused ? undefined : (details.data ?? listedConversations(cache).find((one) => one.id === id));
+  const conversation = refused ? undefined : latestCopy(cache, id, details.data);
   return (
     <Column fill>
       <ConversationHeader conversation={conversation} alone={alone} />
@@ -35,10 +36,11 @@ export function ConversationPane({ id, alone }: { id: string; alone?: boolean })
 
 function Exchange({ conversation, thread }: { conversation: Conversation; thread: UseQueryResult<Thread> }): ReactNode {
   const t = useTranslate();
-  const { id, open, lastMessage } = conversation;
-  useMarkRead(conversation, thread);
-  // Until the history has loaded, the list's copy of the last message stands for it.
-  const stored = thread.data ?? (lastMessage ? [lastMessage] : []);
+  const { id, open, other, lastMessage, unread } = conversation;
+  // The list's copy of the last message can be newer than the cached history, or all that the device has.
+  const stored = useMemo(() => merge(thread.data ?? [], lastMessage ? [lastMessage] : []), [thread.data, lastMessage]);
+  // Alone, that copy counts as read only when nothing unread comes before it.
+  useMarkRead(conversation, thread.data?.length || (unread === 1 && lastMessage?.senderId === other?.id) ? stored : []);
   return (
     <>
       <ReloadFailure query={{ ...thread, data: stored }} />

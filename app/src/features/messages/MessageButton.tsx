@@ -9,7 +9,7 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
-import { listedConversations } from './hooks';
+import { listedConversations } from './summaries';
 
 const phrases = {
   label: { en: 'Message', fr: 'Écrire' },

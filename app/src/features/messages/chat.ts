@@ -11,13 +11,17 @@ import {
 import { type EventFrame, roomOf } from '@coulisses/contract/sockets';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { call } from '@/platform/api/client';
+import type { AccountStorage } from '@/platform/session/account-storage';
 import type { LiveSocket } from '@/platform/socket/live-socket';
 import { isPermanent, Outbox, type OutboxOptions } from './outbox';
+import { ReadMarkers } from './read-markers';
+import { showAsRead } from './summaries';
 import { gapFreeSeq, hasGap, hasOlder, merge, type Thread } from './thread';
 import type { Unsent } from './unsent';
 
 interface Options extends Omit<OutboxOptions, 'deliver'> {
   accountId: string;
+  accountStorage: AccountStorage;
   cache: QueryClient;
   socket: LiveSocket;
   call: typeof call;
@@ -32,22 +36,36 @@ const threadKey = (id: string): QueryKey => [listMessages.path, { id }, 'thread'
 export class Chat {
   readonly outbox: Outbox;
   private readonly options: Options;
+  private readonly markers: ReadMarkers;
   /** One entry for each screen that shows a conversation. */
   private readonly watchers = new Set<{ id: string }>();
 
   constructor(options: Options) {
     this.options = options;
     this.outbox = new Outbox({ ...options, deliver: (unsent) => this.deliver(unsent) });
+    this.markers = new ReadMarkers({
+      ...options,
+      storage: options.accountStorage,
+      report: (id, seq) => this.reportRead(id, seq),
+    });
   }
 
   /** Returns the function that stops it. */
   start(): () => void {
     const stopListening = this.options.socket.onFrame((frame) => this.hear(frame));
     void this.outbox.start();
+    this.markers.start();
     return () => {
       stopListening();
       this.outbox.stop();
+      this.markers.stop();
     };
+  }
+
+  /** Sends what waits. Call it when the device comes back online. */
+  flush(): void {
+    this.outbox.flush();
+    this.markers.flush();
   }
 
   /** Each fetch of this query, a poll included, asks only for what follows the last gap-free message. */
@@ -74,7 +92,12 @@ export class Chat {
     if (hasOlder(thread)) await this.fetchPage(id, { cursor: String(thread[0]?.seq) });
   }
 
-  async markRead(id: string, seq: number): Promise<void> {
+  markRead(id: string, seq: number): Promise<void> {
+    if (!this.options.isOnline()) showAsRead(this.options.cache, id, seq);
+    return this.markers.raise(id, seq);
+  }
+
+  private async reportRead(id: string, seq: number): Promise<void> {
     await this.options.call(markConversationRead, { params: { id }, body: { seq } });
     // An open socket is told, as every other device is.
     if (!this.options.socket.isOpen) this.refreshSummaries(id);
@@ -134,7 +157,7 @@ export class Chat {
     if (frame.type === 'ready') {
       for (const { id } of this.watchers) void this.join(id);
       this.refreshSummaries();
-      this.outbox.flush();
+      this.flush();
     }
   }
 

@@ -1,18 +1,10 @@
-import type { Page } from '@coulisses/contract/core/endpoint';
-import { type Conversation, countUnreadMessages, listConversations } from '@coulisses/contract/messages';
-import {
-  focusManager,
-  type InfiniteData,
-  type QueryClient,
-  type UseQueryResult,
-  useQuery,
-} from '@tanstack/react-query';
+import { type Conversation, countUnreadMessages } from '@coulisses/contract/messages';
+import { focusManager, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { isWithheld } from '@/platform/api/api-error';
-import { itemsOf, useRead } from '@/platform/api/hooks';
-import { useIsOnline } from '@/platform/connectivity';
+import { useRead } from '@/platform/api/hooks';
 import { useSocketIsOpen } from '@/platform/socket/SocketProvider';
 import { useChat } from './ChatProvider';
 import { gapFreeSeq, type Thread } from './thread';
@@ -51,21 +43,13 @@ export function useThread(id: string): UseQueryResult<Thread> {
   });
 }
 
-/** Only while someone can be looking. After a failure, the thread's next poll tries again. */
-export function useMarkRead({ id, readSeq }: Conversation, thread: UseQueryResult<Thread>): void {
+/** Only while someone can be looking. */
+export function useMarkRead({ id, readSeq }: Conversation, shown: Thread): void {
   const chat = useChat();
   const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const able = [inFront, useIsFocused(), useIsOnline()].every(Boolean);
-  const seq = gapFreeSeq(thread.data ?? []);
-  const { dataUpdatedAt } = thread;
+  const looking = useIsFocused() && inFront;
+  const seq = gapFreeSeq(shown);
   useEffect(() => {
-    if (able && seq > readSeq) chat.markRead(id, seq).catch(() => undefined);
-  }, [chat, id, able, seq, readSeq, dataUpdatedAt]);
-}
-
-/** What the cached list holds, which lets a conversation open offline for the first time. */
-export function listedConversations(cache: QueryClient): Conversation[] {
-  return cache
-    .getQueriesData<InfiniteData<Page<Conversation>>>({ queryKey: [listConversations.path] })
-    .flatMap(([, pages]) => itemsOf(pages));
+    if (looking && seq > readSeq) void chat.markRead(id, seq);
+  }, [chat, id, looking, seq, readSeq]);
 }

@@ -74,7 +74,6 @@ export class Outbox {
     for (const { id } of gone) this.inBackground(() => this.options.storage.remove(id));
   }
 
-  /** Sends what is pending. Call it when the device comes back online. */
   flush(): void {
     for (const { conversationId } of this.unsent) if (!this.sending.has(conversationId)) void this.send(conversationId);
   }
