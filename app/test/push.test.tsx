@@ -93,7 +93,7 @@ test('a tap opens its screen from a cold start and while the app runs, unless it
 
   await launch();
   await sees('Shortlisted');
-  expect(system.lastTap).toBeNull();
+  expect([system.lastTap, system.tapListeners.size]).toEqual([null, 1]);
 
   await tapped('stale', { userId: 'someone-else', path: '/settings' });
   expect(screen.queryByText('Followed fields')).toBeNull();
