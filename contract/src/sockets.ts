@@ -50,9 +50,10 @@ export type EventFrame =
 
 export type ServerFrame = AnswerFrame | EventFrame;
 
-/** Why the server closes a socket: the close frame's reason, and its code. An oversized frame gets the standard 1009. */
+/** Why the server closes a socket: the close frame's reason, and its code. */
 export const closeCodes = {
   server_stopping: 1001,
+  frame_too_large: 1009,
   server_error: 1011,
   malformed_frame: 4400,
   ticket_expired: 4401,

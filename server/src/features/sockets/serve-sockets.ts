@@ -1,5 +1,5 @@
 import type { IncomingMessage } from 'node:http';
-import { socketPath } from '@coulisses/contract/sockets';
+import { type CloseReason, closeCodes, socketPath } from '@coulisses/contract/sockets';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { second } from '../../platform/clock.ts';
@@ -46,6 +46,7 @@ export async function serveSockets(server: FastifyInstance, services: Services, 
 
   // React Native sees every refused handshake alike, so the socket is accepted and then closed with a reason.
   function accept(socket: WebSocket, fromOwnOrigin: boolean): void {
+    giveReasons(socket);
     const peer = new Peer(socket, venue);
     peers.set(socket, peer);
     socket.on('close', () => peers.delete(socket));
@@ -54,6 +55,15 @@ export async function serveSockets(server: FastifyInstance, services: Services, 
   server.get(socketPath, { websocket: true }, (socket, request) =>
     accept(socket, isOwnOrigin(request, config.publicUrl)),
   );
+}
+
+/** The library itself closes on a frame that is too large or breaks the protocol, with a code and no reason. */
+function giveReasons(socket: WebSocket): void {
+  const close = socket.close.bind(socket);
+  socket.close = (code, reason) => {
+    const implied: CloseReason = code === closeCodes.frame_too_large ? 'frame_too_large' : 'malformed_frame';
+    close(code, reason ?? implied);
+  };
 }
 
 /** Only a browser must name an origin, and React Native names the server's own. */

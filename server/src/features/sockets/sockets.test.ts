@@ -156,8 +156,8 @@ describe('a bad client harms no one else', () => {
     'an unknown type': [({ write }) => write({ type: 'shout', ref: 1 }), malformed],
     'a field of the wrong type': [({ write }) => write({ type: 'join', ref: 1, room: 7 }), malformed],
     'deep nesting': [({ ws }) => ws.send('['.repeat(100_000) + ']'.repeat(100_000)), malformed],
-    'invalid UTF-8': [({ ws }) => ws.send(Buffer.from([0xff]), { binary: false }), { code: 1007 }],
-    'an oversized frame': [({ ws }) => ws.send(' '.repeat(300_000)), { code: 1009 }],
+    'invalid UTF-8': [({ ws }) => ws.send(Buffer.from([0xff]), { binary: false }), { ...malformed, code: 1007 }],
+    'an oversized frame': [({ ws }) => ws.send(' '.repeat(300_000)), closedFor('frame_too_large')],
     'a flood of requests': [({ write }) => flood(() => write({ type: 'ping', ref: 1 })), closedFor('too_frequent')],
     'a flood of heartbeats': [({ ws }) => flood(() => ws.pong()), closedFor('too_frequent')],
   };
