@@ -1,5 +1,6 @@
 import { getFollowState } from '@coulisses/contract/follows';
 import { getPost, listPosts } from '@coulisses/contract/posts';
+import { heicImage } from '@coulisses/contract/uploads';
 import { expect } from '@playwright/test';
 import { publishEvent } from '../server/test/events.ts';
 import { applaud, naming, publishPost, startFollowing } from '../server/test/feed.ts';
@@ -105,6 +106,13 @@ test('a draft survives a restart, is published for an organisation, has links, a
   await pick(page, 'Project', '.*Marée basse');
   await chooseFiles(page, 'Add images', await jpegFile());
   await fill(page, { 'Your post': draft, 'What image 1 shows': 'A bare stage' });
+  await chooseFiles(
+    page,
+    'Add images',
+    new File(['\0\0\0\x18ftypheic\0\0\0\0mif1heic'], 'photo.jpg', { type: 'image/jpeg' }),
+  );
+  await expect(shown(page, heicImage.message.en)).toBeVisible();
+  await expect(field(page, 'Your post')).toHaveValue(draft);
   await expectAccessible(page);
 
   await page.reload();
