@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { publishOpportunity } from '../server/test/cast.ts';
 import { converse, say } from '../server/test/chat.ts';
 import { publishPost, startFollowing } from '../server/test/feed.ts';
+import { newDevice } from './support/device.ts';
 import { control, expectAccessible, fill, goToTab, heading, shown, tap } from './support/gestures.ts';
 import { test } from './support/test.ts';
 
@@ -107,6 +108,29 @@ test('a profile that the server now refuses leaves the device, and does not come
   await page.context().setOffline(true);
   await page.reload();
   await expect(shown(page, 'This has not been saved on your device.', false)).toBeVisible();
+});
+
+test('a screen whose script cannot be fetched says so, leaves the app standing, and opens on a retry', async ({
+  world,
+  browser,
+}) => {
+  // Not `open`, which would count the failure that React logs.
+  const context = await newDevice(browser, world, await world.member(), {});
+  const page = await context.newPage();
+  await page.goto('/');
+  await expect(shown(page, 'You follow no one yet')).toBeVisible();
+
+  await context.setOffline(true);
+  await tap(page, 'Notifications');
+  await expect(shown(page, 'This screen needs the network to open.')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(shown(page, 'You follow no one yet')).toBeVisible();
+  await context.setOffline(false);
+  await tap(page, 'Notifications');
+  await tap(page, 'Try again');
+
+  await expect(heading(page, 'Notifications')).toBeVisible();
+  await context.close();
 });
 
 test('the service worker gives way to a new release, stands in for a dead server, and leaves the rest alone', async ({
