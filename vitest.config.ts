@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const samples = 'server/test/samples/**/*.test.ts';
+const faults = 'server/test/faults/**/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
@@ -12,8 +13,12 @@ export default defineConfig({
     isolate: false,
     setupFiles: ['server/test/redirect-expo.ts'],
     projects: [
-      { extends: true, test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples] } },
+      {
+        extends: true,
+        test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples, faults] },
+      },
       { extends: true, test: { name: 'samples', include: [samples] } },
+      { extends: true, test: { name: 'faults', include: [faults], testTimeout: 900_000 } },
     ],
   },
 });

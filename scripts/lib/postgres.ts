@@ -1,12 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, globSync, mkdtempSync, rmSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { condaPrograms } from './conda.mjs';
 import { installFromDebian } from './debian.ts';
+import { freePorts } from './ports.ts';
 import { fail, onPath, say } from './terminal.mjs';
 
 export interface Postgres {
@@ -28,7 +28,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
   say('Starting PostgreSQL');
   const setUp = ['-D', folder, '--username=coulisses', '--auth=trust', '--encoding=UTF8', '--no-sync'];
   execFileSync(join(programs, 'initdb'), setUp, options);
-  const port = String(await freePort());
+  const [port] = await freePorts(1);
   const all = { port, listen_addresses: '127.0.0.1', unix_socket_directories: '', max_connections: '300', ...settings };
   const args = ['-D', folder, ...Object.entries(all).map(([name, value]) => `--${name}=${value}`)];
   const server = spawn(join(programs, 'postgres'), args, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
@@ -59,12 +59,4 @@ async function findPrograms(): Promise<string> {
   const initdb = installed();
   if (initdb) return dirname(initdb);
   return condaPrograms('postgresql', 'postgresql') ?? fail('This needs PostgreSQL: install it, or micromamba.');
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }

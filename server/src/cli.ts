@@ -1,6 +1,8 @@
-#!/usr/bin/env node
 import { program } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
 import { addArchivedSalesCommand } from './commands/archived-sales.ts';
+import { addDataCommands } from './commands/data.ts';
+import { addJobsCommand } from './commands/jobs.ts';
 import { addModeratorsCommand } from './commands/moderators.ts';
 import { addSourcesCommand } from './commands/sources.ts';
 import { startServer } from './main.ts';
@@ -17,14 +19,19 @@ async function serve(flags: Flags): Promise<void> {
   else log.info({ url: config.publicUrl }, 'ready');
 }
 
-program.name('coulisses').description('The Coulisses server. Settings come from the environment.');
+program
+  .name('coulisses')
+  .version(manifest.version)
+  .description('The Coulisses server. Settings come from the environment.');
 program
   .command('serve')
-  .description('serve the API and the web app')
+  .description('serve the API, the web app and the website')
   .option('--local', 'try it on this machine, with mail printed here instead of sent')
   .option('--lan', 'listen on the local network, for a phone')
   .action(serve);
 addArchivedSalesCommand(program);
+addDataCommands(program);
+addJobsCommand(program);
 addModeratorsCommand(program);
 addSourcesCommand(program);
 

@@ -1,5 +1,4 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { type DestinationStream, pino } from 'pino';
 import { migrations } from './migrations/all.ts';
 import type { Clock } from './platform/clock.ts';
@@ -7,7 +6,7 @@ import type { Config } from './platform/config.ts';
 import { migrate } from './platform/db/migrate.ts';
 import { openDatabase } from './platform/db/open.ts';
 import { createFetcher } from './platform/fetcher.ts';
-import { diskStore } from './platform/files/disk-store.ts';
+import { openFiles } from './platform/files/open.ts';
 import { claimInstallation } from './platform/installation.ts';
 import { createMailer } from './platform/mail/mailer.ts';
 import { connectPayments } from './platform/payments/connect.ts';
@@ -31,8 +30,10 @@ export async function openServices(
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const database = openDatabase(config, clock);
   try {
-    await migrate(database, migrations);
-    const keys = await claimInstallation(database, config);
+    const keys = await database.write(async (tx) => {
+      await migrate(tx, migrations);
+      return claimInstallation(tx, config);
+    });
     const { payments, standIn } = connectPayments(config, keys, clock, stripePort);
     const services: Services = {
       config,
@@ -43,7 +44,7 @@ export async function openServices(
       mailer: createMailer(config, (text) => output.write(text)),
       fetcher: createFetcher(),
       push: createPushGateway(config),
-      files: diskStore(join(config.dataDir, 'files')),
+      files: await openFiles(config),
     };
     return { services, standIn };
   } catch (error) {

@@ -54,6 +54,7 @@ export async function startWorld({ stripePort, ...settings } = {}) {
   return {
     ...createCast({ url: server.url, nthMailTo, now }),
     url: server.url,
+    metricsPort: server.metricsPort,
     settings: env,
     services: server.services,
     stripe: server.standIn,

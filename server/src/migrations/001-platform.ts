@@ -14,6 +14,7 @@ export function platform(schema: Schema): void {
     },
     { indexes: [['name', 'runAt']] },
   );
+  schema.table('backups', { id: primaryId, expiresAt: integer });
   schema.table('outbox', { id: primaryId, recipient: text, mail: text }, { indexes: [['recipient']] });
   schema.table('limitCounts', { id: primaryId, count: integer, expiresAt: integer }, { indexes: [['expiresAt']] });
   schema.table(

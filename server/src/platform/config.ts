@@ -33,6 +33,13 @@ const settings = z.object({
     .regex(/^[sr]k_/, 'expected a key that begins with sk_ or rk_')
     .optional(),
   STRIPE_WEBHOOK_SECRET: z.string().startsWith('whsec_', 'expected a secret that begins with whsec_').optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  METRICS_PORT: z.coerce.number().int().min(0).max(65535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   SECRET_KEY: z.string().min(32).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -44,6 +51,13 @@ const neededInProduction = {
   MAIL_FROM: 'the sender of mail, as “Coulisses <hello@example.org>”',
 } as const;
 
+export interface Bucket {
+  name: string;
+  endpoint: string | undefined;
+  region: string;
+  credentials: { accessKeyId: string; secretAccessKey: string };
+}
+
 export interface Config {
   mode: 'local' | 'production';
   host: string;
@@ -52,6 +66,9 @@ export interface Config {
   publicUrl: string;
   dataDir: string;
   databaseUrl: string | undefined;
+  /** Keeps the files, in place of the data folder. */
+  bucket: Bucket | undefined;
+  metrics: { host: string; port: number } | undefined;
   trustedProxies: string[];
   smtpUrl: string | undefined;
   mailFrom: string;
@@ -85,6 +102,8 @@ export function readConfig(environment: NodeJS.ProcessEnv, { local = false, lan 
     publicUrl: env.PUBLIC_URL ?? `http://${lan ? lanAddress() : 'localhost'}:${env.PORT}`,
     dataDir: resolve(env.DATA_DIR ?? 'data'),
     databaseUrl: env.DATABASE_URL,
+    bucket: bucketOf(env),
+    metrics: env.METRICS_PORT === undefined ? undefined : { host: env.METRICS_HOST, port: env.METRICS_PORT },
     trustedProxies: env.TRUSTED_PROXIES ?? [],
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Coulisses <coulisses@localhost>',
@@ -107,6 +126,18 @@ function stripeKeys(env: z.infer<typeof settings>): Config['stripe'] {
   if (secretKey && webhookSecret) return { secretKey, webhookSecret };
   if (secretKey || webhookSecret)
     throw new SetupError('Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither.');
+  return undefined;
+}
+
+/** The keys are required, because without them the SDK would go looking for others on the network. */
+function bucketOf(env: z.infer<typeof settings>): Bucket | undefined {
+  const { S3_BUCKET: name, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = env;
+  if (name && accessKeyId && secretAccessKey) {
+    return { name, endpoint: env.S3_ENDPOINT, region: env.S3_REGION, credentials: { accessKeyId, secretAccessKey } };
+  }
+  if (name || accessKeyId || secretAccessKey || env.S3_ENDPOINT) {
+    throw new SetupError('Set S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY, or no S3 setting.');
+  }
   return undefined;
 }
 

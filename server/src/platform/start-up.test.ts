@@ -89,18 +89,19 @@ describe('a database', () => {
   });
 
   test('written by a newer release is refused', async ({ world }) => {
-    await migrate(world.services.database, { ...migrations, future: () => {} });
+    await world.services.database.write((tx) => migrate(tx, { ...migrations, future: () => {} }));
     await world.stop();
     await expect(startWorld(world.settings)).rejects.toEqual(refusedFor('newer release'));
   });
 
   test('takes all of an upgrade or none of it', async ({ world }) => {
     const { database } = world.services;
+    const upgrade = (to) => database.write((tx) => migrate(tx, to));
     const sound = { ...migrations, first: (schema) => schema.table('added', { id: primaryId }) };
-    await expect(migrate(database, { ...sound, second: (schema) => schema.raw('nonsense') })).rejects.toThrow('syntax');
+    await expect(upgrade({ ...sound, second: (schema) => schema.raw('nonsense') })).rejects.toThrow('syntax');
     await expect(database.read().db.selectFrom('added').selectAll().execute()).rejects.toThrow('added');
 
-    await migrate(database, sound);
+    await upgrade(sound);
     expect(await database.read().db.selectFrom('added').selectAll().execute()).toEqual([]);
   });
 
@@ -115,4 +116,11 @@ describe('a database', () => {
 test('a port in use is refused by its number', async ({ world }) => {
   const { port } = new URL(world.url);
   await expect(startWorld({ PORT: port })).rejects.toEqual(refusedFor(`Port ${port} is in use`));
+});
+
+test.runIf(!onPostgres)('a second server on one SQLite folder is refused until the first stops', async ({ world }) => {
+  await expect(startWorld(world.settings)).rejects.toEqual(refusedFor('A server is running on'));
+  expect((await fetch(`${world.url}/health`)).status).toBe(200);
+  await world.stop();
+  await startWorld(world.settings);
 });

@@ -6,6 +6,7 @@ import { personalData } from '../erasure/registry.ts';
 export const scrubDatabase: Job<null> = {
   name: 'scrub-database',
   coalesced: true,
+  sweeps: true,
   run: ({ database }) => database.scrub(),
 };
 

@@ -1,4 +1,4 @@
-import { type ImageSize, imageSides } from '@coulisses/contract/uploads';
+import { type ImageSize, imageSides, type UploadKind } from '@coulisses/contract/uploads';
 import type { Transaction } from '../../platform/db/database.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
 
@@ -6,17 +6,25 @@ export function fileKey(uploadId: string, copy: ImageSize | 'document'): string 
   return copy === 'document' ? `${uploadId}.pdf` : `${uploadId}-${copy}.jpg`;
 }
 
+export function fileKeys(uploadId: string, kind: UploadKind): string[] {
+  const copies = kind === 'document' ? [kind] : (Object.keys(imageSides) as ImageSize[]);
+  return copies.map((copy) => fileKey(uploadId, copy));
+}
+
 export const removeFiles: Job<string[]> = {
   name: 'remove-files',
+  sweeps: true,
   async run({ files }, uploadIds) {
-    const copies = ['document', ...(Object.keys(imageSides) as ImageSize[])] as const;
-    for (const id of uploadIds) await Promise.all(copies.map((copy) => files.remove(fileKey(id, copy))));
+    for (const id of uploadIds) {
+      await Promise.all([...fileKeys(id, 'document'), ...fileKeys(id, 'image')].map((key) => files.remove(key)));
+    }
   },
 };
 
 /** Queued before an upload's files are written, so it also clears up after a crash in between. */
 export const sweepUpload: Job<string> = {
   name: 'sweep-upload',
+  sweeps: true,
   run: ({ database }, uploadId) => database.write((tx) => discardUnattached(tx, [uploadId])),
 };
 

@@ -7,8 +7,12 @@ import type { Database } from './database.ts';
 import { connectPostgres } from './postgres.ts';
 import { connectSqlite } from './sqlite.ts';
 
-export function openDatabase({ databaseUrl, dataDir }: Config, clock: Clock): Database {
-  const connection = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(join(dataDir, 'coulisses.db'));
+export function sqliteFile({ dataDir }: Config): string {
+  return join(dataDir, 'coulisses.db');
+}
+
+export function openDatabase(config: Config, clock: Clock): Database {
+  const connection = config.databaseUrl ? connectPostgres(config.databaseUrl) : connectSqlite(sqliteFile(config));
   const { engine } = connection;
   const subscribers = new EventEmitter().setMaxListeners(0);
   const bus = (connection.openBus ?? inProcessBus)((published) => {

@@ -55,11 +55,13 @@ function preparing(pool: pg.Pool): PostgresPool {
   };
 }
 
+/** Otherwise the driver gives these as strings. */
+export const numericTypes: pg.TypeOverrides = new pg.TypeOverrides();
+numericTypes.setTypeParser(pg.types.builtins.INT8, Number);
+numericTypes.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
 export function connectPostgres(connectionString: string): Connection {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 16, connectionTimeoutMillis: 8000 });
+  const pool = new pg.Pool({ connectionString, types: numericTypes, max: 16, connectionTimeoutMillis: 8000 });
   // A lost connection fails its query and leaves the pool; unheard, its event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -24,9 +24,12 @@ export function withDefault(column: Column, literal: string): Column {
   return adding(column, `default ${literal}`);
 }
 
-/** Cascade only within one feature: across features, the owner of the rows deletes them itself. */
+/**
+ * Cascade only within one feature: across features, the owner of the rows deletes them itself.
+ * It can be deferred so that a restore may load tables in any order.
+ */
 export function reference(table: string, onDelete: 'no action' | 'cascade' | 'set null' = 'no action'): Column {
-  return adding(text, `references "${table}" ("id") on delete ${onDelete}`);
+  return adding(text, `references "${table}" ("id") on delete ${onDelete} deferrable initially immediate`);
 }
 
 interface TableKeys {

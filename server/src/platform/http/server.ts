@@ -3,19 +3,19 @@ import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import helmet from 'helmet';
-import { sql } from 'kysely';
 import { minute } from '../clock.ts';
 import type { Feature } from '../feature.ts';
 import { serveFonts } from '../pages/fonts.ts';
 import type { Services } from '../services.ts';
 import { serveApiDocs } from './api-docs.ts';
 import { answerError } from './errors.ts';
+import { serveHealth } from './health.ts';
 import { acceptJson } from './json-body.ts';
 import { type Gate, mountRoutes } from './mount.ts';
 import { serveWebApp } from './web-app.ts';
 
 export async function createHttpServer(services: Services, gate: Gate, features: Feature[]): Promise<FastifyInstance> {
-  const { config, database } = services;
+  const { config } = services;
   const server = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -50,15 +50,16 @@ export async function createHttpServer(services: Services, gate: Gate, features:
       },
     },
   });
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
   server.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await server.register(cookie);
   await server.register(multipart);
   await serveApiDocs(server);
 
-  server.get('/health', async () => {
-    await sql`select 1`.execute(database.read().db);
-    return { status: 'ready' };
-  });
+  serveHealth(server, services);
   mountRoutes(
     server,
     services,

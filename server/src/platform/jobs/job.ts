@@ -16,6 +16,8 @@ export interface JobRow {
 declare module '../db/database.ts' {
   interface Tables {
     jobs: JobRow;
+    /** A backup under way, which renews its row until it ends. */
+    backups: { id: string; expiresAt: number };
   }
 }
 
@@ -28,6 +30,8 @@ export interface Job<Payload = unknown> {
   everyMs?: number;
   /** One run answers every request made before it began, so a node runs one at a time and at most one waits. */
   coalesced?: true;
+  /** It removes stored things, so it waits while a backup is being taken. */
+  sweeps?: true;
   /** Called in the transaction that records the final failure. */
   giveUp?(tx: Transaction, payload: Payload): Promise<void>;
 }

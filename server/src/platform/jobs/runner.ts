@@ -47,12 +47,15 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
     await database.write((tx) => recordSuccess(tx, job, row));
   }
 
-  function freeSlots(): Map<string, number> {
+  async function freeSlots({ db, now }: Transaction): Promise<Map<string, number>> {
+    const backup = await db.selectFrom('backups').select('id').where('expiresAt', '>', now).executeTakeFirst();
     const underWay = Map.groupBy(running.values(), ({ name }) => name);
-    const free = jobs.map(({ name, coalesced }): [string, number] => [
-      name,
-      (coalesced ? 1 : slotsPerKind) - (underWay.get(name)?.length ?? 0),
-    ]);
+    const free = jobs
+      .filter(({ sweeps }) => !(sweeps && backup))
+      .map(({ name, coalesced }): [string, number] => [
+        name,
+        (coalesced ? 1 : slotsPerKind) - (underWay.get(name)?.length ?? 0),
+      ]);
     return new Map(free.filter(([, slots]) => slots > 0));
   }
 
@@ -72,7 +75,7 @@ export async function createJobRunner(services: Services, jobs: Job[]): Promise<
       .then(async () => {
         wakePending = false;
         for (let more = true; more; ) {
-          const due = await database.write((tx) => lease(tx, freeSlots()));
+          const due = await database.write(async (tx) => lease(tx, await freeSlots(tx)));
           due.leased.forEach(launch);
           more = due.more && !stopping;
         }

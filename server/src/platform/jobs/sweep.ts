@@ -16,6 +16,7 @@ export function sweep(table: ExpiringTable): Job<null> {
   return {
     name: `sweep-${table}`,
     everyMs: hour,
+    sweeps: true,
     async run({ database }) {
       for (let deleted = batchSize; deleted === batchSize; ) {
         deleted = await database.write(async (tx) => {

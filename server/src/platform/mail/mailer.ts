@@ -19,6 +19,8 @@ export interface Mail {
 export interface Mailer {
   /** A mail sent twice under one id has one Message-ID, so that inboxes can show it once. */
   send(id: string, mail: Mail): Promise<void>;
+  /** Connects and logs in, without sending anything. */
+  check(): Promise<void>;
 }
 
 export function createMailer(config: Config, print: (text: string) => void): Mailer {
@@ -52,6 +54,9 @@ function smtpMailer(config: Config, url: string): Mailer {
         throw classify(error);
       });
     },
+    async check() {
+      await transport.verify();
+    },
   };
 }
 
@@ -80,5 +85,6 @@ function localMailer(config: Config, print: (text: string) => void): Mailer {
       await writeFileAtomic(join(folder, `${id}.eml`), message as Buffer, { fsync: false });
       print(`\n── Mail to ${mail.to}: ${mail.subject}\n${mail.text}\n`);
     },
+    check: async () => undefined,
   };
 }

@@ -33,7 +33,7 @@ export async function dropQueuedMail({ db }: Transaction, recipient: string): Pr
   await db.deleteFrom('outbox').where('recipient', '=', recipient).execute();
 }
 
-export const deliverMail: Job<string> = {
+const deliverMail: Job<string> = {
   name: 'deliver-mail',
   async run({ database, mailer }, id) {
     const row = await database.read().db.selectFrom('outbox').select('mail').where('id', '=', id).executeTakeFirst();
@@ -44,7 +44,9 @@ export const deliverMail: Job<string> = {
   giveUp: wipe,
 };
 
-export const deliverUrgentMail: Job<string> = { ...deliverMail, name: 'deliver-urgent-mail' };
+const deliverUrgentMail: Job<string> = { ...deliverMail, name: 'deliver-urgent-mail' };
+
+export const mailJobs: Job<string>[] = [deliverMail, deliverUrgentMail];
 
 async function wipe({ db }: Transaction, id: string): Promise<void> {
   await db.deleteFrom('outbox').where('id', '=', id).execute();

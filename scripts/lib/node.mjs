@@ -1,0 +1,28 @@
+import { spawn } from 'node:child_process';
+import { join } from 'node:path';
+import { condaPrograms } from './conda.mjs';
+import { fail } from './terminal.mjs';
+
+const oldestNode = 24;
+
+export function findNode() {
+  if (Number.parseInt(process.versions.node, 10) >= oldestNode) return process.execPath;
+  const programs = condaPrograms('node', `nodejs=${oldestNode}`);
+  return programs
+    ? join(programs, 'node')
+    : fail(
+        `Coulisses needs Node ${oldestNode} or newer (this is ${process.versions.node}): install it from nodejs.org.`,
+      );
+}
+
+/**
+ * Runs a program as if it were this one: it gets the signals, and gives the exit code.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {import('node:child_process').SpawnOptions} [options]
+ */
+export function handOver(program, args, options) {
+  const child = spawn(program, args, { ...options, stdio: 'inherit' });
+  process.on('SIGINT', () => child.kill('SIGINT')).on('SIGTERM', () => child.kill('SIGTERM'));
+  child.on('exit', (code) => process.exit(code ?? 1));
+}
