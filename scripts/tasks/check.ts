@@ -3,7 +3,7 @@ import { run } from '../lib/run.ts';
 import { say } from '../lib/terminal.mjs';
 
 say('Linting');
-await run('biome', ['ci', '--error-on-warnings']);
+await run('biome', ['check', '--error-on-warnings']);
 checkFloors();
 say('Checking types');
 await Promise.all(['server', 'app'].map((project) => run('tsc', ['--project', project])));
