@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { cities, publishOpportunity } from '../server/test/cast.ts';
-import { expectAccessible, heading, pick, shown, tap } from './support/gestures.ts';
+import { control, expectAccessible, heading, pick, shown, tap } from './support/gestures.ts';
 import { test } from './support/test.ts';
 
 const result = (page, name) => page.getByRole('link', { name });
@@ -26,6 +26,13 @@ test('people are found by text, trade, field and city, and a result opens the pr
     await tap(page, `Remove ${option}`);
   }
   await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('perchman à Marseille');
+  await expect(result(page, 'Élodie Marin')).toContainText('Trade · Place');
+  await pick(page, '\\+ 25 km', 'Within 50 km');
+  await expect(control(page, '+ 50 km')).toBeVisible();
+  await tap(page, 'Remove Boom operator');
+  await expect(page.getByRole('searchbox')).toHaveValue('à Marseille');
 
   await page.getByRole('searchbox').fill('%');
   await expect(shown(page, 'Nothing matches this search')).toBeVisible();

@@ -6,8 +6,6 @@ import { field } from './fields.ts';
 import { tradeId } from './trades.ts';
 
 export const maxRadiusKm = 250;
-/** Around a place that is typed in the text. */
-export const usualRadiusKm = 25;
 
 export const radiusKm = z.coerce.number<number | string>().int().min(0).max(maxRadiusKm);
 
@@ -34,6 +32,7 @@ export const reasonKinds = [
   'trade',
   'city',
   'owner',
+  'team',
   'skill',
   'credit',
   'work',

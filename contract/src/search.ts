@@ -22,16 +22,17 @@ export type SearchKind = (typeof searchKinds)[number];
 /** One date alone is a single day. */
 export const freeDates = { freeFrom: date.optional(), freeTo: date.optional() };
 
+export function datesInOrder({ freeFrom, freeTo }: { freeFrom?: string; freeTo?: string }): boolean {
+  return !freeFrom || !freeTo || freeFrom <= freeTo;
+}
+
 export const searchPeople = endpoint({
   method: 'GET',
   path: '/search/people',
   summary:
     'Find people by name, trade, skills, credits, works and bio; with dates, those who are findable and not busy',
   audience: 'member',
-  query: searchQuery.extend(freeDates).refine(({ freeFrom, freeTo }) => !freeFrom || !freeTo || freeFrom <= freeTo, {
-    ...lastDayTooEarly,
-    path: ['freeTo'],
-  }),
+  query: searchQuery.extend(freeDates).refine(datesInOrder, { ...lastDayTooEarly, path: ['freeTo'] }),
   reply: resultsOf(foundPerson),
 });
 

@@ -8,7 +8,14 @@ import { apiClient } from '../src/api-client.ts';
 import { jpegFile, pdfFile } from './files.ts';
 import { codeIn } from './mailbox.ts';
 
-export const cities = { lyon: '2996944', paris: '2988507', marseille: '2995469', montreal: '6077243' };
+export const cities = {
+  lyon: '2996944',
+  paris: '2988507',
+  marseille: '2995469',
+  montreal: '6077243',
+  villeurbanne: '2968254',
+  vienne: '2969284',
+};
 
 export const identity = {
   displayName: 'Anouk Verdier',

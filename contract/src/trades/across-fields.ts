@@ -8,7 +8,7 @@ export const acrossFieldsTrades: Trade[] = [
     'Company administrator',
     'Administratrice',
     'Administrateur',
-    'admin, administratrice de compagnie, administrateur de compagnie, general manager, arts administrator',
+    'admin, administratrice de compagnie, administrateur de compagnie, general manager, arts administrator, admin de prod, administratrice de production, administrateur de production',
   ),
   trade(
     'artistic-director',
@@ -97,7 +97,7 @@ export const acrossFieldsTrades: Trade[] = [
     'Production manager',
     'Directrice de production',
     'Directeur de production',
-    'dir prod, PM, head of production',
+    'dir prod, PM, head of production, directrice de prod, directeur de prod, dirprod, prod manager',
   ),
   trade(
     'production-coordinator',
@@ -129,7 +129,7 @@ export const acrossFieldsTrades: Trade[] = [
     'Tour booker',
     'Chargée de diffusion',
     'Chargé de diffusion',
-    'diff, booker, bookeuse, bookeur, booking agent, tourneuse, tourneur',
+    'diff, booker, bookeuse, bookeur, booking agent, tourneuse, tourneur, chargée de diff, chargé de diff',
   ),
   trade(
     'talent-agent',

@@ -9,7 +9,7 @@ export const architectureTrades: Trade[] = [
     'Interior architect',
     'Architecte d’intérieur',
     'Architecte d’intérieur',
-    'interior designer, designer d’intérieur, designer d’espace',
+    'interior designer, designer d’intérieur, designer d’espace, archi d’intérieur',
   ),
   trade(
     'landscape-architect',

@@ -24,7 +24,7 @@ export const cinemaTrades: Trade[] = [
     'First assistant director',
     'Première assistante réalisatrice',
     'Premier assistant réalisateur',
-    '1st AD, first AD, AD, assistante réal, assistant réal, 1re assistante réal, 1er assistant réal',
+    '1st AD, first AD, AD, assistante réal, assistant réal, 1re assistante réal, 1er assistant réal, premier assistant réal, première assistante réal, assistante réalisatrice, assistant réalisateur',
   ),
   trade(
     'second-assistant-director',
@@ -42,7 +42,7 @@ export const cinemaTrades: Trade[] = [
     'Troisième assistant réalisateur',
     '3rd AD, third AD, auxiliaire de réalisation',
   ),
-  trade('script-supervisor', ['cinema'], 'Script supervisor', 'Scripte', 'Scripte', 'continuity, scripty'),
+  trade('script-supervisor', ['cinema'], 'Script supervisor', 'Scripte', 'Scripte', 'continuity, scripty, script girl'),
   trade(
     'documentary-filmmaker',
     ['cinema'],
@@ -114,7 +114,7 @@ export const cinemaTrades: Trade[] = [
     'Voice actor',
     'Comédienne voix',
     'Comédien voix',
-    'voix off, voice-over artist, doublage, comédienne de doublage, comédien de doublage, narrator',
+    'voix off, voice-over artist, doublage, comédienne de doublage, comédien de doublage, narrator, voiceover, VO',
   ),
   trade(
     'stunt-performer',
@@ -122,7 +122,7 @@ export const cinemaTrades: Trade[] = [
     'Stunt performer',
     'Cascadeuse',
     'Cascadeur',
-    'stuntwoman, stuntman, stunt double',
+    'stuntwoman, stuntman, stunt double, stuntie',
   ),
   trade(
     'stunt-coordinator',
@@ -172,7 +172,7 @@ export const cinemaTrades: Trade[] = [
     'Director of photography',
     'Directrice de la photographie',
     'Directeur de la photographie',
-    'cheffe op, chef op, cheffe opératrice, chef opérateur, DoP, DP, cinematographer, dir photo',
+    'cheffe op, chef op, cheffe opératrice, chef opérateur, DoP, DP, cinematographer, dir photo, lighting cameraman, lighting camerawoman',
   ),
   trade(
     'camera-operator',
@@ -180,7 +180,7 @@ export const cinemaTrades: Trade[] = [
     'Camera operator',
     'Cadreuse',
     'Cadreur',
-    'cameraman, camerawoman, cam op, OPV, opératrice de prise de vues, opérateur de prise de vues',
+    'cameraman, camerawoman, cam op, OPV, opératrice de prise de vues, opérateur de prise de vues, camera op',
   ),
   trade(
     'focus-puller',
@@ -188,7 +188,7 @@ export const cinemaTrades: Trade[] = [
     'Focus puller',
     'Première assistante opératrice',
     'Premier assistant opérateur',
-    '1st AC, first assistant camera, pointeuse, pointeur, assistante caméra, assistant caméra',
+    '1st AC, first assistant camera, pointeuse, pointeur, assistante caméra, assistant caméra, premier assistant caméra, première assistante caméra, 1er assistant caméra, 1er assistant op, assistante op, assistant op, assistante cam, assistant cam',
   ),
   trade(
     'clapper-loader',
@@ -196,7 +196,7 @@ export const cinemaTrades: Trade[] = [
     'Clapper loader',
     'Seconde assistante opératrice',
     'Second assistant opérateur',
-    '2nd AC, second assistant camera, deuxième assistante caméra, deuxième assistant caméra',
+    '2nd AC, second assistant camera, deuxième assistante caméra, deuxième assistant caméra, clapman, second assistant caméra',
   ),
   trade(
     'digital-imaging-technician',
@@ -261,7 +261,7 @@ export const cinemaTrades: Trade[] = [
     'Set electrician',
     'Électricienne de tournage',
     'Électricien de tournage',
-    'électro, spark, sparks, lamp operator, juicer, électricienne de prise de vues, électricien de prise de vues',
+    'électro, spark, sparks, lamp operator, juicer, électricienne de prise de vues, électricien de prise de vues, sparky, éclairagiste de plateau',
   ),
   trade(
     'gaffer',
@@ -319,7 +319,7 @@ export const cinemaTrades: Trade[] = [
     'Production sound mixer',
     'Cheffe opératrice du son',
     'Chef opérateur du son',
-    'sound recordist, preneuse de son, preneur de son, cheffe op son, chef op son, OPS, ingé son',
+    'sound recordist, preneuse de son, preneur de son, cheffe op son, chef op son, OPS, ingé son, location sound, sound man, soundman',
   ),
   trade(
     'boom-operator',
@@ -327,7 +327,7 @@ export const cinemaTrades: Trade[] = [
     'Boom operator',
     'Perchiste',
     'Perchiste',
-    'perchman, perchwoman, boom op, assistante son, assistant son, 1st AS',
+    'perchman, perchwoman, boom op, assistante son, assistant son, 1st AS, perche, boom swinger',
   ),
   trade(
     'sound-editor',
@@ -418,7 +418,7 @@ export const cinemaTrades: Trade[] = [
     'Make-up artist',
     'Maquilleuse',
     'Maquilleur',
-    'MUA, HMC, makeup artist, cheffe maquilleuse, chef maquilleur',
+    'MUA, HMC, makeup artist, cheffe maquilleuse, chef maquilleur, HMUA, maquillage',
   ),
   trade(
     'hair-stylist',

@@ -84,7 +84,7 @@ export const literatureTrades: Trade[] = [
     'Literary translator',
     'Traductrice littéraire',
     'Traducteur littéraire',
-    'traductrice, traducteur, translator, trad',
+    'traductrice, traducteur, translator, trad, traduction',
   ),
   // Publishing
   trade(

@@ -8,7 +8,7 @@ export const musicTrades: Trade[] = [
     'Musician',
     'Musicienne',
     'Musicien',
-    'instrumentiste, instrumentalist, session musician, zicos',
+    'instrumentiste, instrumentalist, session musician, zicos, muso',
   ),
   trade('singer', ['music', 'performing-arts'], 'Singer', 'Chanteuse', 'Chanteur', 'vocalist, vocaliste'),
   trade(
@@ -21,7 +21,7 @@ export const musicTrades: Trade[] = [
   ),
   trade('guitarist', ['music'], 'Guitarist', 'Guitariste', 'Guitariste', 'guitar player, gratteux'),
   trade('pianist', ['music'], 'Pianist', 'Pianiste', 'Pianiste', 'piano player'),
-  trade('drummer', ['music'], 'Drummer', 'Batteuse', 'Batteur', 'drums, batterie'),
+  trade('drummer', ['music'], 'Drummer', 'Batteuse', 'Batteur', 'drums, batterie, batteux'),
   trade('bassist', ['music'], 'Bassist', 'Bassiste', 'Bassiste', 'bass player'),
   trade('dj', ['music'], 'DJ', 'DJ', 'DJ', 'disc jockey, deejay, platiniste'),
   trade('keyboard-player', ['music'], 'Keyboard player', 'Claviériste', 'Claviériste', 'keyboardist, keys, claviers'),
@@ -146,7 +146,7 @@ export const musicTrades: Trade[] = [
     'Sound engineer',
     'Ingénieure du son',
     'Ingénieur du son',
-    'ingé son, audio engineer, sondière, sondier',
+    'ingé son, audio engineer, sondière, sondier, sound guy, soundie',
   ),
   trade(
     'front-of-house-engineer',
@@ -154,7 +154,7 @@ export const musicTrades: Trade[] = [
     'Front-of-house engineer',
     'Sonorisatrice façade',
     'Sonorisateur façade',
-    'FOH, ingé façade, live sound engineer, sono',
+    'FOH, ingé façade, live sound engineer, sono, sonorisatrice, sonorisateur, façadière, façadier',
   ),
   trade(
     'monitor-engineer',

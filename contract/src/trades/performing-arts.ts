@@ -8,7 +8,7 @@ export const performingArtsTrades: Trade[] = [
     'Actor',
     'Comédienne',
     'Comédien',
-    'actrice, acteur, actress, artiste dramatique',
+    'actrice, acteur, actress, artiste dramatique, thespian',
   ),
   trade(
     'dancer',
@@ -16,7 +16,7 @@ export const performingArtsTrades: Trade[] = [
     'Dancer',
     'Danseuse',
     'Danseur',
-    'ballerina, ballerine, artiste chorégraphique',
+    'ballerina, ballerine, artiste chorégraphique, hoofer',
   ),
   trade(
     'circus-artist',
@@ -110,7 +110,7 @@ export const performingArtsTrades: Trade[] = [
     'Assistant stage director',
     'Assistante à la mise en scène',
     'Assistant à la mise en scène',
-    'staff director, assistante metteuse en scène, assistant metteur en scène',
+    'staff director, assistante metteuse en scène, assistant metteur en scène, assistante MES, assistant MES',
   ),
   trade(
     'dramaturg',
@@ -152,7 +152,7 @@ export const performingArtsTrades: Trade[] = [
     'Stage manager',
     'Régisseuse générale',
     'Régisseur général',
-    'régie, régie générale, SM, régisseuse, régisseur',
+    'régie, régie générale, SM, régisseuse, régisseur, RG, régie gé, régisseuse gé, régisseur gé',
   ),
   trade(
     'deputy-stage-manager',
@@ -193,7 +193,7 @@ export const performingArtsTrades: Trade[] = [
     'Lighting technician',
     'Régisseuse lumière',
     'Régisseur lumière',
-    'LX, lampie, régie lumière, technicienne lumière, technicien lumière, électro, lighting tech',
+    'LX, lampie, régie lumière, technicienne lumière, technicien lumière, électro, lighting tech, lampy, lighteuse, lighteux',
   ),
   trade(
     'lighting-designer',
@@ -233,7 +233,7 @@ export const performingArtsTrades: Trade[] = [
     'Followspot operator',
     'Poursuiteuse',
     'Poursuiteur',
-    'poursuite, spot op',
+    'poursuite, spot op, follow spot, limes',
   ),
   trade(
     'moving-light-technician',
@@ -250,7 +250,7 @@ export const performingArtsTrades: Trade[] = [
     'Sound technician',
     'Régisseuse son',
     'Régisseur son',
-    'régie son, technicienne son, technicien son, sound operator, sound tech, A1, A2',
+    'régie son, technicienne son, technicien son, sound operator, sound tech, A1, A2, noise boy, noise girl',
   ),
   trade(
     'sound-designer',
@@ -291,7 +291,7 @@ export const performingArtsTrades: Trade[] = [
     'Stage technician',
     'Régisseuse plateau',
     'Régisseur plateau',
-    'régie plateau, technicienne plateau, technicien plateau, technicienne de scène, technicien de scène, theatre technician',
+    'régie plateau, technicienne plateau, technicien plateau, technicienne de scène, technicien de scène, theatre technician, techie, techos',
   ),
   trade(
     'stagehand',
@@ -299,7 +299,7 @@ export const performingArtsTrades: Trade[] = [
     'Stagehand',
     'Machiniste de scène',
     'Machiniste de scène',
-    'machino, stage crew, local crew, road, roadie',
+    'machino, stage crew, local crew, road, roadie, humper',
   ),
   trade(
     'rigger',
@@ -388,7 +388,7 @@ export const performingArtsTrades: Trade[] = [
     'Set builder',
     'Constructrice de décors',
     'Constructeur de décors',
-    'scenic carpenter, menuisière de décors, menuisier de décors, constru',
+    'scenic carpenter, menuisière de décors, menuisier de décors, constru, chippy, chippie, stage carpenter',
   ),
   trade(
     'scenic-painter',
@@ -404,7 +404,7 @@ export const performingArtsTrades: Trade[] = [
     'Props manager',
     'Accessoiriste',
     'Accessoiriste',
-    'prop master, props mistress, standby props',
+    'prop master, props mistress, standby props, propsman',
   ),
   trade(
     'prop-maker',
@@ -469,7 +469,7 @@ export const performingArtsTrades: Trade[] = [
     'Costume maker',
     'Costumière réalisatrice',
     'Costumier réalisateur',
-    'couturière, couturier, seamstress, stitcher',
+    'couturière, couturier, seamstress, stitcher, petite main',
   ),
   trade(
     'dresser',

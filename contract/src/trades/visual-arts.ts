@@ -263,7 +263,7 @@ export const visualArtsTrades: Trade[] = [
     'Art handler',
     'Installatrice d’œuvres d’art',
     'Installateur d’œuvres d’art',
-    'art technician, monteuse d’expositions, monteur d’expositions, accrochage, gallery technician',
+    'art technician, monteuse d’expositions, monteur d’expositions, accrochage, gallery technician, preparator',
   ),
   trade(
     'registrar',

@@ -8,6 +8,7 @@ export function search(schema: Schema): void {
   if (schema.engine === 'postgres') onPostgres(schema);
   else onSqlite(schema);
   schema.raw('create index "searchEntries_ownerId" on "searchEntries" ("ownerId") where "ownerId" is not null');
+  schema.index('searchEntries', ['listedAt']);
 }
 
 function onPostgres(schema: Schema): void {
@@ -17,6 +18,7 @@ function onPostgres(schema: Schema): void {
     "ownerId" text collate "C",
     standing bigint not null default 0,
     position bigint ${position},
+    "listedAt" bigint not null,
     x double precision, y double precision, z double precision,
     tokens text not null,
     borrowed text not null default '',
@@ -32,6 +34,7 @@ function onSqlite(schema: Schema): void {
     ownerId text,
     standing integer not null default 0,
     position integer ${position},
+    listedAt integer not null,
     x real, y real, z real,
     tokens text not null,
     borrowed text not null default ''
@@ -46,6 +49,7 @@ function onSqlite(schema: Schema): void {
   const remove = `insert into searchText (searchText, rowid, tokens, borrowed)
     values ('delete', old.position, old.tokens, old.borrowed);`;
   schema.raw(`create trigger searchEntryAdded after insert on searchEntries begin ${add} end`);
-  schema.raw(`create trigger searchEntryChanged after update on searchEntries begin ${remove} ${add} end`);
+  schema.raw(`create trigger searchEntryChanged after update of tokens, borrowed, standing on searchEntries
+    begin ${remove} ${add} end`);
   schema.raw(`create trigger searchEntryRemoved after delete on searchEntries begin ${remove} end`);
 }

@@ -26,7 +26,10 @@ const labels: Record<NotificationType, Phrase> = {
 const hints: Partial<Record<NotificationType, Phrase>> = {
   follower: { en: 'Also invitations and credits', fr: 'Ainsi que les invitations et les crédits' },
   application: { en: 'Yours, and those you receive', fr: 'Les vôtres et celles que vous recevez' },
-  opportunity: { en: 'In the fields that you follow', fr: 'Dans les domaines que vous suivez' },
+  opportunity: {
+    en: 'In the fields that you follow, and from your saved searches',
+    fr: 'Dans les domaines que vous suivez, et d’après vos recherches enregistrées',
+  },
 };
 
 const phrases = {

@@ -15,6 +15,7 @@ import type { ReactNode } from 'react';
 import { AnswerRate } from '@/features/applications/AnswerRate';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
+import { SaveOpportunityButton } from '@/features/saved/SaveOpportunityButton';
 import { useRead } from '@/platform/api/hooks';
 import { hostOf, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -50,7 +51,9 @@ export function OpportunityScreen(): ReactNode {
     <Screen
       title={data?.title ?? t(words.opportunities)}
       header="bare"
-      actions={data?.viewerIsAdmin && <AdminMenu opportunity={data} />}
+      actions={
+        data && (data.viewerIsAdmin ? <AdminMenu opportunity={data} /> : <SaveOpportunityButton opportunity={data} />)
+      }
     >
       <Loaded query={query}>
         {(opportunity) => (

@@ -6,6 +6,7 @@ import { eventPhrases } from '@/features/events/wording';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
 import { AgendaButton } from '@/features/hiring/AgendaScreen';
+import { AddToListButton } from '@/features/lists/AddToListButton';
 import { MessageButton } from '@/features/messages/MessageButton';
 import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
@@ -50,7 +51,11 @@ export function ProfileScreen(): ReactNode {
   const t = useTranslate();
   const profile = useRead(getProfile, { params: useRouteId() });
   return (
-    <Screen title={profile.data?.displayName ?? t(words.profile)} header="bare">
+    <Screen
+      title={profile.data?.displayName ?? t(words.profile)}
+      header="bare"
+      actions={profile.data && <AddToListButton userId={profile.data.id} />}
+    >
       <Loaded query={profile}>{(loaded) => <ProfilePage profile={loaded} />}</Loaded>
     </Screen>
   );

@@ -15,6 +15,7 @@ const reasonPhrases: Record<Reason['kind'], Phrase> = {
   trade: { en: 'Trade: {text}', fr: 'Métier : {text}' },
   city: { en: 'Place', fr: 'Lieu' },
   owner: { en: 'Organisation', fr: 'Structure' },
+  team: { en: 'Employs or is hiring this trade', fr: 'Emploie ou recrute ce métier' },
   skill: { en: 'Skill: {text}', fr: 'Compétence : {text}' },
   credit: { en: 'Credit: {text}', fr: 'Crédit : {text}' },
   work: { en: 'Work: {text}', fr: 'Œuvre : {text}' },

@@ -1,6 +1,7 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import { mdiMagnify } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { SaveSearchButton } from '@/features/saved/SaveSearchButton';
 import { useTranslate } from '@/platform/language';
 import { Column, Hairline } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -24,7 +25,7 @@ const phrases = {
 interface Props {
   search: Search;
   none: Phrase;
-  /** Scrolls with the results. */
+  /** Above the results, until something is searched for. */
   header?: ReactNode;
 }
 
@@ -47,7 +48,7 @@ export function SearchPane({ search, none, header }: Props): ReactNode {
         pages={pages}
         header={
           <>
-            {header}
+            {narrowed ? <SaveSearchButton key={JSON.stringify(query)} search={search} /> : header}
             {ignored ? (
               <Column inset style={{ paddingTop: 8 }}>
                 <Text kind="small" tone="muted">

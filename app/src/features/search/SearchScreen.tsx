@@ -1,19 +1,20 @@
+import { mdiBookmarkMultipleOutline, mdiFormatListBulleted } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
-import { projectPhrases } from '@/features/projects/wording';
+import { listPhrases } from '@/features/lists/phrases';
+import { savedPhrases } from '@/features/saved/phrases';
 import { useTranslate } from '@/platform/language';
+import { useManagedOrganisations } from '@/platform/session/use-me';
+import { IconButton } from '@/ui/Button';
 import { optionsFrom } from '@/ui/Choices';
 import { Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 import { Segments } from '@/ui/Segments';
 import { words } from '@/ui/words';
+import { kindLabels } from './phrases';
 import { SearchPane } from './SearchPane';
 import { useSearch } from './use-search';
 
-const kinds = {
-  people: { en: 'People', fr: 'Personnes' },
-  organisations: words.organisations,
-  projects: projectPhrases.projects,
-};
+const { opportunities: _, ...kinds } = kindLabels;
 
 const phrases = {
   box: { en: 'Name, trade, skill or city', fr: 'Nom, métier, compétence ou ville' },
@@ -25,8 +26,18 @@ export function SearchScreen(): ReactNode {
   const t = useTranslate();
   const [kind, setKind] = useState<keyof typeof kinds>('people');
   const search = useSearch(kind);
+  const isAdmin = useManagedOrganisations().length > 0;
   return (
-    <Screen title={t(words.search)} header="tab">
+    <Screen
+      title={t(words.search)}
+      header="tab"
+      actions={
+        <>
+          {isAdmin && <IconButton icon={mdiFormatListBulleted} label={t(listPhrases.lists)} href="/lists" />}
+          <IconButton icon={mdiBookmarkMultipleOutline} label={t(savedPhrases.searches)} href="/searches" />
+        </>
+      }
+    >
       <SearchBox
         label={t(kind === 'projects' ? phrases.projectBox : phrases.box)}
         value={search.typed}

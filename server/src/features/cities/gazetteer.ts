@@ -71,6 +71,11 @@ export function cityNames(id: string): string[] {
   return languages.map((language) => citySummary(id, language).name);
 }
 
+/** Its own and its region's, in every language. */
+export function placeNames(id: string): string[] {
+  return [...cityNames(id), ...languages.map((language) => cityById(id, language)?.region ?? '')];
+}
+
 export function findCities(typed: string, country: string, language: Language): City[] {
   const key = placeKey(typed);
   if (key.length < 2) return [];

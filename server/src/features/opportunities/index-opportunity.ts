@@ -1,7 +1,6 @@
 import { tradeNames } from '@coulisses/contract/trades/catalogue';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
-import { cityNames } from '../cities/gazetteer.ts';
 import { indexEntry } from '../search-index/entries.ts';
 import type { OpportunityRow } from './tables.ts';
 
@@ -12,8 +11,12 @@ export function indexOpportunity(tx: Transaction, row: OpportunityRow): Promise<
     row.employmentKind ?? '',
     (row.source && fromJson(row.source).employer) ?? '',
     ...tradeNames(row.tradeId ?? ''),
-    ...cityNames(row.cityId),
   ];
-  const facets = { trade: row.tradeId ?? undefined, city: row.cityId };
+  const facets = {
+    trade: row.tradeId ?? undefined,
+    city: row.cityId,
+    field: row.field,
+    contract: row.contractType ?? undefined,
+  };
   return indexEntry(tx, { id: row.id, kind: 'opportunity', name: row.title, texts, facets, ownerId: row.orgId });
 }

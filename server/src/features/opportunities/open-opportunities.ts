@@ -36,7 +36,7 @@ export function stillOpen(
 export function opportunitySearch(read: Reading, viewer: { id: string }, query: Filters): Search {
   const open = stillOpen(read, { ...query, cityId: undefined }).select('id');
   const where = [sql<boolean>`exists ${open.where('id', '=', sql.ref<string>('matches.id'))}`];
-  return { viewer, kind: 'opportunity', query, where };
+  return { viewer, kind: 'opportunity', query, facets: { field: query.field, contract: query.contractType }, where };
 }
 
 export async function openOpportunities(read: Reading, viewerId: string, query: Filters): Promise<Listed> {

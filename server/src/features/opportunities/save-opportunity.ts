@@ -11,7 +11,7 @@ import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
 import { announceOpportunity } from '../notifications/announce.ts';
-import { unindexEntries } from '../search-index/entries.ts';
+import { listAnew, unindexEntries } from '../search-index/entries.ts';
 import { endOfDay, lastUndatedDay } from './deadline.ts';
 import { indexOpportunity } from './index-opportunity.ts';
 import type { OpportunityRow } from './tables.ts';
@@ -63,7 +63,9 @@ export async function changeStatus(
     .set({ status, ...publication })
     .where('id', '=', opportunity.id)
     .execute();
-  if (!opportunity.publicationId) await announceOpportunity(tx, opportunity.id);
+  if (opportunity.publicationId) return;
+  await listAnew(tx, opportunity.id);
+  await announceOpportunity(tx, opportunity.id);
 }
 
 /** An opportunity that people applied to is archived, so that they keep their history. */

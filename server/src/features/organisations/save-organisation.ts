@@ -3,7 +3,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { chosenCity, cityNames } from '../cities/gazetteer.ts';
+import { chosenCity } from '../cities/gazetteer.ts';
 import { indexEntry } from '../search-index/entries.ts';
 import { setAttachments } from '../uploads/attachments.ts';
 import { isAdmin } from './access.ts';
@@ -38,5 +38,5 @@ export async function rewriteOrganisation(
     .execute();
   await setAttachments(tx, { holderId: id, userId, kind: 'image', uploadIds: logoId ? [logoId] : [], field: 'logoId' });
   const facets = { field: fields, city: cityId, type };
-  await indexEntry(tx, { id, kind: 'organisation', name, texts: [description, ...cityNames(cityId)], facets });
+  await indexEntry(tx, { id, kind: 'organisation', name, texts: [description], facets });
 }

@@ -1,7 +1,6 @@
 import { tradeNames } from '@coulisses/contract/trades/catalogue';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
-import { cityNames } from '../cities/gazetteer.ts';
 import { indexEntry } from '../search-index/entries.ts';
 
 export async function indexProfile(tx: Transaction, userId: string): Promise<void> {
@@ -13,6 +12,11 @@ export async function indexProfile(tx: Transaction, userId: string): Promise<voi
     .select(['title', 'employer'])
     .where('userId', '=', userId)
     .execute();
+  const findable = await db
+    .selectFrom('findablePeople')
+    .select('userId')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   const tradeIds = [user.tradeId, ...fromJson(user.furtherTradeIds)];
   await indexEntry(tx, {
     id: userId,
@@ -22,9 +26,8 @@ export async function indexProfile(tx: Transaction, userId: string): Promise<voi
       user.bio,
       ...tradeIds.flatMap(tradeNames),
       ...fromJson(user.skills),
-      ...cityNames(user.cityId),
       ...[...works, ...career].flatMap(Object.values),
     ],
-    facets: { trade: tradeIds, field: fromJson(user.fields), city: user.cityId },
+    facets: { trade: tradeIds, field: fromJson(user.fields), city: user.cityId, findable: findable && 'yes' },
   });
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../platform/db/database.ts';
-import { cityById } from '../cities/gazetteer.ts';
+import { cityById, placeNames } from '../cities/gazetteer.ts';
 import { cellsAt, onSphere } from './area.ts';
 import { type Facets, facetTokens, nameTokens, nameWordsAmong, wordsIn } from './tokens.ts';
 import { recount } from './vocabulary.ts';
@@ -8,7 +8,7 @@ export interface Entry {
   id: string;
   kind: string;
   name: string;
-  /** Everything else that it can be found by. */
+  /** Everything else that it can be found by, apart from its city and region. */
   texts: string[];
   facets?: Facets & { city?: string };
   /** An entry by whose name this one is found too. */
@@ -23,17 +23,24 @@ export async function indexEntry(tx: Transaction, { id, kind, name, texts, facet
   const city = facets?.city ? cityById(facets.city, 'en') : undefined;
   const tokens = joined([
     ...nameTokens(name),
-    ...wordsIn(texts.join(' ')),
+    ...wordsIn([...texts, ...(city ? placeNames(city.id) : [])].join(' ')),
     ...facetTokens({ ...facets, kind }),
     ...(city ? cellsAt(city) : []),
   ]);
   const before = await db.selectFrom('searchEntries').select('tokens').where('id', '=', id).executeTakeFirst();
   if (before?.tokens === tokens) return;
 
-  const row = { tokens, ...(city && onSphere(city)), ...(ownerId && { ownerId, borrowed: await nameOf(tx, ownerId) }) };
+  const held = before?.tokens.split(' ') ?? [];
+  const isNews = facetTokens({ trade: facets?.trade, city: facets?.city }).some((token) => !held.includes(token));
+  const row = {
+    tokens,
+    ...(isNews && { listedAt: tx.now }),
+    ...(city && onSphere(city)),
+    ...(ownerId && { ownerId, borrowed: await nameOf(tx, ownerId) }),
+  };
   const { seq } = await db
     .insertInto('searchEntries')
-    .values({ id, ...row })
+    .values({ id, listedAt: tx.now, ...row })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
     .returning('seq')
     .executeTakeFirstOrThrow();
@@ -42,6 +49,11 @@ export async function indexEntry(tx: Transaction, { id, kind, name, texts, facet
   const borrowed = joined(nameWordsAmong(tokens));
   if (before && borrowed !== joined(nameWordsAmong(before.tokens)))
     await db.updateTable('searchEntries').set({ borrowed }).where('ownerId', '=', id).execute();
+}
+
+/** For what was indexed before it could be found, as a draft is. */
+export async function listAnew({ db, now }: Transaction, id: string): Promise<void> {
+  await db.updateTable('searchEntries').set({ listedAt: now }).where('id', '=', id).execute();
 }
 
 /** The lock makes a change of name wait, so that it finds the new entry. */

@@ -1,6 +1,6 @@
 import type { City } from '@coulisses/contract/cities';
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
-import { type Understood, usualRadiusKm } from '@coulisses/contract/search-query';
+import type { Understood } from '@coulisses/contract/search-query';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { badCursor } from '../../platform/db/paging.ts';
@@ -23,8 +23,8 @@ export interface Search extends Omit<PlanOptions, 'radiusKm'> {
   where?: Expression<SqlBool>[];
   /** Among equal matches, those with one of these facets come first. */
   favoured?: Facets;
-  /** Looks at these entries alone, and takes the query in its first sense whether or not they match it. */
-  among?: string[];
+  /** Keeps only what was listed in this time. The query is still read in the light of everything. */
+  listed?: { from: number; before: number };
 }
 
 export interface Found extends Page<string> {
@@ -48,32 +48,35 @@ export async function findEntries(read: Reading, search: Search): Promise<Found>
   const { q, cursor, tradeId, cityId } = search.query;
   const wanted = { trade: !search.textOnly && !tradeId, place: !search.textOnly && !cityId };
   const query = await readQuery(read, search.viewer, q, wanted);
-  const radiusKm = search.query.radiusKm ?? query.radiusKm ?? usualRadiusKm;
+  const radiusKm = search.query.radiusKm ?? query.radiusKm;
   // No text matches everything, and text without a word, nothing.
   const plans = query.words.length > 0 ? plansFor(query, { ...search, radiusKm }) : [q.trim() ? noMatch : everything];
 
-  const readTier = tierReader(read, search);
   const start = cursor
     ? readCursor(cursor)
-    : { plan: search.among ? 0 : await firstFruitful(plans, readTier), step: 0 };
+    : { plan: await firstFruitful(plans, tierReader(read, { ...search, listed: undefined })), step: 0 };
   const plan = plans[start.plan] ?? noMatch;
   return {
-    ...(await readPage(plan.tiers, facetTokens(search.favoured ?? {}), start, readTier)),
-    understood: understoodBy(plan, query, radiusKm),
+    ...(await readPage(plan.tiers, facetTokens(search.favoured ?? {}), start, tierReader(read, search))),
+    understood: understoodBy(plan, query),
     sought: soughtIn(query.words, plan.trade?.tradeIds ?? (tradeId ? [tradeId] : [])),
     centre: cityId ? chosenCity(cityId) : plan.place?.city,
   };
 }
 
 function tierReader({ db, engine }: Reading, search: Search): ReadTier {
-  const { viewer, kind, facets, where = [], worksIn, among } = search;
+  const { viewer, kind, facets, where = [], worksIn, listed } = search;
   const { tradeId, cityId, radiusKm = 0 } = search.query;
   const filters: Tier[] = [{ all: facetTokens({ ...facets, kind }), where }];
   if (cityId) filters.push(around(chosenCity(cityId), radiusKm));
   if (tradeId)
     filters.push(worksIn ? { all: [], where: [worksIn([tradeId])] } : { all: facetTokens({ trade: tradeId }) });
-  if (among) {
-    const positions = db.selectFrom('searchEntries').select('position').where('id', 'in', among);
+  if (listed) {
+    const positions = db
+      .selectFrom('searchEntries')
+      .select('position')
+      .where('listedAt', '>=', listed.from)
+      .where('listedAt', '<', listed.before);
     filters.push({ all: [], where: [sql`matches.position in ${positions}`] });
   }
   return (tier, limit, but, before = Number.MAX_SAFE_INTEGER) => {
@@ -139,7 +142,7 @@ function readCursor(cursor: string): Place {
   return { plan: Number(match[1]), step: Number(match[2]), before: Number(match[3]) };
 }
 
-function understoodBy({ trade, place, ignored = [] }: Plan, query: ReadQuery, radiusKm: number): Understood {
+function understoodBy({ trade, place, radiusKm = 0, ignored = [] }: Plan, query: ReadQuery): Understood {
   return {
     trade: trade ? { tradeIds: trade.tradeIds, without: textWithout(query, trade.words) } : null,
     place: place ? { city: place.city, radiusKm, without: textWithout(query, place.words) } : null,

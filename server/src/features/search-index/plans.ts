@@ -8,6 +8,10 @@ import { type QueryWord, type TradeRead, tellingWords } from './read-trade.ts';
 import { smallWords } from './small-words.ts';
 import { facetToken, nameStartToken, nameWordToken, shortestPrefix, wholeNameToken } from './tokens.ts';
 
+/** Around a place that is typed in the text. */
+const usualRadiusKm = 25;
+const widerRadiusKm = 100;
+
 /** Matches that are equally good. An entry is listed in the first tier whose tokens it has. */
 export interface Tier {
   all: Match[];
@@ -18,16 +22,17 @@ export interface Tier {
 export interface Plan extends Pick<ReadQuery, 'trade' | 'place'> {
   tiers: Tier[];
   proof: Tier[];
+  radiusKm?: number;
   ignored?: QueryWord[];
 }
 
 export interface PlanOptions {
-  /** Around a place that is read from the text. */
-  radiusKm: number;
+  /** Around a place that is read from the text, when one is asked for. */
+  radiusKm?: number;
   /** For things that have no trade of their own. */
   worksIn?(tradeIds: string[]): Expression<SqlBool>;
-  /** Rather than nothing, shows a trade without the words that no one in it matches. */
-  mayIgnoreWords?: boolean;
+  /** Rather than nothing, looks further around a place, and then shows a trade without the words that no one in it matches. */
+  mayLoosen?: boolean;
 }
 
 export function around(city: City, radiusKm: number): Tier {
@@ -111,8 +116,9 @@ function restOf({ words, trade, place }: ReadQuery): QueryWord[] {
 /** The trade and the place are filters, and the other words are text. Names still match the whole query. */
 function filtered(query: ReadQuery, options: PlanOptions, rest: QueryWord[], forgives: Forgives): Plan {
   const { trade, place } = query;
+  const { radiusKm = usualRadiusKm } = options;
   const inCity = place ? around(place.city, 0) : { all: [] };
-  const nearby = place ? around(place.city, options.radiusKm) : { all: [] };
+  const nearby = place ? around(place.city, radiusKm) : { all: [] };
   const text = anywhere(rest, forgives);
   const near = (tier: Tier): Tier => both(text, tier, nearby);
   const cityFirst = (tier: Tier): Tier[] => (place ? [both(text, tier, inCity), near(tier)] : [near(tier)]);
@@ -126,8 +132,8 @@ function filtered(query: ReadQuery, options: PlanOptions, rest: QueryWord[], for
   }
 
   const { whole, byWords, byStarts, misspelt } = nameTiers(query.words);
-  if (rest.length > 0) return { trade, place, proof, tiers: [whole, byWords, byStarts, misspelt, ...proof] };
-  if (place) return { trade, place, proof, tiers: [whole, byWords, ...proof] };
+  if (rest.length > 0) return { trade, place, radiusKm, proof, tiers: [whole, byWords, byStarts, misspelt, ...proof] };
+  if (place) return { trade, place, radiusKm, proof, tiers: [whole, byWords, ...proof] };
   // "ad" is a trade, and on the way to "Adrien".
   return { trade, proof, tiers: options.worksIn ? [whole, byStarts, ...proof] : [whole, ...proof, byStarts] };
 }
@@ -140,10 +146,12 @@ export function plansFor(query: ReadQuery, options: PlanOptions): Plan[] {
     literal(query, forgives),
   ];
   const mayBeSlips = corrects(query.words, (word) => word.known && anyWord(word));
-  const ignoring = options.mayIgnoreWords && query.trade && rest.length > 0;
+  const widening = options.mayLoosen && query.trade && query.place && options.radiusKm === undefined;
+  const ignoring = options.mayLoosen && query.trade && rest.length > 0;
   return [
     ...forgiving(unknownWords),
     ...(mayBeSlips ? forgiving(anyWord) : []),
+    ...(widening ? [filtered(query, { ...options, radiusKm: widerRadiusKm }, rest, unknownWords)] : []),
     ...(ignoring ? [{ ...filtered(query, options, [], nothing), ignored: rest }] : []),
   ];
 }

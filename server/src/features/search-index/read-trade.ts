@@ -39,12 +39,38 @@ export function tellingWords(name: string): string[] {
 
 const labelsPerTrade = 3;
 const names = trades.flatMap(({ id }) =>
-  tradeNames(id).map((name, at) => ({ id, stems: tellingWords(name).map(stemOf), isAlias: at >= labelsPerTrade })),
+  tradeNames(id).map((name, at) => ({
+    id,
+    stems: tellingWords(name).map(stemOf),
+    letters: wordsIn(name).join(''),
+    isAlias: at >= labelsPerTrade,
+  })),
 );
 const namesByFirstStem = Map.groupBy(names, ({ stems }) => stems[0]);
 const stemsByWord = new Map(
   trades.flatMap(({ id }) => tradeNames(id).flatMap(wordsIn)).map((word) => [word, stemOf(word)]),
 );
+const namesByLetters = Map.groupBy(names, ({ letters }) => letters);
+
+interface Reading {
+  id: string;
+  words: QueryWord[];
+  score: number;
+}
+
+function scoreOf(words: QueryWord[], flaws: number, isAlias: boolean): number {
+  return words.length * 100 - flaws * 10 - Number(isAlias);
+}
+
+/** With a space too few or too many: "chefop", "glass blower". */
+function respaced(query: QueryWord[]): Reading[] {
+  const runs = query.flatMap((word, at) => [[word], ...(at > 0 ? [query.slice(at - 1, at + 1)] : [])]);
+  return runs.flatMap((words) => {
+    const letters = words.map(({ text }) => text).join('');
+    const named = letters.length > 5 ? namesByLetters.get(letters) : undefined;
+    return (named ?? []).map(({ id, isAlias }) => ({ id, words, score: scoreOf(words, 1, isAlias) }));
+  });
+}
 
 /** The trade that takes up the most words, in any order; then the one spelt best; then a label before slang. */
 export function readTrade(query: QueryWord[]): TradeRead | undefined {
@@ -75,8 +101,9 @@ export function readTrade(query: QueryWord[]): TradeRead | undefined {
         if (!exact) flaws += 1;
       }
       const words = typed.filter((each) => !free.has(each)).map(({ word }) => word);
-      return { id, words, score: stems.length * 100 - flaws * 10 - Number(isAlias) };
+      return { id, words, score: scoreOf(words, flaws, isAlias) };
     })
+    .concat(respaced(query))
     .sort((a, b) => b.score - a.score);
 
   const [best] = readings;

@@ -1,7 +1,7 @@
 import type { City } from '@coulisses/contract/cities';
 import { type Explained, type Reason, reasonKinds } from '@coulisses/contract/search-query';
 import { tradeNames } from '@coulisses/contract/trades/catalogue';
-import { cityById, cityNames } from '../cities/gazetteer.ts';
+import { cityById, placeNames } from '../cities/gazetteer.ts';
 import { distanceKm } from './area.ts';
 import { type QueryWord, tellingWords } from './read-trade.ts';
 import { smallWords } from './small-words.ts';
@@ -70,7 +70,7 @@ export function explain(
   const city = centre && cityId ? cityById(cityId, 'en') : undefined;
   const distance = centre && city ? Math.round(distanceKm(centre, city)) : null;
   if (sought.words.length + sought.tradeIds.length === 0) return { reasons: [], distanceKm: distance };
-  const names = cityId ? cityNames(cityId).map((text) => ({ kind: 'city' as const, text })) : [];
+  const names = cityId ? placeNames(cityId).map((text) => ({ kind: 'city' as const, text })) : [];
   const inOrder = [...passages, ...names].sort((a, b) => reasonKinds.indexOf(a.kind) - reasonKinds.indexOf(b.kind));
   return { reasons: reasonsFor(sought, inOrder), distanceKm: distance };
 }

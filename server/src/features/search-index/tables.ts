@@ -10,6 +10,8 @@ declare module '../../platform/db/database.ts' {
       /** Equal matches are listed by this, highest first. */
       standing: Generated<number>;
       position: GeneratedAlways<number>;
+      /** When it last became news: created, published, or given another trade or city. */
+      listedAt: number;
       /** Its city, on a sphere of radius 1. */
       x: number | null;
       y: number | null;

@@ -7,12 +7,13 @@ import { cities } from '../../../test/cast.ts';
 import { test } from '../../../test/world.ts';
 
 const tradeId = 'sound-engineer';
-const vienne = '2969284';
 const march = { freeFrom: '2027-03-12', freeTo: '2027-03-15' };
 const declare = (person, findable, ...busy) => person.call(setMyAvailability, { body: { findable, busy } });
 
 test('dates find those who opted in and have none of the days taken, within the radius', async ({ world }) => {
-  const [free, busyOnLastDay, undeclared, optedOut] = await times(4, () => world.member({ tradeId, cityId: vienne }));
+  const [free, busyOnLastDay, undeclared, optedOut] = await times(4, () =>
+    world.member({ tradeId, cityId: cities.vienne }),
+  );
   const far = await world.member({ tradeId, cityId: cities.paris });
   await Promise.all([
     declare(free, true, { from: '2027-03-01', to: '2027-03-11' }, { from: '2027-03-16', to: '2027-03-20' }),

@@ -13,7 +13,7 @@ import { circleOf } from './circle.ts';
 
 type PeopleQuery = Query<typeof searchPeople>;
 
-function periodOf({ freeFrom, freeTo }: PeopleQuery): { from: string; to: string } | undefined {
+export function periodOf({ freeFrom, freeTo }: PeopleQuery): { from: string; to: string } | undefined {
   const from = freeFrom ?? freeTo;
   return from ? { from, to: freeTo ?? from } : undefined;
 }
@@ -21,7 +21,9 @@ function periodOf({ freeFrom, freeTo }: PeopleQuery): { from: string; to: string
 export function peopleSearch(viewer: { id: string }, query: PeopleQuery): Search {
   const period = periodOf(query);
   const where = period ? [freeBetween('matches.id', period)] : [];
-  return { viewer, kind: 'person', query, facets: { field: query.field }, where, mayIgnoreWords: true };
+  // The facet spares asking about everyone who never opted in.
+  const facets = { field: query.field, findable: period && 'yes' };
+  return { viewer, kind: 'person', query, facets, where, mayLoosen: true };
 }
 
 export async function findPeople(

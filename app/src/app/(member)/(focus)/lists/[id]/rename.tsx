@@ -1,0 +1,1 @@
+export { RenameListScreen as default } from '@/features/lists/editors';

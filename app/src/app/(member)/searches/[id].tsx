@@ -1,0 +1,1 @@
+export { SavedSearchScreen as default } from '@/features/saved/SavedSearchScreen';
