@@ -60,7 +60,8 @@ export function ListingSummary({ listing, aside }: { listing: Listing; aside?: R
         <Text kind="small" tone={urgent ? 'accent' : 'muted'}>
           {dotted(standing, fee)}
         </Text>
-        {aside ?? via}
+        {via}
+        {aside}
       </Row>
     </Column>
   );

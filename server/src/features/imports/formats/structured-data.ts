@@ -23,9 +23,9 @@ export function thingsInJson(json: string, type: string): (Thing | null)[] {
   if (!json.includes(type)) return [];
   let data: unknown;
   try {
-    // Templates leave raw line breaks inside strings.
+    // Templates leave raw line breaks inside strings. Taking an unclosed one too keeps this linear.
     data = JSON.parse(
-      json.replace(/"(?:[^"\\]|\\.)*"/gs, (text) => text.replace(/\r\n?|\n/g, '\\n').replaceAll('\t', ' ')),
+      json.replace(/"(?:[^"\\]|\\.)*"?/gs, (text) => text.replace(/\r\n?|\n/g, '\\n').replaceAll('\t', ' ')),
     );
   } catch {
     return [null];
