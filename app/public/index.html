@@ -10,23 +10,7 @@
     <link rel="preload" href="/fonts/inter-latin-600-normal.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/fraunces-latin-600-normal.woff2" as="font" crossorigin />
     <link rel="stylesheet" href="/fonts.css" />
-    <style>
-      html,
-      body,
-      #root {
-        display: flex;
-        flex: 1;
-        height: 100%;
-        overflow: hidden;
-      }
-      body {
-        background: light-dark(#faf6f0, #141211);
-      }
-      :focus-visible {
-        outline: 2px solid light-dark(#1c1917, #f4eee6);
-        outline-offset: -2px;
-      }
-    </style>
+    <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
     <noscript>Coulisses needs JavaScript. Coulisses a besoin de JavaScript.</noscript>

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import helmet from 'helmet';
 import { minute } from '../clock.ts';
 import type { Feature } from '../feature.ts';
 import { serveFonts } from '../pages/fonts.ts';
@@ -12,6 +11,7 @@ import { answerError } from './errors.ts';
 import { serveHealth } from './health.ts';
 import { acceptJson } from './json-body.ts';
 import { type Gate, mountRoutes } from './mount.ts';
+import { setSecurityHeaders } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
 
 export async function createHttpServer(services: Services, gate: Gate, features: Feature[]): Promise<FastifyInstance> {
@@ -34,27 +34,11 @@ export async function createHttpServer(services: Services, gate: Gate, features:
     done();
   });
 
-  const secure = config.publicUrl.startsWith('https:');
-  // Fastify's own plugin for it builds the policy again for each request.
-  const setSecurityHeaders = helmet({
-    strictTransportSecurity: secure,
-    contentSecurityPolicy: {
-      directives: {
-        'connect-src': ["'self'", 'blob:', 'data:'],
-        'img-src': ["'self'", 'blob:', 'data:'],
-        'font-src': ["'self'"],
-        // The door's QR decoder is WebAssembly.
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        'upgrade-insecure-requests': secure ? [] : null,
-      },
-    },
-  });
   server.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
     done();
   });
-  server.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  setSecurityHeaders(server, config);
   await server.register(cookie);
   await server.register(multipart);
   await serveApiDocs(server);

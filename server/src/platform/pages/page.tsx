@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import type { Language } from '@coulisses/contract/core/language';
-import { palettes } from '@coulisses/contract/core/look';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { render } from 'preact-render-to-string';
@@ -40,11 +39,6 @@ export interface PageFrame {
 
 const plain = stylesheet();
 
-const { accent, background } = palettes.light;
-const icon = `data:image/svg+xml,${encodeURIComponent(
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="7" fill="${accent}"/><path d="M16 5 8 27h16z" fill="${background}"/></svg>`,
-)}`;
-
 export function sendPage(reply: FastifyReply, frame: PageFrame, body: ComponentChildren): FastifyReply {
   const { language, title, isPublic, head, styles = plain } = frame;
   const page = (
@@ -54,7 +48,7 @@ export function sendPage(reply: FastifyReply, frame: PageFrame, body: ComponentC
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} · Coulisses`}</title>
         {!isPublic && <meta name="robots" content="noindex" />}
-        <link rel="icon" href={icon} />
+        <link rel="icon" href="/icon.svg" />
         {preloadedFonts.map((href) => (
           <link rel="preload" as="font" type="font/woff2" crossorigin="anonymous" href={href} />
         ))}
