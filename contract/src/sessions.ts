@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { endpoint } from './core/endpoint.ts';
+import { endpoint, pageOf } from './core/endpoint.ts';
 import { languages } from './core/language.ts';
 import { problem, saying } from './core/problem.ts';
-import { email, id } from './core/values.ts';
+import { email, id, instant } from './core/values.ts';
 
 export const wrongCode = problem(400, 'wrong_code', {
   en: 'That code is wrong or has expired.',
@@ -25,6 +25,11 @@ export const deadLink = problem(400, 'dead_link', {
 const useCookie = z.boolean().optional();
 const secret = z.string().max(200);
 
+export const mailedCode = z
+  .string()
+  .overwrite((code) => code.replace(/\s/g, ''))
+  .refine((code) => /^\d{6}$/.test(code), saying({ en: 'Enter the six digits.', fr: 'Saisissez les six chiffres.' }));
+
 const tokens = z.object({ accountId: z.string(), accessToken: z.string(), refreshToken: z.string().optional() });
 export type Tokens = z.infer<typeof tokens>;
 
@@ -44,13 +49,7 @@ export const verifyCode = endpoint({
   audience: 'public',
   body: z.object({
     requestId: id,
-    code: z
-      .string()
-      .overwrite((code) => code.replace(/\s/g, ''))
-      .refine(
-        (code) => /^\d{6}$/.test(code),
-        saying({ en: 'Enter the six digits.', fr: 'Saisissez les six chiffres.' }),
-      ),
+    code: mailedCode,
     useCookie,
   }),
   reply: tokens,
@@ -88,4 +87,33 @@ export const setLanguage = endpoint({
   summary: 'Choose the language of mail and notifications',
   audience: 'account',
   body: z.object({ language: z.enum(languages) }),
+});
+
+/** The phone app has no browser. */
+const device = z.object({ browser: z.string().nullable(), system: z.string().nullable() });
+export type Device = z.infer<typeof device>;
+
+const session = device.extend({ id: z.string(), current: z.boolean(), createdAt: instant, lastUsedAt: instant });
+export type SessionSummary = z.infer<typeof session>;
+
+export const listSessions = endpoint({
+  method: 'GET',
+  path: '/me/sessions',
+  summary: 'List on one page the hundred devices that last used your account, this one first',
+  audience: 'account',
+  reply: pageOf(session),
+});
+
+export const deleteSession = endpoint({
+  method: 'DELETE',
+  path: '/me/sessions/:id',
+  summary: 'Sign one of your devices out',
+  audience: 'account',
+});
+
+export const deleteOtherSessions = endpoint({
+  method: 'DELETE',
+  path: '/me/sessions',
+  summary: 'Sign out every device but this one',
+  audience: 'account',
 });

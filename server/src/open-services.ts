@@ -34,6 +34,7 @@ export async function openServices(
       await migrate(tx, migrations);
       return claimInstallation(tx, config);
     });
+    database.keyWith(keys);
     const { payments, standIn } = connectPayments(config, keys, clock, stripePort);
     const services: Services = {
       config,

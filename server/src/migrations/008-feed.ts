@@ -25,7 +25,13 @@ export function feed(schema: Schema): void {
       editedAt: optional(integer),
       text,
     },
-    { indexes: [['authorId', 'id'], ['projectId', 'id'], ['writerId']] },
+    {
+      indexes: [
+        ['authorId', 'id'],
+        ['projectId', 'id'],
+        ['writerId', 'id'],
+      ],
+    },
   );
   schema.table(
     'bravos',

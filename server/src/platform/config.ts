@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
+import { email } from '@coulisses/contract/core/values';
 import * as z from 'zod';
 
 /** A fault in how the server was set up. Its message is all that the operator needs. */
@@ -40,6 +41,25 @@ const settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   METRICS_PORT: z.coerce.number().int().min(0).max(65535).optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_DETAILS: z.string().optional(),
+  OPERATOR_HOST: z.string().optional(),
+  CONTACT_EMAIL: email.optional(),
+  APPLE_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'expected the team id, a dot and the bundle identifier')
+    .optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(',').map((item) => item.trim().toUpperCase()))
+    .pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected SHA-256 fingerprints, as 14:6D:…')))
+    .optional(),
+  REVIEWER_EMAIL: email.optional(),
+  REVIEWER_CODE: z
+    .string()
+    .regex(/^\d{6}$/, 'expected six digits')
+    .optional(),
   SECRET_KEY: z.string().min(32).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -75,6 +95,13 @@ export interface Config {
   expoAccessToken: string | undefined;
   /** Never set on a local server, whose payments are tests. */
   stripe: { secretKey: string; webhookSecret: string } | undefined;
+  /** Who runs this server, for its legal pages. */
+  operator: { name?: string; details?: string; host?: string; email?: string };
+  /** The phone apps that may open this server's links. */
+  appleAppId: string | undefined;
+  androidApp: { name: string; fingerprints: string[] } | undefined;
+  /** The one address that signs in with a fixed code. */
+  reviewer: { email: string; code: string } | undefined;
   secretKey: string | undefined;
   logLevel: string;
 }
@@ -108,7 +135,16 @@ export function readConfig(environment: NodeJS.ProcessEnv, { local = false, lan 
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Coulisses <coulisses@localhost>',
     expoAccessToken: env.EXPO_ACCESS_TOKEN,
-    stripe: local ? undefined : stripeKeys(env),
+    stripe: local ? undefined : pair(env, { secretKey: 'STRIPE_SECRET_KEY', webhookSecret: 'STRIPE_WEBHOOK_SECRET' }),
+    operator: {
+      name: env.OPERATOR_NAME,
+      details: env.OPERATOR_DETAILS,
+      host: env.OPERATOR_HOST,
+      email: env.CONTACT_EMAIL,
+    },
+    appleAppId: env.APPLE_APP_ID,
+    androidApp: pair(env, { name: 'ANDROID_PACKAGE', fingerprints: 'ANDROID_FINGERPRINTS' }),
+    reviewer: pair(env, { email: 'REVIEWER_EMAIL', code: 'REVIEWER_CODE' }),
     secretKey: env.SECRET_KEY,
     logLevel: env.LOG_LEVEL ?? (local ? 'warn' : 'info'),
   };
@@ -121,16 +157,20 @@ function checkProduction(env: Record<string, unknown>): void {
   throw new SetupError(['Production needs these settings:', ...lines].join('\n'));
 }
 
-function stripeKeys(env: z.infer<typeof settings>): Config['stripe'] {
-  const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = env;
-  if (secretKey && webhookSecret) return { secretKey, webhookSecret };
-  if (secretKey || webhookSecret)
-    throw new SetupError('Set both STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET, or neither.');
-  return undefined;
+type Settings = z.infer<typeof settings>;
+
+/** Two settings that mean nothing apart. */
+function pair<const Names extends Record<string, keyof Settings>>(
+  env: Settings,
+  names: Names,
+): { [Key in keyof Names]: NonNullable<Settings[Names[Key]]> } | undefined {
+  const given = Object.entries(names).flatMap(([key, name]) => (env[name] ? [[key, env[name]]] : []));
+  if (given.length === 1) throw new SetupError(`Set both ${Object.values(names).join(' and ')}, or neither.`);
+  return given.length > 0 ? Object.fromEntries(given) : undefined;
 }
 
 /** The keys are required, because without them the SDK would go looking for others on the network. */
-function bucketOf(env: z.infer<typeof settings>): Bucket | undefined {
+function bucketOf(env: Settings): Bucket | undefined {
   const { S3_BUCKET: name, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = env;
   if (name && accessKeyId && secretAccessKey) {
     return { name, endpoint: env.S3_ENDPOINT, region: env.S3_REGION, credentials: { accessKeyId, secretAccessKey } };

@@ -16,6 +16,7 @@ export interface Feature {
 export interface PersonalData {
   /** Removes it, in the transaction that deletes the account. It may refuse. */
   erase(tx: Transaction, userId: string): Promise<void>;
+  /** Anything that JSON can hold. A list with no cap on its length is given as `inBatches(…)`. */
   export(read: Reading, userId: string): Promise<unknown>;
   /** Removes what it stores for an organisation that is being deleted. It may refuse. */
   eraseOrganisation?(tx: Transaction, orgId: string): Promise<void>;

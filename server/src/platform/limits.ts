@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Transaction } from './db/database.ts';
 import { sweep } from './jobs/sweep.ts';
@@ -21,7 +20,7 @@ export interface Limit {
  * It locks the subject's count, so adding zero is a check that simultaneous requests cannot slip past.
  */
 export async function spend(
-  { db, now }: Transaction,
+  { db, now, pseudonym }: Transaction,
   limit: Limit,
   subject: string,
   uses: number = 1,
@@ -30,7 +29,7 @@ export async function spend(
   const lapsed = sql`${sql.ref('limitCounts.expiresAt')} <= ${now} or ${sql.ref('limitCounts.count')} = 0`;
   const { count } = await db
     .insertInto('limitCounts')
-    .values({ id: hash('sha256', `${limit.name}:${subject}`, 'base64url'), count: uses, expiresAt })
+    .values({ id: pseudonym(`${limit.name}:${subject}`), count: uses, expiresAt })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet({
         count: sql`case when ${lapsed} then 0 else ${sql.ref('limitCounts.count')} end + ${uses}`,

@@ -3,6 +3,7 @@ import type { FastifyError } from 'fastify';
 import type { Feature } from '../platform/feature.ts';
 import { chosenLanguage, languageCookie } from '../platform/pages/language.ts';
 import type { Refusal } from '../platform/refusal.ts';
+import { appLinkFiles } from './app-links.ts';
 import { bookingPages } from './booking/routes.ts';
 import { eventPages } from './events/routes.ts';
 import { jobPages } from './jobs/routes.ts';
@@ -12,7 +13,15 @@ import { portfolioPages } from './portfolios/routes.ts';
 import { ticketPages } from './tickets/routes.ts';
 import { checkParams, visitOf } from './visit.ts';
 
-const pages = [...eventPages, ...bookingPages, ...ticketPages, ...jobPages, ...portfolioPages, ...legalPages];
+export const pages = [
+  ...eventPages,
+  ...bookingPages,
+  ...ticketPages,
+  ...jobPages,
+  ...portfolioPages,
+  ...legalPages,
+  ...appLinkFiles,
+];
 
 const yearInSeconds = 365 * 24 * 3600;
 

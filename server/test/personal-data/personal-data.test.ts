@@ -1,5 +1,6 @@
 import { deleteAccount, exportMyData } from '@coulisses/contract/account';
 import { expect } from 'vitest';
+import { archiveOf } from '../own-data.ts';
 import { test } from '../world.ts';
 import { leaveTraces, traces } from './scene.ts';
 import { findings, readFiles, readTables } from './storage.ts';
@@ -22,10 +23,15 @@ test('every table holds a trace of the person, or is declared to hold nothing pe
   expect(labelsOf(found)).toEqual(Object.keys(written).sort());
 });
 
-test('the export holds every marker and names every upload', async ({ world }) => {
+test('the archive holds every marker and every upload', async ({ world }) => {
   const { person, written, uploadIds } = await leaveTraces(world);
 
-  const found = findings({ export: JSON.stringify(await person.call(exportMyData)) }, { ...written, ...uploadIds });
+  const archive = await archiveOf(person);
+
+  const data = JSON.parse(archive['data.json']);
+  expect(data).toEqual(await person.call(exportMyData));
+  expect(data.uploads.filter(({ path }) => !(archive[path]?.length > 0))).toEqual([]);
+  const found = findings({ export: JSON.stringify(data) }, { ...written, ...uploadIds });
 
   const missing = Object.keys({ ...written, ...uploadIds }).filter((label) => !labelsOf(found).includes(label));
   const organisationsOwn = stays.filter(({ exported }) => exported === false).map(({ label }) => label);

@@ -1,8 +1,18 @@
 import { type Language, languages } from '@coulisses/contract/core/language';
-import { terms } from '@coulisses/contract/legal/terms';
+import { type LegalPageName, legalTitles } from '@coulisses/contract/legal';
 import { setLanguage } from '@coulisses/contract/sessions';
-import { mdiFileDocumentOutline, mdiLogout, mdiTrashCanOutline } from '@mdi/js';
+import {
+  mdiDevices,
+  mdiEmailOutline,
+  mdiFileDocumentOutline,
+  mdiLifebuoy,
+  mdiLogout,
+  mdiShieldLockOutline,
+  mdiTrashCanOutline,
+  mdiTrayArrowDown,
+} from '@mdi/js';
 import type { ReactNode } from 'react';
+import { openLegalPage } from '@/features/legal/open-legal-page';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
@@ -12,13 +22,14 @@ import { ActionRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
 import { Body, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { deleteAccountLabel } from './DeleteAccountScreen';
+import { accountPhrases } from './phrases';
 import { useSignOut } from './use-sign-out';
 
 const phrases = {
+  ...accountPhrases,
+  about: { en: 'About', fr: 'À propos' },
   language: { en: 'Language', fr: 'Langue' },
   account: { en: 'Account', fr: 'Compte' },
 };
@@ -33,13 +44,15 @@ export function SettingsScreen(): ReactNode {
         <NotificationSettings />
         <LanguageSection />
         <Section title={t(phrases.account)}>
-          <Text tone="muted">{email}</Text>
           <Column>
-            <ActionRow icon={mdiFileDocumentOutline} label={t(terms.title)} href="/terms" />
+            <ActionRow icon={mdiEmailOutline} label={t(phrases.email)} detail={email} href="/settings/email" />
+            <ActionRow icon={mdiDevices} label={t(phrases.devices)} href="/settings/devices" />
+            <ActionRow icon={mdiTrayArrowDown} label={t(phrases.data)} href="/settings/data" />
             <ActionRow icon={mdiLogout} label={t(signInPhrases.signOut)} onPress={signOut} />
-            <ActionRow destroys icon={mdiTrashCanOutline} label={t(deleteAccountLabel)} href="/settings/delete" />
+            <ActionRow destroys icon={mdiTrashCanOutline} label={t(phrases.deleteAccount)} href="/settings/delete" />
           </Column>
         </Section>
+        <AboutSection />
       </Body>
     </Screen>
   );
@@ -56,6 +69,25 @@ function LanguageSection(): ReactNode {
   return (
     <Section title={t(phrases.language)}>
       <Choices label={t(phrases.language)} options={options} chosen={useLanguage()} onPick={pick} />
+    </Section>
+  );
+}
+
+const legalIcons: [LegalPageName, string][] = [
+  ['contact', mdiLifebuoy],
+  ['privacy', mdiShieldLockOutline],
+  ['terms', mdiFileDocumentOutline],
+];
+
+function AboutSection(): ReactNode {
+  const t = useTranslate();
+  return (
+    <Section title={t(phrases.about)}>
+      <Column>
+        {legalIcons.map(([name, icon]) => (
+          <ActionRow key={name} icon={icon} label={t(legalTitles[name])} onPress={() => openLegalPage(name)} />
+        ))}
+      </Column>
     </Section>
   );
 }

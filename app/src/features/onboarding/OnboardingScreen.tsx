@@ -1,7 +1,8 @@
-import { terms } from '@coulisses/contract/legal/terms';
+import { legalTitles } from '@coulisses/contract/legal';
 import { completeOnboarding } from '@coulisses/contract/onboarding';
 import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { ReactNode } from 'react';
+import { openLegalPage } from '@/features/legal/open-legal-page';
 import { organisationPhrases } from '@/features/organisations/wording';
 import { IdentityFields } from '@/features/profiles/editors/IdentityFields';
 import { signInPhrases } from '@/features/sessions/phrases';
@@ -15,7 +16,7 @@ import { FormBody } from '@/ui/form/FormBody';
 import { OptionalGroup } from '@/ui/form/OptionalGroup';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
-import { Column, Hairline } from '@/ui/layout';
+import { Column, Hairline, Row } from '@/ui/layout';
 import { HeaderButton, Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 
@@ -65,7 +66,10 @@ export function OnboardingScreen(): ReactNode {
         <Hairline />
         <Column style={{ alignItems: 'flex-start' }}>
           <CheckField form={form} name="acceptTerms" label={t(phrases.accept)} />
-          <Button kind="text" label={t(terms.title)} href="/terms" />
+          <Row gap={24} wrap>
+            <Button kind="text" label={t(legalTitles.terms)} onPress={() => openLegalPage('terms')} />
+            <Button kind="text" label={t(legalTitles.privacy)} onPress={() => openLegalPage('privacy')} />
+          </Row>
         </Column>
       </FormBody>
     </Screen>

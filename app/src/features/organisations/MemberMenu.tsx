@@ -7,6 +7,7 @@ import type { Question } from '@/ui/confirm';
 import { Menu } from '@/ui/Menu';
 import type { Action } from '@/ui/Tappable';
 import { useAction } from '@/ui/use-action';
+import { transferPhrases } from './wording';
 
 const changes = {
   promote: {
@@ -20,13 +21,7 @@ const changes = {
     label: { en: 'Remove admin rights', fr: 'Retirer les droits d’admin' },
     text: { en: 'Only an admin can give these rights back.', fr: 'Seul un admin pourra rendre ces droits.' },
   },
-  transfer: {
-    label: { en: 'Transfer my rights', fr: 'Transférer mes droits' },
-    text: {
-      en: 'They run the organisation in your place, and you stay as a member.',
-      fr: 'Cette personne administre la structure à votre place, et vous restez membre.',
-    },
-  },
+  transfer: transferPhrases,
   remove: {
     label: { en: 'Remove from the team', fr: 'Retirer de l’équipe' },
     text: { en: 'They are told, and keep their credits.', fr: 'Cette personne est prévenue et garde ses crédits.' },

@@ -8,7 +8,7 @@ import { useMe } from '@/platform/session/use-me';
 import { Menu } from '@/ui/Menu';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { organisationPhrases } from './wording';
+import { deletionQuestion, organisationPhrases } from './wording';
 
 const phrases = {
   team: { en: 'Manage the team', fr: 'Gérer l’équipe' },
@@ -17,11 +17,6 @@ const phrases = {
   leaveText: {
     en: 'Your credits stay. Coming back takes a new invitation.',
     fr: 'Vos crédits restent. Pour revenir, il faudra une nouvelle invitation.',
-  },
-  deleteQuestion: { en: 'Delete {name}?', fr: 'Supprimer {name} ?' },
-  deleteText: {
-    en: 'Its page, projects, opportunities, posts and events go. Applicants are told and keep their history, and crews keep their credits as plain text. This cannot be undone.',
-    fr: 'Sa page, ses projets, offres, publications et événements disparaissent. Les personnes qui ont postulé sont prévenues et gardent leur historique ; les équipes gardent leurs crédits en simple texte. Cette action est définitive.',
   },
 };
 
@@ -36,7 +31,6 @@ export function OrganisationMenu({
   const remove = useAction(deleteOrganisation, () => router.dismissTo('/profile'));
   const admin = viewerRole === 'admin';
   const leaving = { title: t(phrases.leaveQuestion, { name }), text: t(phrases.leaveText), action: t(phrases.leave) };
-  const deleting = { title: t(phrases.deleteQuestion, { name }), text: t(phrases.deleteText), action: t(words.delete) };
   return (
     <Menu
       title={name}
@@ -52,7 +46,7 @@ export function OrganisationMenu({
           icon: mdiTrashCanOutline,
           label: t(words.delete),
           destroys: true,
-          onPress: () => remove.run({ params: { id } }, deleting),
+          onPress: () => remove.run({ params: { id } }, deletionQuestion(t, name)),
         },
       ]}
     />

@@ -1,18 +1,13 @@
 import { requestCode, verifyCode } from '@coulisses/contract/sessions';
 import { type ReactNode, useState } from 'react';
-import { messageFor } from '@/platform/api/api-error';
-import { useWrite } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useCookie } from '@/platform/native/token-vault';
 import { signIn } from '@/platform/session/session';
-import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/form/FormBody';
-import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
-import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
-import { ErrorText } from '@/ui/states';
 import { Text } from '@/ui/Text';
+import { AddressField, CodeFields, type CodeRequest } from './code-fields';
 import { signInPhrases } from './phrases';
 
 const phrases = {
@@ -22,18 +17,6 @@ const phrases = {
     fr: 'Première visite ou retour, pas de mot de passe : nous vous envoyons un code par e-mail.',
   },
   email: { en: 'E-mail address', fr: 'Adresse e-mail' },
-  send: { en: 'Send me a code', fr: 'Recevoir un code' },
-  sent: {
-    en: 'We sent a code to {email}. It lasts 10 minutes.',
-    fr: 'Nous avons envoyé un code à {email}. Il est valable 10 minutes.',
-  },
-  code: { en: 'Six-digit code', fr: 'Code à six chiffres' },
-  resend: { en: 'Send another code', fr: 'Renvoyer un code' },
-  resent: {
-    en: 'Another code is on its way. Either will work.',
-    fr: 'Un autre code est parti. Les deux sont valables.',
-  },
-  change: { en: 'Change the address', fr: 'Changer d’adresse' },
 };
 
 export function SignInScreen(): ReactNode {
@@ -50,11 +33,6 @@ export function SignInScreen(): ReactNode {
   );
 }
 
-interface CodeRequest {
-  email: string;
-  requestId: string;
-}
-
 function EmailStep({ email, onSent }: { email: string; onSent(request: CodeRequest): void }): ReactNode {
   const t = useTranslate();
   const form = useForm(requestCode, {
@@ -65,17 +43,7 @@ function EmailStep({ email, onSent }: { email: string; onSent(request: CodeReque
   return (
     <FormBody disposable form={form} submitLabel={t(phrases.send)}>
       <Text tone="muted">{t(phrases.intro)}</Text>
-      <TextField
-        autoFocus
-        form={form}
-        name="email"
-        label={t(phrases.email)}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-      />
+      <AddressField form={form} label={t(phrases.email)} />
     </FormBody>
   );
 }
@@ -87,31 +55,9 @@ function CodeStep({ email, requestId, onRestart }: CodeRequest & { onRestart(): 
     outage: phrases.outage,
     onSaved: signIn,
   });
-  // The server opens a new request when the named one has lapsed.
-  const resend = useWrite(requestCode, { onSuccess: (reply) => form.fields.setValue('requestId', reply.requestId) });
   return (
     <FormBody disposable form={form} submitLabel={t(phrases.signIn)}>
-      <Text tone="muted">{t(phrases.sent, { email })}</Text>
-      <TextField
-        autoFocus
-        form={form}
-        name="code"
-        label={t(phrases.code)}
-        hint={resend.isSuccess ? t(phrases.resent) : undefined}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={form.submit}
-      />
-      <Row spread wrap>
-        <Button
-          kind="text"
-          label={t(phrases.resend)}
-          busy={resend.isPending}
-          onPress={() => resend.mutate({ body: { email, requestId: form.fields.getValues('requestId') } })}
-        />
-        <Button kind="text" label={t(phrases.change)} onPress={onRestart} />
-      </Row>
-      <ErrorText message={resend.error ? messageFor(resend.error, t, phrases.outage) : undefined} />
+      <CodeFields form={form} email={email} resendWith={requestCode} outage={phrases.outage} onRestart={onRestart} />
     </FormBody>
   );
 }

@@ -12,13 +12,13 @@ import { searchPeople } from '@coulisses/contract/search';
 import { refreshSession } from '@coulisses/contract/sessions';
 import { createUpload } from '@coulisses/contract/uploads';
 import { expect } from 'vitest';
-import { refusal, statusesOf, times } from '../../../test/answers.ts';
+import { idsOf, refusal, statusesOf, times } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity, uploadDocument, uploadImage } from '../../../test/cast.ts';
 import { pdfFile } from '../../../test/files.ts';
 import { workInput } from '../../../test/inputs.ts';
 import { join } from '../../../test/memberships.ts';
 import { findings, readFiles, readTables } from '../../../test/personal-data/storage.ts';
-import { test } from '../../../test/world.ts';
+import { startWorld, test } from '../../../test/world.ts';
 
 const leave = (person, confirm = 'DELETE') => person.send(deleteAccount, { body: { confirm } });
 
@@ -98,6 +98,19 @@ test('signing up again with the same address starts from nothing', async ({ worl
 
   expect(again.id).not.toBe(person.id);
   expect(await again.call(exportMyData)).toMatchObject({ profile: null, applications: [], uploads: [] });
+});
+
+test('the counts that outlive an account cannot be matched to its address without the server’s key', async ({
+  world,
+}) => {
+  async function countsLeftOn(server) {
+    await leave(await server.account({ email: 'anouk@example.test' }));
+    return idsOf(await server.services.database.read().db.selectFrom('limitCounts').select('id').execute());
+  }
+  const [here, elsewhere] = [await countsLeftOn(world), await countsLeftOn(await startWorld())];
+
+  expect(here).not.toEqual([]);
+  expect(here.filter((id) => elsewhere.includes(id))).toEqual([]);
 });
 
 test('writes that race a deletion fail cleanly or go with it', async ({ world }) => {

@@ -1,14 +1,8 @@
 import type { Transaction } from '../../platform/db/database.ts';
-import { enqueue, type Job } from '../../platform/jobs/job.ts';
+import { enqueue } from '../../platform/jobs/job.ts';
+import { scrubDatabase } from '../../platform/jobs/scrub.ts';
 import { eraseProjectsOf } from '../erasure/erase.ts';
 import { personalData } from '../erasure/registry.ts';
-
-export const scrubDatabase: Job<null> = {
-  name: 'scrub-database',
-  coalesced: true,
-  sweeps: true,
-  run: ({ database }) => database.scrub(),
-};
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
   // Waits for the person's writes under way, and makes later ones find no account.

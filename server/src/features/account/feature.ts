@@ -1,5 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
-import { scrubDatabase } from './delete-account.ts';
+import { scrubDatabase } from '../../platform/jobs/scrub.ts';
 import { routes } from './routes.ts';
 
 export const account: Feature = { routes, jobs: [scrubDatabase] };

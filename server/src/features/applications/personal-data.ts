@@ -1,3 +1,4 @@
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
 import { shapeApplications } from './queries.ts';
@@ -38,12 +39,7 @@ export const applicationsData: PersonalData = {
   },
 
   async export(read, userId) {
-    const rows = await read.db
-      .selectFrom('applications')
-      .selectAll()
-      .where('applicantId', '=', userId)
-      .orderBy('id')
-      .execute();
-    return shapeApplications(read, userId, rows);
+    const own = read.db.selectFrom('applications').selectAll().where('applicantId', '=', userId);
+    return inBatches(own, 'id', (rows) => shapeApplications(read, userId, rows));
   },
 };

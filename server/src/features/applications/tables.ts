@@ -14,6 +14,8 @@ export interface ApplicationRow {
   remindedAt: number | null;
   /** When the applicant was told that the reply-by date had passed. */
   overdueAt: number | null;
+  /** When its notes and document were erased, long after the opportunity closed. */
+  erasedAt: number | null;
   note: string;
   answer: string;
   privateNote: string;

@@ -1,4 +1,5 @@
 import type { Transaction } from '../../platform/db/database.ts';
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 import { dropTimeline } from '../timelines/entries.ts';
@@ -19,12 +20,11 @@ export const followsData: PersonalData = {
   eraseProject: forgetSource,
 
   async export({ db }, userId) {
-    const follows = db.selectFrom('follows').orderBy('id');
-    const following = await follows.select('targetId').where('followerId', '=', userId).execute();
-    const followers = await follows.select('followerId').where('targetId', '=', userId).execute();
+    const following = db.selectFrom('follows').select('targetId').where('followerId', '=', userId);
+    const followers = db.selectFrom('follows').select(['id', 'followerId']).where('targetId', '=', userId);
     return {
-      followingIds: following.map(({ targetId }) => targetId),
-      followerIds: followers.map(({ followerId }) => followerId),
+      followingIds: inBatches(following, 'targetId', (rows) => rows.map(({ targetId }) => targetId)),
+      followerIds: inBatches(followers, 'id', (rows) => rows.map(({ followerId }) => followerId)),
     };
   },
 };

@@ -1,3 +1,4 @@
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { sendFrame } from '../sockets/send-frame.ts';
 import { peopleById } from '../summaries/queries.ts';
@@ -26,23 +27,17 @@ export const messagesData: PersonalData = {
 
   async export(read, userId) {
     const sides = read.db.selectFrom('conversationSides').where('userId', '=', userId).where('lastSeq', '>', 0);
-    const conversations = await sides.select(['id', 'otherId']).orderBy('id').execute();
-    const rows = await read.db
-      .selectFrom('messages')
-      .selectAll()
-      .where('conversationId', 'in', sides.select('id'))
-      .orderBy('conversationId')
-      .orderBy('seq')
-      .execute();
-    const people = await peopleById(
-      read,
-      conversations.flatMap(({ otherId }) => otherId ?? []),
-    );
-    const byConversation = Map.groupBy(rows.map(shapeMessage), ({ conversationId }) => conversationId);
-    return conversations.map(({ id, otherId }) => ({
-      id,
-      with: people.get(otherId ?? '')?.displayName ?? null,
-      messages: byConversation.get(id),
-    }));
+    const messages = read.db.selectFrom('messages').selectAll();
+    return inBatches(sides.select(['id', 'otherId']), 'id', async (conversations) => {
+      const people = await peopleById(
+        read,
+        conversations.flatMap(({ otherId }) => otherId ?? []),
+      );
+      return conversations.map(({ id, otherId }) => ({
+        id,
+        with: people.get(otherId ?? '')?.displayName ?? null,
+        messages: inBatches(messages.where('conversationId', '=', id), 'seq', (rows) => rows.map(shapeMessage)),
+      }));
+    });
   },
 };

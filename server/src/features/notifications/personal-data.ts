@@ -1,4 +1,5 @@
 import { toInstant } from '../../platform/clock.ts';
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { shapeNotification } from './queries.ts';
 import { settingsOf } from './settings.ts';
@@ -24,14 +25,14 @@ export const notificationsData: PersonalData = {
 
   async export(read, userId) {
     const { db, language } = read;
-    const rows = await db.selectFrom('notifications').selectAll().where('userId', '=', userId).orderBy('id').execute();
+    const received = db.selectFrom('notifications').selectAll().where('userId', '=', userId);
     const devices = await db
       .selectFrom('devices')
       .select(['token', 'platform', 'updatedAt'])
       .where('userId', '=', userId)
       .execute();
     return {
-      received: rows.map((row) => shapeNotification(row, language)),
+      received: inBatches(received, 'id', (rows) => rows.map((row) => shapeNotification(row, language))),
       settings: await settingsOf(read, userId),
       devices: devices.map((device) => ({ ...device, updatedAt: toInstant(device.updatedAt) })),
     };

@@ -18,7 +18,15 @@ import type { OpportunityRow } from './tables.ts';
 
 type Content = Omit<
   OpportunityRow,
-  'id' | 'orgId' | 'formerOrganisation' | 'source' | 'status' | 'publicationId' | 'publishedAt' | 'createdAt'
+  | 'id'
+  | 'orgId'
+  | 'formerOrganisation'
+  | 'source'
+  | 'status'
+  | 'closedAt'
+  | 'publicationId'
+  | 'publishedAt'
+  | 'createdAt'
 >;
 
 export async function addOpportunity(
@@ -60,7 +68,7 @@ export async function changeStatus(
   const publication = opportunity.publicationId ? {} : { publicationId: newId(tx.now), publishedAt: tx.now };
   await tx.db
     .updateTable('opportunities')
-    .set({ status, ...publication })
+    .set({ status, closedAt: status === 'closed' ? tx.now : null, ...publication })
     .where('id', '=', opportunity.id)
     .execute();
   if (opportunity.publicationId) return;
@@ -71,7 +79,11 @@ export async function changeStatus(
 /** An opportunity that people applied to is archived, so that they keep their history. */
 export async function removeOpportunity(tx: Transaction, id: string, hasApplications: boolean): Promise<void> {
   if (hasApplications)
-    await tx.db.updateTable('opportunities').set({ status: 'archived' }).where('id', '=', id).execute();
+    await tx.db
+      .updateTable('opportunities')
+      .set((eb) => ({ status: 'archived', closedAt: eb.fn.coalesce('closedAt', eb.val(tx.now)) }))
+      .where('id', '=', id)
+      .execute();
   else await tx.db.deleteFrom('opportunities').where('id', '=', id).execute();
   await unindexEntries(tx, [id]);
 }

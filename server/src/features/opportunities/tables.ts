@@ -27,6 +27,8 @@ export interface OpportunityRow {
   cityId: string;
   deadline: string | null;
   closesAt: number;
+  /** When it was closed or archived, which may be long before its deadline. */
+  closedAt: number | null;
   startsOn: string | null;
   endsOn: string | null;
   /** Null without an organisation. */

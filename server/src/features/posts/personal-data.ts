@@ -1,3 +1,4 @@
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { postsSeenBy } from './access.ts';
 import { removeBravos } from './bravos.ts';
@@ -20,13 +21,11 @@ export const postsData: PersonalData = {
 
   async export(read, userId) {
     const person = { id: userId };
-    const written = await postsSeenBy(read, person).where('writerId', '=', userId).orderBy('id').execute();
-    const bravos = await read.db
-      .selectFrom('bravos')
-      .select('postId')
-      .where('userId', '=', userId)
-      .orderBy('id')
-      .execute();
-    return { written: await shapePosts(read, person, written), bravoPostIds: bravos.map(({ postId }) => postId) };
+    const written = postsSeenBy(read, person).where('writerId', '=', userId);
+    const bravos = read.db.selectFrom('bravos').select('postId').where('userId', '=', userId);
+    return {
+      written: inBatches(written, 'id', (rows) => shapePosts(read, person, rows)),
+      bravoPostIds: inBatches(bravos, 'postId', (rows) => rows.map(({ postId }) => postId)),
+    };
   },
 };

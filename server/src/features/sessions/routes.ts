@@ -1,4 +1,7 @@
 import {
+  deleteOtherSessions,
+  deleteSession,
+  listSessions,
   refreshSession,
   requestCode,
   setLanguage,
@@ -7,31 +10,31 @@ import {
   verifyCode,
   verifyLink,
 } from '@coulisses/contract/sessions';
+import type { Transaction } from '../../platform/db/database.ts';
 import { networkOf } from '../../platform/http/network.ts';
 import { type Call, type Route, route } from '../../platform/http/route.ts';
-import { Refusal } from '../../platform/refusal.ts';
-import { redeemCode, redeemLink } from './redeem.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
+import { redeemCode, redeemLink } from './codes.ts';
+import { deviceOf, sessionsOf } from './devices.ts';
 import { sendCode } from './send-code.ts';
-import { endSession, issueTokens, rotateSession, sessionIdleMs } from './session.ts';
+import { endSession, issueTokens, openSession, rotateSession, sessionIdleMs } from './session.ts';
 import type { SessionRow } from './tables.ts';
 
 const cookieName = 'coulisses_refresh';
 const cookieScope = { path: '/api/auth', httpOnly: true, sameSite: 'strict' } as const;
 
-type TokenCall = Pick<Call<typeof refreshSession>, 'body' | 'read' | 'services' | 'request' | 'reply'>;
+type TokenCall = Pick<Call<typeof refreshSession>, 'body' | 'read' | 'write' | 'services' | 'request' | 'reply'>;
 
 export const routes: Route[] = [
   route(requestCode, async ({ body, request, services, write }) => ({
     requestId: await write((tx) => sendCode(tx, services, { ...body, network: networkOf(request) })),
   })),
 
-  route(verifyCode, async (call) =>
-    handOver(call, await call.write((tx) => redeemCode(tx, call.services.keys, call.body))),
+  route(verifyCode, (call) =>
+    signIn(call, (tx) => redeemCode(tx, call.services.keys, { ...call.body, accountId: null })),
   ),
 
-  route(verifyLink, async (call) =>
-    handOver(call, await call.write((tx) => redeemLink(tx, call.services.keys, call.body.token))),
-  ),
+  route(verifyLink, (call) => signIn(call, (tx) => redeemLink(tx, call.services.keys, call.body.token))),
 
   route(refreshSession, async (call) =>
     handOver(call, await call.write((tx) => rotateSession(tx, call.services.keys, presentedToken(call)))),
@@ -45,7 +48,31 @@ export const routes: Route[] = [
   route(setLanguage, ({ body, viewer, write }) =>
     write(({ db }) => db.updateTable('accounts').set(body).where('id', '=', viewer.id).execute()),
   ),
+
+  route(listSessions, async ({ viewer, read }) => ({ items: await sessionsOf(read, viewer), nextCursor: null })),
+
+  route(deleteSession, ({ params, viewer, write }) =>
+    write(async ({ db }) => {
+      const own = db.deleteFrom('sessions').where('accountId', '=', viewer.id);
+      found(await own.where('id', '=', params.id).returning('id').executeTakeFirst());
+    }),
+  ),
+
+  route(deleteOtherSessions, ({ viewer, write }) =>
+    write(({ db }) =>
+      db.deleteFrom('sessions').where('accountId', '=', viewer.id).where('id', '!=', viewer.sessionId).execute(),
+    ),
+  ),
 ];
+
+async function signIn(call: TokenCall, proveAddress: (tx: Transaction) => Promise<string | Refusal>): Promise<Tokens> {
+  const device = deviceOf(call.request.headers['user-agent']);
+  const outcome = await call.write(async (tx) => {
+    const email = await proveAddress(tx);
+    return email instanceof Refusal ? email : openSession(tx, email, device);
+  });
+  return handOver(call, outcome);
+}
 
 /** The cookie counts only when a JSON body asks for it, which no other site's form can send. */
 function presentedToken({ body, request }: TokenCall): string {

@@ -1,5 +1,5 @@
 import { signedOut } from '@coulisses/contract/core/problem';
-import type { Tokens } from '@coulisses/contract/sessions';
+import type { Device, Tokens } from '@coulisses/contract/sessions';
 import { day, minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
@@ -12,7 +12,11 @@ const accessLifeMs = 15 * minute;
 export const sessionIdleMs = 180 * day;
 
 /** Makes the account on a first sign-in. */
-export async function openSession({ db, now, language }: Transaction, email: string): Promise<SessionRow> {
+export async function openSession(
+  { db, now, language }: Transaction,
+  email: string,
+  device: Device,
+): Promise<SessionRow> {
   const account = await db
     .insertInto('accounts')
     .values({ id: newId(now), email, language, createdAt: now })
@@ -20,6 +24,7 @@ export async function openSession({ db, now, language }: Transaction, email: str
     .returning('id')
     .executeTakeFirstOrThrow();
   const session = {
+    ...device,
     id: newId(now),
     accountId: account.id,
     generation: 0,

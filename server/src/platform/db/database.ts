@@ -1,5 +1,6 @@
 import type { Language } from '@coulisses/contract/core/language';
 import type { Kysely } from 'kysely';
+import type { Keys } from '../keys.ts';
 import type { Bus, Receive } from './bus.ts';
 
 /**
@@ -24,9 +25,13 @@ export interface Reading {
 export interface Transaction extends Reading {
   /** Tells a channel's subscribers in every process, once this transaction has committed. The message is JSON. */
   publish(channel: string, message?: unknown): void;
+  /** A keyed hash, for a row that outlives its subject: without the server's key, no guess can be checked against it. */
+  pseudonym(subject: string): string;
 }
 
 export interface Database {
+  /** Once, at start. The key may itself be stored in the database. */
+  keyWith(keys: Keys): void;
   read(language?: Language): Reading;
   /** Resolves once the work is durable. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, language?: Language): Promise<Result>;

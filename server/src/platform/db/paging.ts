@@ -1,6 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
 import { invalidInput } from '@coulisses/contract/core/problem';
-import type { ReferenceExpression, SelectQueryBuilder } from 'kysely';
+import { type ReferenceExpression, type SelectQueryBuilder, sql } from 'kysely';
 import { Refusal } from '../refusal.ts';
 
 export function badCursor(): Refusal {
@@ -37,4 +38,24 @@ export async function mapPage<Row, Item>(
   shape: (rows: Row[]) => Promise<Item[]> | Item[],
 ): Promise<Page<Item>> {
   return { items: await shape(page.items), nextCursor: page.nextCursor };
+}
+
+const batchSize = 200;
+
+/** All the rows of a query in the order of a unique column, a batch at a time, with other requests served in between. */
+export async function* inBatches<Db, Table extends keyof Db, Row, Item>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  key: keyof Row & string,
+  shape: (rows: Row[]) => Promise<Item[]> | Item[],
+): AsyncGenerator<Item[]> {
+  const ordered = query.orderBy(sql.ref(key)).limit(batchSize);
+  let rest = ordered;
+  for (;;) {
+    const rows = (await rest.execute()) as Row[];
+    yield await shape(rows);
+    const last = rows[batchSize - 1];
+    if (!last) return;
+    rest = ordered.where(sql.ref(key), '>', last[key]);
+    await setImmediate();
+  }
 }

@@ -1,3 +1,4 @@
+import { legalTitles } from '@coulisses/contract/legal';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren } from 'preact';
 import { type PageFrame, sendPage } from '../../platform/pages/page.tsx';
@@ -54,6 +55,9 @@ export function show(
       <footer class="colophon muted small">
         <nav class="wide" aria-label={say(phrases.more)}>
           <a href="/">{say(phrases.network)}</a>
+          {Object.entries(legalTitles).map(([name, title]) => (
+            <a href={`/${name}`}>{say(title)}</a>
+          ))}
           <a href={`${here}?${new URLSearchParams({ ...query, lang: other })}`} lang={other} hreflang={other}>
             {say(phrases.otherLanguage)}
           </a>

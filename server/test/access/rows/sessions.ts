@@ -1,4 +1,7 @@
 import {
+  deleteOtherSessions,
+  deleteSession,
+  listSessions,
   refreshSession,
   requestCode,
   setLanguage,
@@ -6,6 +9,7 @@ import {
   verifyCode,
   verifyLink,
 } from '@coulisses/contract/sessions';
+import { sessionIdOf } from '../../own-data.ts';
 import { askForCode } from '../../sign-in.ts';
 import { everyone, signedIn } from '../callers.ts';
 
@@ -19,5 +23,12 @@ export const rows = [
   { endpoint: refreshSession, gives: everyone(200), request: withSession },
   { endpoint: refreshSession, about: 'with no refresh token', gives: everyone(401) },
   { endpoint: signOut, gives: everyone(204), request: withSession },
+  { endpoint: listSessions, gives: signedIn(200) },
+  {
+    endpoint: deleteSession,
+    gives: signedIn(404, { owner: 204 }),
+    request: async ({ world, owner }) => ({ params: { id: await sessionIdOf(await world.account(owner)) } }),
+  },
+  { endpoint: deleteOtherSessions, gives: signedIn(204) },
   { endpoint: setLanguage, gives: signedIn(204), request: () => ({ body: { language: 'fr' } }) },
 ];
