@@ -77,7 +77,7 @@ export function readTrade(query: QueryWord[]): TradeRead | undefined {
   const typed = query.map((word) => ({
     word,
     stem: stemOf(word.text),
-    slips: word.text.length > 3 ? word.slips.flatMap((slip) => stemsByWord.get(slip) ?? []) : [],
+    slips: word.text.length > 3 || !word.known ? word.slips.flatMap((slip) => stemsByWord.get(slip) ?? []) : [],
   }));
   const last = typed.at(-1);
   const candidates = [...new Set(typed.flatMap(({ stem, slips }) => [stem, ...slips]))];

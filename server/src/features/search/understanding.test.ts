@@ -70,6 +70,11 @@ test('a trade is read with a space too few or too many', async ({ world }) => {
   expect([await found(blower, 'chefop'), await found(operator, 'glass blower')]).toEqual([[operator.id], [blower.id]]);
 });
 
+test('a slip is forgiven in a trade’s short word too', async ({ world }) => {
+  const person = await world.member({ tradeId: 'sound-editor' });
+  expect(await found(person, 'monteuse sob')).toEqual([person.id]);
+});
+
 test('with no one near a typed place, the radius widens and says so, unless one was given', async ({ world }) => {
   const person = await world.member({ cityId: cities.lyon });
   expect(await search(person, 'lampie Grenoble')).toMatchObject({
