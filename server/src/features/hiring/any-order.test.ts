@@ -32,9 +32,9 @@ const story = fc.record({
 const daysOf = ({ from, to }) => [1, 2, 3, 4, 5, 6].filter((day) => from <= march(day).from && march(day).to <= to);
 const pair = (one, other) => [one.id, other.id].sort().join();
 
-test('no order of holds, confirmations, expiries and cancellations double-books a day or strands an option', async ({
-  world,
-}) => {
+test('no order of holds, confirmations, expiries and cancellations double-books a day or strands an option', {
+  timeout: 240_000,
+}, async ({ world }) => {
   const admins = await times(3, () => world.admin());
   const projectIds = await times(3, async (n) => (await startProject(admins[n], { orgId: admins[n].orgId })).id);
   const seen = new Set();

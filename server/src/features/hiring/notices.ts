@@ -1,36 +1,13 @@
-import { type Language, locales, type Phrase, type PhraseValues } from '@coulisses/contract/core/language';
+import { type Language, locales, type PhraseValues } from '@coulisses/contract/core/language';
 import type { OptionSide } from '@coulisses/contract/rules/option-status';
 import type { Transaction } from '../../platform/db/database.ts';
 import { type Notice, notify } from '../notifications/notify.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
 import { visiblePeopleById } from '../summaries/queries.ts';
 import { isVisibleTo } from '../visibility/visible-to.ts';
+import { departures, type News, namelessCancellation, newsWording } from './news.ts';
 import { nameOf, partiesById } from './parties.ts';
 import type { OptionRow } from './tables.ts';
-
-const place = {
-  en: '{rank, selectordinal, one {#st} two {#nd} few {#rd} other {#th}} option',
-  fr: '{rank, plural, =1 {1re} other {#e}} option',
-};
-
-const titles = {
-  asked: { en: 'Can you hold these dates?', fr: 'Pouvez-vous réserver ces dates ?' },
-  offered: { en: 'You have an offer', fr: 'Vous avez une proposition d’embauche' },
-  held: { en: `Accepted: ${place.en}`, fr: `Acceptée : ${place.fr}` },
-  heldBehind: { en: 'Accepted, should the days come free', fr: 'Acceptée, si les dates se libèrent' },
-  moved: { en: `Now ${place.en}`, fr: `Désormais en ${place.fr}` },
-  taken: { en: 'Another booking has these days', fr: 'Un autre engagement occupe ces dates' },
-  confirmed: { en: 'Booking confirmed', fr: 'Engagement confirmé' },
-  hired: { en: 'Offer accepted', fr: 'Proposition acceptée' },
-  optionRefused: { en: 'Option refused', fr: 'Option refusée' },
-  offerRefused: { en: 'Offer refused', fr: 'Proposition refusée' },
-  optionReleased: { en: 'Option released', fr: 'Option libérée' },
-  offerReleased: { en: 'Offer withdrawn', fr: 'Proposition retirée' },
-  optionLapsed: { en: 'Option lapsed', fr: 'Option expirée' },
-  offerLapsed: { en: 'Offer lapsed', fr: 'Proposition expirée' },
-  cancelled: { en: 'Booking cancelled', fr: 'Engagement annulé' },
-} satisfies Record<string, Phrase>;
-export type News = keyof typeof titles;
 
 export function kindOf({ applicationId }: OptionRow): 'option' | 'offer' {
   return applicationId ? 'offer' : 'option';
@@ -45,12 +22,14 @@ function daysOf({ from, to }: OptionRow): Record<Language, string> {
   return { en: inLanguage('en'), fr: inLanguage('fr') };
 }
 
-function notice(option: OptionRow, news: News, subject: string): Notice {
-  const values: PhraseValues = { ...daysOf(option), subject, rank: option.rank ?? 0 };
+function notice(option: OptionRow, news: News, name = ''): Notice {
+  const values: PhraseValues = { ...daysOf(option), name, role: option.role, rank: option.rank ?? 0 };
+  const { title, sentence } = newsWording[news];
+  const { en, fr } = name ? sentence : namelessCancellation;
   return {
     type: 'application',
-    title: titles[news],
-    body: { en: '{subject}{en}', fr: '{subject}{fr}' },
+    title,
+    body: { en: `${en}: {role}{en}`, fr: `${fr} : {role}{fr}` },
     values,
     targetId: option.id,
     path: `/options/${option.id}`,
@@ -71,26 +50,18 @@ export async function tell(tx: Transaction, side: OptionSide, option: OptionRow,
   const reachable = [...(await visiblePeopleById(tx, other, recipients)).keys()];
   const actorId = 'displayName' in other ? other.id : undefined;
   const hidden = side === 'person' && option.turn === null && !(await isAuthorVisible(tx, option));
-  if (!hidden) await notify(tx, reachable, { ...notice(option, news, `${nameOf(other)} · ${option.role}`), actorId });
+  if (!hidden) await notify(tx, reachable, { ...notice(option, news, nameOf(other)), actorId });
   const others = recipients.filter((id) => !reachable.includes(id));
-  if (news === 'cancelled' && others.length > 0) await notify(tx, others, notice(option, news, option.role));
+  if (news === 'cancelled' && others.length > 0) await notify(tx, others, notice(option, news));
 }
 
 async function isAuthorVisible(tx: Transaction, { userId, authorId }: OptionRow): Promise<boolean> {
   return !authorId || isVisibleTo(tx, { id: userId }, authorId);
 }
 
-const departure = {
-  person: {
-    en: 'Whoever asked has left Coulisses{en}',
-    fr: 'La structure ou la personne à l’origine de la demande a quitté Coulisses{fr}',
-  },
-  hirer: { en: '{subject}{en} · The person has left Coulisses', fr: '{subject}{fr} · La personne a quitté Coulisses' },
-};
-
 /** The other side is being deleted, with the option, so this repeats nothing that they wrote. */
 export async function tellOfDeparture(tx: Transaction, side: OptionSide, option: OptionRow): Promise<void> {
   const news = option.status === 'confirmed' ? 'cancelled' : (`${kindOf(option)}Released` as const);
   const recipients = side === 'person' ? [option.userId] : await hirerTeam(tx, option);
-  await notify(tx, recipients, { ...notice(option, news, option.role), body: departure[side], path: '/agenda' });
+  await notify(tx, recipients, { ...notice(option, news), body: departures[side], path: '/agenda' });
 }

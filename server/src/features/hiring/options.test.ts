@@ -57,7 +57,7 @@ test('options rank by acceptance, move up when one lapses, and everyone concerne
     'Option expirée',
   ]);
   expect((await person.call(listNotifications)).items[0].body).toMatch(
-    /^Halle · Lighting technician · 15\D+18 mars 2099$/,
+    /^Votre option avec Halle passe en 2e option\s: Lighting technician · 15\D+18 mars 2099$/,
   );
 });
 

@@ -2,7 +2,8 @@ import { openStatuses } from '@coulisses/contract/rules/option-status';
 import { minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
-import { kindOf, type News, tell } from './notices.ts';
+import type { News } from './news.ts';
+import { kindOf, tell } from './notices.ts';
 import { commitmentsOf, isDated, rankOf } from './ranks.ts';
 import type { OptionRow } from './tables.ts';
 
