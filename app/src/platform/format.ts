@@ -19,9 +19,9 @@ const phrases = {
   from: { en: 'From {date}', fr: 'À partir du {date}' },
   until: { en: 'Until {date}', fr: 'Jusqu’au {date}' },
   now: { en: 'just now', fr: 'à l’instant' },
-  minutes: { en: '{count} min', fr: '{count} min' },
-  hours: { en: '{count} h', fr: '{count} h' },
-  days: { en: '{count} d', fr: '{count} j' },
+  minutes: { en: '{count}\u00a0min', fr: '{count}\u00a0min' },
+  hours: { en: '{count}\u00a0h', fr: '{count}\u00a0h' },
+  days: { en: '{count}\u00a0d', fr: '{count}\u00a0j' },
   kilobytes: { en: '{size, number} kB', fr: '{size, number} ko' },
   megabytes: { en: '{size, number} MB', fr: '{size, number} Mo' },
 };

@@ -32,7 +32,7 @@ import { applicationPhrases } from './phrases';
 const phrases = {
   ...applicationPhrases,
   answer: { en: 'The organisation’s answer', fr: 'Réponse de la structure' },
-  replyBy: { en: 'An answer is due by {date}', fr: 'Réponse attendue avant le {date}' },
+  replyBy: { en: 'An answer is due by {date}', fr: 'Réponse attendue d’ici le {date}' },
   seeOffer: { en: 'See the offer', fr: 'Voir la proposition' },
   seeBooking: { en: 'See the booking', fr: 'Voir l’engagement' },
   declineQuestion: { en: 'Decline this application?', fr: 'Refuser cette candidature ?' },
