@@ -11,7 +11,6 @@ import { Column } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
-import { applicationPhrases } from './phrases';
 
 const phrases = {
   title: { en: 'Answer', fr: 'Répondre' },
@@ -64,7 +63,7 @@ export function AnswerScreen(): ReactNode {
     },
   });
   return (
-    <Screen title={t(ids ? phrases.title : applicationPhrases.answerLeft)}>
+    <Screen title={t(phrases.title)}>
       <FormBody form={form} submitLabel={t(phrases.send)}>
         <Column gap={4}>
           <Text kind="name">{count === undefined ? ' ' : t(phrases[status], { count })}</Text>
