@@ -37,7 +37,7 @@ const phrases = {
     en: 'Deadline: {date} at midnight, {city} time',
     fr: 'Date limite : {date} à minuit, heure locale ({city})',
   },
-  replyBy: { en: 'An answer by {date}', fr: 'Réponse avant le {date}' },
+  replyBy: { en: 'An answer by {date}', fr: 'Réponse d’ici le {date}' },
   fromFile: { en: 'Imported from a file', fr: 'Importée depuis un fichier' },
   original: { en: 'Original page on {site}', fr: 'Page d’origine sur {site}' },
   public: { en: 'Public page', fr: 'Page publique' },
