@@ -21,7 +21,7 @@ export function BookingBar({ event }: { event: EventDetail }): ReactNode {
   return (
     <PinnedBar>
       <Row wrap spread style={{ rowGap: 8 }}>
-        <Column style={{ flex: 1, minWidth: 100, alignItems: 'flex-start' }}>
+        <Column style={{ flex: 100, minWidth: 100, alignItems: 'flex-start' }}>
           <Text kind="heading">{priceLabel}</Text>
           {bookable && availability && (
             <Text kind="small" tone="accent">
@@ -32,11 +32,14 @@ export function BookingBar({ event }: { event: EventDetail }): ReactNode {
             <Button kind="text" label={t(phrases.waitingList)} href={bookingUrl} />
           )}
         </Column>
-        {bookable ? (
-          <Button kind="filled" label={t(phrases.book)} href={bookingUrl} />
-        ) : (
-          <Button disabled label={availability ?? ''} />
-        )}
+        {/* It fills the width once it has wrapped to a line of its own. */}
+        <Column style={{ flexGrow: 1 }}>
+          {bookable ? (
+            <Button kind="filled" label={t(phrases.book)} href={bookingUrl} />
+          ) : (
+            <Button disabled label={availability ?? ''} />
+          )}
+        </Column>
       </Row>
     </PinnedBar>
   );
