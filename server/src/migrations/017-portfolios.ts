@@ -1,3 +1,9 @@
-import type { Schema } from '../platform/db/schema.ts';
+import { integer, optional, primaryId, type Schema, text } from '../platform/db/schema.ts';
 
-export function portfolios(_schema: Schema): void {}
+export function portfolios(schema: Schema): void {
+  schema.table(
+    'portfolios',
+    { id: primaryId, name: text, isPublic: integer, contactEmail: optional(text) },
+    { unique: [['name']] },
+  );
+}

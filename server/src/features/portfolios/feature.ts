@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { routes } from './routes.ts';
 
-export const portfolios: Feature = {};
+export const portfolios: Feature = { routes };

@@ -1,0 +1,172 @@
+import { buffer } from 'node:stream/consumers';
+import type { Language } from '@coulisses/contract/core/language';
+import { palettes } from '@coulisses/contract/core/look';
+import PDFDocument from 'pdfkit';
+import { layOut, type Style } from '../../platform/pdf/typesetter.ts';
+import { type Chapter, type Dossier, filled, type Line, pieceLine } from './dossier.ts';
+
+export interface CvSheet {
+  dossier: Dossier;
+  language: Language;
+  addresses: { text: string; url: string }[];
+  /** JPEGs by image id: the portrait, and the covers of the works that get a picture. */
+  pictures: Record<string, Uint8Array>;
+}
+
+const { ink, muted, hairline, accent, confirmed } = palettes.light;
+
+const styles = {
+  name: { family: 'serif', size: 30, colour: ink },
+  calling: { family: 'bold', size: 11, colour: accent },
+  address: { family: 'regular', size: 9, colour: muted },
+  about: { family: 'regular', size: 10.5, colour: ink },
+  chapter: { family: 'bold', size: 8.5, colour: accent, spacing: 0.8 },
+  when: { family: 'regular', size: 9, colour: muted },
+  title: { family: 'serif', size: 11.5, colour: ink },
+  text: { family: 'regular', size: 9.5, colour: ink },
+  note: { family: 'regular', size: 9, colour: muted },
+  confirmed: { family: 'bold', size: 8, colour: confirmed },
+  small: { family: 'regular', size: 7.5, colour: muted },
+} satisfies Record<string, Style>;
+
+const a4 = { width: 595.28, height: 841.89 };
+const margin = 54;
+const width = a4.width - 2 * margin;
+const foot = a4.height - 62;
+const yearsWidth = 78;
+const column = { x: margin + yearsWidth, width: width - yearsWidth };
+const [portraitSide, markWidth, stripHeight] = [84, 56, 104];
+
+/** A document, and how far down its last page the text has come. */
+interface Flow {
+  pdf: PDFKit.PDFDocument;
+  y: number;
+}
+
+export function cvPdf(sheet: CvSheet): Promise<Buffer> {
+  const { dossier, language } = sheet;
+  const info = { Title: `${dossier.name}, CV`, Author: dossier.name, Creator: 'Coulisses' };
+  const pdf = new PDFDocument({ size: 'A4', margin: 0, font: '', bufferPages: true, lang: language, info });
+  const flow = { pdf, y: margin };
+  drawHeading(flow, sheet);
+  drawStrip(flow, sheet);
+  const works = { title: dossier.piecesTitle, lines: dossier.pieces.map(pieceLine) };
+  for (const chapter of filled([works, ...dossier.chapters])) drawChapter(flow, chapter);
+  numberPages(pdf, dossier.name);
+  pdf.end();
+  return buffer(pdf);
+}
+
+function makeRoom(flow: Flow, height: number): void {
+  if (flow.y + height <= foot) return;
+  flow.pdf.addPage();
+  flow.y = margin;
+}
+
+const heightOf = ({ pdf }: Flow, text: string, style: Style, room: number): number =>
+  layOut(pdf, text, style, { x: 0, y: 0, width: room }).bottom;
+
+/** A page breaks between paragraphs, never inside one. */
+function write(flow: Flow, text: string, style: Style, box: { x: number; width: number }): void {
+  for (const paragraph of text.split('\n').filter((line) => line.trim())) {
+    const words = paragraph.replace(/[^\S\u00a0\u202f]+/g, ' ');
+    makeRoom(flow, heightOf(flow, words, style, box.width));
+    const set = layOut(flow.pdf, words, style, { ...box, y: flow.y });
+    set.draw();
+    flow.y = set.bottom + 1.5;
+  }
+}
+
+function drawHeading(flow: Flow, { dossier, addresses, pictures }: CvSheet): void {
+  const { pdf } = flow;
+  const portrait = pictures[dossier.pictureId ?? ''];
+  const box = { x: margin, width: portrait ? width - portraitSide - 20 : width };
+  if (portrait) {
+    const [x, radius] = [margin + width - portraitSide, portraitSide / 2];
+    pdf.save().circle(x + radius, margin + radius, radius).clip();
+    pdf.image(Buffer.from(portrait), x, margin, { cover: [portraitSide, portraitSide], align: 'center', valign: 'center' });
+    pdf.restore();
+  }
+  write(flow, dossier.name, styles.name, box);
+  write(flow, `${dossier.calling} · ${dossier.city}`, styles.calling, box);
+  flow.y += 6;
+  for (const { text, url } of addresses) {
+    const top = flow.y;
+    write(flow, text.length > 70 ? `${text.slice(0, 69)}…` : text, styles.address, box);
+    // A link in a PDF is ASCII.
+    pdf.link(box.x, top, Math.min(box.width, pdf.widthOfString(text)), flow.y - top, URL.parse(url)?.href ?? url);
+  }
+  flow.y = Math.max(flow.y, portrait ? margin + portraitSide : 0) + 12;
+  write(flow, dossier.about, styles.about, { x: margin, width });
+}
+
+/** The latest works side by side, at one height and uncropped. */
+function drawStrip(flow: Flow, { dossier, pictures }: CvSheet): void {
+  const gap = 10;
+  const covers = dossier.pieces.flatMap(({ title, images: [image] }) => {
+    const bytes = pictures[image?.id ?? ''];
+    return image && bytes ? { title, bytes, ratio: Math.min(3, Math.max(0.5, image.width / image.height)) } : [];
+  });
+  if (covers.length === 0) return;
+  const ratios = covers.reduce((sum, { ratio }) => sum + ratio, 0);
+  const fullHeight = (width - gap * (covers.length - 1)) / ratios;
+  const height = fullHeight < stripHeight * 1.4 ? fullHeight : stripHeight;
+  flow.y += 14;
+  makeRoom(flow, height + 60);
+  const top = flow.y;
+  let x = margin;
+  for (const { title, bytes, ratio } of covers) {
+    flow.pdf.image(Buffer.from(bytes), x, top, { fit: [height * ratio, height], valign: 'bottom' });
+    const caption = layOut(flow.pdf, title, styles.small, { x, y: top + height + 4, width: height * ratio });
+    caption.draw();
+    flow.y = Math.max(flow.y, caption.bottom);
+    x += height * ratio + gap;
+  }
+}
+
+/** What must stay on one page: the title, its detail and the first paragraph. */
+function openingHeight(flow: Flow, { title, detail, description = '' }: Line): number {
+  const first = description.split('\n', 1)[0];
+  return (
+    heightOf(flow, title, styles.title, column.width - markWidth) +
+    heightOf(flow, detail, styles.text, column.width) +
+    (first ? heightOf(flow, first, styles.note, column.width) : 0) +
+    5
+  );
+}
+
+function drawChapter(flow: Flow, { title, lines = [], words }: Chapter): void {
+  const list = words?.join('\u00a0· ') ?? '';
+  flow.y += 14;
+  makeRoom(flow, 30 + (lines[0] ? openingHeight(flow, lines[0]) : heightOf(flow, list, styles.text, column.width)));
+  flow.pdf.moveTo(margin, flow.y).lineTo(margin + width, flow.y).lineWidth(0.75).stroke(hairline);
+  flow.y += 8;
+  write(flow, title.toUpperCase(), styles.chapter, { x: margin, width });
+  flow.y += 5;
+  write(flow, list, styles.text, column);
+  for (const [at, line] of lines.entries()) drawLine(flow, line, at === 0 ? 0 : 6);
+}
+
+function drawLine(flow: Flow, line: Line, gapAbove: number): void {
+  flow.y += gapAbove;
+  makeRoom(flow, openingHeight(flow, line));
+  const { pdf, y } = flow;
+  const onBaseline = (style: Style): number => y + styles.title.size - style.size;
+  layOut(pdf, line.when, styles.when, { x: margin, y: onBaseline(styles.when), width: yearsWidth }).draw();
+  write(flow, line.title, styles.title, { ...column, width: column.width - markWidth });
+  if (line.confirmed) {
+    const box = { x: margin + width - markWidth + 4, y: onBaseline(styles.confirmed), width: markWidth };
+    layOut(pdf, `✓ ${line.confirmed}`, styles.confirmed, box).draw();
+  }
+  write(flow, line.detail, styles.text, column);
+  write(flow, line.description ?? '', styles.note, column);
+}
+
+function numberPages(pdf: PDFKit.PDFDocument, name: string): void {
+  const { count } = pdf.bufferedPageRange();
+  if (count === 1) return;
+  for (let page = 0; page < count; page += 1) {
+    pdf.switchToPage(page);
+    layOut(pdf, `${name} · ${page + 1} / ${count}`, styles.small, { x: margin, y: a4.height - 42, width }).draw();
+  }
+}
