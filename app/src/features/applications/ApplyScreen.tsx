@@ -3,6 +3,7 @@ import { getOpportunity } from '@coulisses/contract/opportunities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { offerPush } from '@/features/notifications/push-permission';
+import { AttachCvButton } from '@/features/portfolios/AttachCvButton';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
@@ -19,7 +20,10 @@ const phrases = {
   ...applicationPhrases,
   hint: { en: 'Your profile goes with it.', fr: 'Votre profil est joint à la candidature.' },
   document: { en: 'CV or portfolio', fr: 'CV ou portfolio' },
-  documentHint: { en: 'One PDF, up to 10 MB.', fr: 'Un PDF de 10 Mo au plus.' },
+  documentHint: {
+    en: 'The CV made from your profile, or one PDF of up to 10 MB.',
+    fr: 'Le CV tiré de votre profil, ou un PDF de 10 Mo au plus.',
+  },
   send: { en: 'Send my application', fr: 'Envoyer ma candidature' },
 };
 
@@ -50,6 +54,7 @@ export function ApplyScreen(): ReactNode {
           name="documentId"
           label={t(phrases.document)}
           hint={t(phrases.documentHint)}
+          offer={(onStored) => <AttachCvButton form={form} onStored={onStored} />}
         />
       </FormBody>
     </Screen>

@@ -23,7 +23,6 @@ import { dotted } from '@/platform/format';
 import { useLanguage, useTranslate } from '@/platform/language';
 import { openDownload } from '@/platform/native/browser';
 import { openInMaps } from '@/platform/native/maps';
-import { shareLink } from '@/platform/native/share-link';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { LinkedText } from '@/ui/LinkedText';
@@ -32,7 +31,7 @@ import { Column, Hairline, Row } from '@/ui/layout';
 import { Fact, Headline, Section } from '@/ui/Section';
 import { Status } from '@/ui/Status';
 import { Text } from '@/ui/Text';
-import { toast } from '@/ui/toast';
+import { useShare } from '@/ui/use-share';
 import { eventPhrases, useVenueTime } from './wording';
 
 const phrases = {
@@ -40,7 +39,6 @@ const phrases = {
   calendar: { en: 'Add to calendar', fr: 'Ajouter à l’agenda' },
   maps: { en: 'Map', fr: 'Plan' },
   share: { en: 'Share', fr: 'Partager' },
-  copied: { en: 'Link copied', fr: 'Lien copié' },
   otherDates: { en: 'Other dates', fr: 'Autres dates' },
   team: { en: 'Team', fr: 'Équipe' },
   organiser: { en: 'Presented by', fr: 'Proposé par' },
@@ -85,9 +83,7 @@ export function EventDetails({ event }: Props): ReactNode {
 
 function Shortcuts({ event }: Props): ReactNode {
   const t = useTranslate();
-  async function share(): Promise<void> {
-    if ((await shareLink(event.title, event.url)) === 'copied') toast(t(phrases.copied));
-  }
+  const share = useShare();
   return (
     <Row wrap gap={6}>
       {event.status !== 'cancelled' && (
@@ -98,7 +94,7 @@ function Shortcuts({ event }: Props): ReactNode {
         />
       )}
       <Chip icon={mdiMapOutline} label={t(phrases.maps)} onPress={() => openInMaps(fullAddress(event))} />
-      <Chip icon={mdiExportVariant} label={t(phrases.share)} onPress={share} />
+      <Chip icon={mdiExportVariant} label={t(phrases.share)} onPress={() => share(event.title, event.url)} />
     </Row>
   );
 }

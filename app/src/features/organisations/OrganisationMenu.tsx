@@ -1,8 +1,9 @@
 import { removeMember } from '@coulisses/contract/memberships';
 import { deleteOrganisation, type Organisation } from '@coulisses/contract/organisations';
-import { mdiAccountGroupOutline, mdiExitToApp, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiAccountGroupOutline, mdiEarth, mdiExitToApp, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { publicPage } from '@/features/portfolios/wording';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { Menu } from '@/ui/Menu';
@@ -37,6 +38,7 @@ export function OrganisationMenu({
       items={[
         admin && { icon: mdiPencilOutline, label: t(organisationPhrases.edit), href: `/organisations/${id}/edit` },
         admin && { icon: mdiAccountGroupOutline, label: t(phrases.team), href: `/organisations/${id}/team` },
+        admin && { icon: mdiEarth, label: t(publicPage), href: `/portfolios/${id}` },
         viewerRole !== null && {
           icon: mdiExitToApp,
           label: t(phrases.leave),

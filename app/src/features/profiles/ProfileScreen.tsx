@@ -8,6 +8,7 @@ import { FollowCounts } from '@/features/follows/FollowCounts';
 import { AgendaButton } from '@/features/hiring/AgendaScreen';
 import { AddToListButton } from '@/features/lists/AddToListButton';
 import { MessageButton } from '@/features/messages/MessageButton';
+import { ProfileOutlets } from '@/features/portfolios/ProfileOutlets';
 import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { ProfileCredits, WorkedWith } from '@/features/projects/ProfileCredits';
@@ -85,6 +86,7 @@ function ProfilePage({ profile }: { profile: Profile }): ReactNode {
             <MessageButton fill to={{ userId: profile.id }} />
           </Row>
         )}
+        {own && <ProfileOutlets profile={profile} />}
       </Column>
       {own && <Bio {...section} />}
       <Works {...section} />

@@ -32,19 +32,39 @@ export function ChoiceField<Values extends FieldValues>({
   );
 }
 
+interface CheckRowProps {
+  label: string;
+  detail?: string;
+  checked: boolean;
+  onPress(): void;
+}
+
+export function CheckRow({ label, detail, checked, onPress }: CheckRowProps): ReactNode {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      onPress={onPress}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: touchTarget }}
+    >
+      <Icon path={checked ? mdiCheckboxMarked : mdiCheckboxBlankOutline} tone={checked ? 'accent' : 'muted'} />
+      <Column fill>
+        <Text>{label}</Text>
+        {detail && (
+          <Text kind="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Tappable>
+  );
+}
+
 export function CheckField<Values extends FieldValues>({ form, name, label }: FieldProps<Values>): ReactNode {
   const { value, set, error } = useField<boolean, Values>(form, name);
   return (
     <Column>
-      <Tappable
-        role="checkbox"
-        aria-checked={value}
-        onPress={() => set(!value)}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: touchTarget }}
-      >
-        <Icon path={value ? mdiCheckboxMarked : mdiCheckboxBlankOutline} tone={value ? 'accent' : 'muted'} />
-        <Text>{label}</Text>
-      </Tappable>
+      <CheckRow label={label} checked={value} onPress={() => set(!value)} />
       <ErrorText message={error} />
     </Column>
   );

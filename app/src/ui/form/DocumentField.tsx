@@ -15,7 +15,12 @@ import { useUpload } from './use-upload';
 
 const attach = { en: 'Attach a PDF', fr: 'Joindre un PDF' };
 
-export function DocumentField<Values extends FieldValues>({ form, name, ...frame }: FieldProps<Values>): ReactNode {
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  /** Another way to come by a document, shown above the button that picks one. */
+  offer?(onStored: (document: DocumentSummary & { id: string }) => void): ReactNode;
+}
+
+export function DocumentField<Values extends FieldValues>({ form, name, offer, ...frame }: Props<Values>): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   const { value, set, error } = useField<string | null | undefined, Values>(form, name);
@@ -49,7 +54,14 @@ export function DocumentField<Values extends FieldValues>({ form, name, ...frame
           }
         />
       ) : (
-        <Button icon={mdiPaperclip} label={t(attach)} busy={busy} onPress={() => add('document', pick, set)} />
+        <>
+          {!busy &&
+            offer?.((document) => {
+              setChosen(document);
+              set(document.id);
+            })}
+          <Button icon={mdiPaperclip} label={t(attach)} busy={busy} onPress={() => add('document', pick, set)} />
+        </>
       )}
       {status}
     </Field>

@@ -83,8 +83,15 @@ function drawHeading(flow: Flow, { dossier, addresses, pictures }: CvSheet): voi
   const box = { x: margin, width: portrait ? width - portraitSide - 20 : width };
   if (portrait) {
     const [x, radius] = [margin + width - portraitSide, portraitSide / 2];
-    pdf.save().circle(x + radius, margin + radius, radius).clip();
-    pdf.image(Buffer.from(portrait), x, margin, { cover: [portraitSide, portraitSide], align: 'center', valign: 'center' });
+    pdf
+      .save()
+      .circle(x + radius, margin + radius, radius)
+      .clip();
+    pdf.image(Buffer.from(portrait), x, margin, {
+      cover: [portraitSide, portraitSide],
+      align: 'center',
+      valign: 'center',
+    });
     pdf.restore();
   }
   write(flow, dossier.name, styles.name, box);
@@ -139,7 +146,11 @@ function drawChapter(flow: Flow, { title, lines = [], words }: Chapter): void {
   const list = words?.join('\u00a0· ') ?? '';
   flow.y += 14;
   makeRoom(flow, 30 + (lines[0] ? openingHeight(flow, lines[0]) : heightOf(flow, list, styles.text, column.width)));
-  flow.pdf.moveTo(margin, flow.y).lineTo(margin + width, flow.y).lineWidth(0.75).stroke(hairline);
+  flow.pdf
+    .moveTo(margin, flow.y)
+    .lineTo(margin + width, flow.y)
+    .lineWidth(0.75)
+    .stroke(hairline);
   flow.y += 8;
   write(flow, title.toUpperCase(), styles.chapter, { x: margin, width });
   flow.y += 5;

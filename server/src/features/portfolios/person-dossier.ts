@@ -24,7 +24,10 @@ const stranger = { id: '' };
 export async function personDossier(read: Reading, id: string): Promise<Dossier | undefined> {
   const user = await read.db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
   if (!user) return undefined;
-  const [profile, credits] = await Promise.all([loadProfile(read, stranger, user), creditsOfPerson(read, stranger, id)]);
+  const [profile, credits] = await Promise.all([
+    loadProfile(read, stranger, user),
+    creditsOfPerson(read, stranger, id),
+  ]);
   const say = (phrase: Phrase, year?: number): string => translate(phrase, read.language, { year: String(year) });
   const trade = (tradeId: string): string => tradeLabel(tradeId, read.language, profile.tradeForm);
 

@@ -26,17 +26,30 @@ export async function loadPortfolio(
 ): Promise<Portfolio> {
   const row = await portfolioOf(read, owner.id);
   const name = row?.name ?? (await suggestName(read, owner));
-  return { name, isPublic: row?.isPublic === 1, contactEmail: row?.contactEmail ?? null, url: origin + portfolioPath(name) };
+  return {
+    name,
+    isPublic: row?.isPublic === 1,
+    contactEmail: row?.contactEmail ?? null,
+    url: origin + portfolioPath(name),
+  };
 }
 
 async function freeAmong({ db }: Reading, ownerId: string, names: string[]): Promise<string[]> {
-  const rows = await db.selectFrom('portfolios').select('name').where('name', 'in', names).where('id', '!=', ownerId).execute();
+  const rows = await db
+    .selectFrom('portfolios')
+    .select('name')
+    .where('name', 'in', names)
+    .where('id', '!=', ownerId)
+    .execute();
   return names.filter((name) => !reserved.test(name) && !rows.some((row) => row.name === name));
 }
 
 async function suggestName(read: Reading, owner: { id: string; name: string }): Promise<string> {
   const words = foldWords(owner.name).filter((word) => /^[a-z\d]+$/.test(word));
-  const base = words.join('-').slice(0, maxPortfolioName - 2).replace(/-$/, '');
+  const base = words
+    .join('-')
+    .slice(0, maxPortfolioName - 2)
+    .replace(/-$/, '');
   const names = [base, ...[2, 3, 4, 5, 6, 7, 8, 9].map((n) => `${base}-${n}`)];
   const free = await freeAmong(read, owner.id, names);
   return free.find((name) => portfolioName.safeParse(name).success) ?? '';

@@ -1,10 +1,11 @@
-import { languages, locales } from '@coulisses/contract/core/language';
 import type { EventDetail } from '@coulisses/contract/events';
 import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { VNode } from 'preact';
 import { Temporal } from 'temporal-polyfill';
 import { cityById } from '../../features/cities/gazetteer.ts';
 import { picturePath } from '../parts/event-facts.tsx';
+import { LinkPreview } from '../parts/link-preview.tsx';
+import { StructuredData } from '../parts/structured-data.tsx';
 import type { Visit } from '../visit.ts';
 
 /** What link previews and search engines read. */
@@ -12,28 +13,11 @@ export function EventHead({ visit, event }: { visit: Visit; event: EventDetail }
   const { day, start } = venueTime(event, visit.language);
   const summary = `${day}, ${start} · ${event.venueName}, ${event.city.name} · ${event.organisation.name}`;
   const picture = event.image ? visit.origin + picturePath(event, 'medium') : undefined;
-  const preview = {
-    'og:type': 'website',
-    'og:site_name': 'Coulisses',
-    'og:locale': locales[visit.language].replace('-', '_'),
-    'og:url': event.url,
-    'og:title': event.title,
-    'og:description': summary,
-    'og:image': picture,
-    'og:image:alt': event.image?.description,
-  };
-  // Escaping `<` keeps a title from closing the script element.
-  const data = JSON.stringify(structuredData(event, picture)).replaceAll('<', '\\u003c');
+  const { url, title, image } = event;
   return (
     <>
-      <meta name="description" content={summary} />
-      <link rel="canonical" href={event.url} />
-      {languages.map((language) => (
-        <link rel="alternate" hreflang={language} href={`${event.url}?lang=${language}`} />
-      ))}
-      {Object.entries(preview).map(([property, content]) => content && <meta property={property} content={content} />)}
-      <meta name="twitter:card" content={picture ? 'summary_large_image' : 'summary'} />
-      <script type="application/ld+json" dangerouslySetInnerHTML={{ __html: data }} />
+      <LinkPreview {...{ visit, url, title, summary, picture }} pictureDescription={image?.description} />
+      <StructuredData data={structuredData(event, picture)} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { visibleEvent } from '../../features/events/access.ts';
 import { calendarFile } from '../../features/events/calendar-file.ts';
 import { citiesWithEvents, loadEvent, whatsOn } from '../../features/events/queries.ts';
 import { teamOf } from '../../features/events/team.ts';
-import { fileKey } from '../../features/uploads/stored-files.ts';
 import { parse } from '../../platform/http/mount.ts';
 import { found } from '../../platform/refusal.ts';
+import { sendPublicImage } from '../parts/public-image.ts';
 import { get, type Page } from '../visit.ts';
 import { showEventPage } from './event-page.tsx';
 import { showWhatsOn } from './whats-on-page.tsx';
@@ -38,18 +38,9 @@ export const eventPages: Page[] = [
   ),
 
   ...(Object.keys(imageSides) as ImageSize[]).map((size) =>
-    get(`/e/:id/:key/${size}.jpg`, async ({ read, params, services, reply }) => {
-      const { imageId } = (await visibleEvent(read, params.id)).run;
-      const file = found(imageId === params.key ? await services.files.open(fileKey(imageId, size)) : undefined);
-      return reply
-        .type('image/jpeg')
-        .headers({
-          'content-length': file.size,
-          'cache-control': 'private, max-age=86400',
-          // Link previews show it on other sites.
-          'cross-origin-resource-policy': 'cross-origin',
-        })
-        .send(file.stream);
+    get(`/e/:id/:key/${size}.jpg`, async (visit) => {
+      const { imageId } = (await visibleEvent(visit.read, visit.params.id)).run;
+      return sendPublicImage(visit, found(imageId === visit.params.key ? imageId : undefined), size);
     }),
   ),
 ];

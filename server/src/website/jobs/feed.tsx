@@ -2,9 +2,10 @@ import { generateRssFeed } from 'feedsmith';
 import { render } from 'preact-render-to-string';
 import type { PublicOpportunity } from '../../features/opportunities/public.ts';
 import { publicPath } from '../../features/opportunities/queries.ts';
+import { StructuredData } from '../parts/structured-data.tsx';
 import type { Visit } from '../visit.ts';
 import { factsOf } from './facts.ts';
-import { descriptionHtml, exactPosting, StructuredData } from './job-posting.tsx';
+import { descriptionHtml, exactPosting } from './job-posting.tsx';
 
 export const feedPath = '/jobs.rss';
 

@@ -1,6 +1,5 @@
 import type { ContractType, ListingContent, PayUnit } from '@coulisses/contract/opportunities';
 import { tradeLabel } from '@coulisses/contract/trades/catalogue';
-import type { VNode } from 'preact';
 import { render } from 'preact-render-to-string';
 import { Temporal } from 'temporal-polyfill';
 import { chosenCity } from '../../features/cities/gazetteer.ts';
@@ -66,10 +65,4 @@ export function jobPosting(opportunity: PublicOpportunity, url: string): object 
           }
         : undefined,
   };
-}
-
-/** Escaped so that no text can close the script element, or the XML around it in a feed. */
-export function StructuredData({ data }: { data: object }): VNode {
-  const json = JSON.stringify(data).replace(/[<>&]/g, (sign) => `\\u00${sign.charCodeAt(0).toString(16)}`);
-  return <script type="application/ld+json" dangerouslySetInnerHTML={{ __html: json }} />;
 }

@@ -6,10 +6,11 @@ import type { FastifyReply } from 'fastify';
 import type { PublicOpportunity } from '../../features/opportunities/public.ts';
 import { publicPath } from '../../features/opportunities/queries.ts';
 import { show } from '../parts/layout.tsx';
+import { StructuredData } from '../parts/structured-data.tsx';
 import type { Visit } from '../visit.ts';
 import { factsOf, longDate } from './facts.ts';
 import { feedPath, jobsTitle } from './feed.tsx';
-import { jobPosting, StructuredData } from './job-posting.tsx';
+import { jobPosting } from './job-posting.tsx';
 
 const phrases = {
   requirements: { en: 'Requirements', fr: 'Profil recherché' },

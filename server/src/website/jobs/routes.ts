@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { notFound } from '@coulisses/contract/core/problem';
 import { id } from '@coulisses/contract/core/values';
+import { portfolioPath } from '@coulisses/contract/portfolios';
 import type { FastifyReply } from 'fastify';
 import {
   newestPublic,
@@ -9,6 +10,7 @@ import {
   publicOpportunityIds,
 } from '../../features/opportunities/public.ts';
 import { publicPath } from '../../features/opportunities/queries.ts';
+import { publicPortfolioNames } from '../../features/portfolios/access.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { get, type Page, type Visit } from '../visit.ts';
 import { feedPath, jobsFeed } from './feed.tsx';
@@ -17,7 +19,8 @@ import { showJobPage, showJobsPage } from './pages.tsx';
 const feedLength = 200;
 
 /** The protocol allows 50,000 addresses in one sitemap. */
-const jobsInSitemap = 40_000;
+const jobsInSitemap = 25_000;
+const portfoliosInSitemap = 24_000;
 
 function sendXml({ request, reply }: Visit, type: string, xml: string): FastifyReply {
   const etag = `"${hash('sha256', xml, 'base64url')}"`;
@@ -42,7 +45,12 @@ export const jobPages: Page[] = [
   }),
 
   get('/sitemap.xml', async (visit) => {
-    const paths = ['/whats-on', '/jobs', ...(await publicOpportunityIds(visit.read, jobsInSitemap)).map(publicPath)];
+    const paths = [
+      '/whats-on',
+      '/jobs',
+      ...(await publicOpportunityIds(visit.read, jobsInSitemap)).map(publicPath),
+      ...(await publicPortfolioNames(visit.read, portfoliosInSitemap)).map(portfolioPath),
+    ];
     const urls = paths.map((path) => `<url><loc>${visit.origin}${path}</loc></url>`).join('');
     const xml = `<?xml version="1.0" encoding="UTF-8"?><urlset xmlns="http://www.sitemaps.org/schemas/sitemap/0.9">${urls}</urlset>`;
     return sendXml(visit, 'application/xml', xml);

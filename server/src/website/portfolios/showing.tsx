@@ -30,8 +30,11 @@ interface PlateProps {
 /** A work's picture is never cropped. */
 export function Plate({ showing, image, sizes, isFirst }: PlateProps): VNode {
   const { id, width, height, description } = image;
-  const widthAt = (size: ImageSize): number => Math.ceil(width * Math.min(1, imageSides[size] / Math.max(width, height)));
-  const copies = new Map((['full', 'medium', 'small'] as const).map((size) => [widthAt(size), imageAt(showing, id, size)]));
+  const widthAt = (size: ImageSize): number =>
+    Math.ceil(width * Math.min(1, imageSides[size] / Math.max(width, height)));
+  const copies = new Map(
+    (['full', 'medium', 'small'] as const).map((size) => [widthAt(size), imageAt(showing, id, size)]),
+  );
   return (
     <img
       class="plate"
