@@ -15,6 +15,8 @@ const me = z.object({
   /** Null until onboarding is complete. */
   profile: personSummary.extend({ fields: z.array(field), countryCode: z.string() }).nullable(),
   organisations: z.array(organisationSummary.extend({ role: z.enum(roles) })),
+  suspended: z.boolean(),
+  isModerator: z.boolean(),
 });
 export type Me = z.infer<typeof me>;
 

@@ -63,6 +63,7 @@ export const apply = endpoint({
   summary: 'Apply to an opportunity, once',
   audience: 'member',
   creates: true,
+  perDay: 100,
   body: z.object({ opportunityId: id, note: paragraphs({ max: 3000 }), documentId: id.nullish() }),
   reply: application,
 });

@@ -1,5 +1,12 @@
+import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
 import { personSummary } from './summaries.ts';
+
+const blocked = personSummary.extend({
+  /** A block takes it off the list of conversations, and it may hold something to report. */
+  conversationId: z.string().nullable(),
+});
+export type Blocked = z.infer<typeof blocked>;
 
 export const block = endpoint({
   method: 'PUT',
@@ -21,5 +28,5 @@ export const listBlocked = endpoint({
   summary: 'List the people that you have blocked',
   audience: 'member',
   query: pageQuery,
-  reply: pageOf(personSummary),
+  reply: pageOf(blocked),
 });

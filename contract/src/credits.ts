@@ -49,6 +49,7 @@ export const proposeCredit = endpoint({
   summary: 'Invite a person in a role, on a project that you run, or claim a role for yourself',
   audience: 'member',
   creates: true,
+  perDay: 500,
   body: z.object({ userId: id, role }),
   reply: credit,
 });

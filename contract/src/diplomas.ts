@@ -41,6 +41,7 @@ export const claimDiploma = endpoint({
   summary: 'Ask a school to confirm one of your education entries',
   audience: 'member',
   creates: true,
+  perDay: 100,
   body: z.object({ careerEntryId: id, schoolId: id }),
   reply: diploma,
 });

@@ -264,6 +264,7 @@ export const createEvent = endpoint({
   summary: 'Publish an event, or a run of dates, for an organisation that you run',
   audience: 'member',
   creates: true,
+  perDay: 300,
   body: eventInput.safeExtend({ orgId: id }),
   reply: event,
 });

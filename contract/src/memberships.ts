@@ -61,6 +61,7 @@ export const inviteMember = endpoint({
   summary: 'Invite a person into the team of an organisation that you run',
   audience: 'member',
   creates: true,
+  perDay: 500,
   body: z.object({ userId: id, role }),
   reply: invitation,
 });

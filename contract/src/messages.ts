@@ -13,6 +13,7 @@ export const message = z.object({
   conversationId: z.string(),
   /** Null once the sender has deleted their account. */
   senderId: z.string().nullable(),
+  /** Empty while a moderator has it removed. */
   text: z.string(),
   /** Its place in the conversation: 1, 2, 3, with no gap. */
   seq: z.number(),
@@ -32,6 +33,8 @@ const conversation = z.object({
   lastMessage: message.nullable(),
   readSeq: z.number(),
   unread: z.number(),
+  /** The messages that a moderator has removed, which a device may have kept. */
+  removedSeqs: z.array(z.number()),
 });
 export type Conversation = z.infer<typeof conversation>;
 

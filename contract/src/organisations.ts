@@ -49,6 +49,7 @@ export const createOrganisation = endpoint({
   summary: 'Create an organisation, as its first admin',
   audience: 'member',
   creates: true,
+  perDay: 100,
   body: organisationInput,
   reply: organisation,
 });
@@ -83,5 +84,6 @@ export const deleteOrganisation = endpoint({
   method: 'DELETE',
   path: '/organisations/:id',
   summary: 'Delete an organisation that you run; applicants and crews keep their history',
-  audience: 'member',
+  // A suspended last admin must be able to leave.
+  audience: 'account',
 });

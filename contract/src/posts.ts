@@ -46,6 +46,7 @@ export const createPost = endpoint({
   summary: 'Publish a post, as yourself or as an organisation that you run',
   audience: 'member',
   creates: true,
+  perDay: 300,
   body: postInput.extend({ orgId: id.nullable().default(null) }),
   reply: post,
 });

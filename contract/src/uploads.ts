@@ -8,6 +8,9 @@ export type UploadKind = (typeof uploadKinds)[number];
 
 export const maxUploadBytes: Record<UploadKind, number> = { image: 20 * 1024 * 1024, document: 10 * 1024 * 1024 };
 
+/** Of all that one account has uploaded, counting each image's largest copy. */
+export const maxStoredBytes: number = 2 * 1024 ** 3;
+
 /** The longest side, in pixels, of each stored copy of an image. */
 export const imageSides = { full: 2048, medium: 1024, small: 400 } as const;
 export type ImageSize = keyof typeof imageSides;
@@ -37,6 +40,14 @@ export function isPdf(bytes: Uint8Array): boolean {
 export const documentTooLarge = problem(413, 'document_too_large', {
   en: 'This document is over 10 MB. Choose a smaller PDF.',
   fr: 'Ce document dépasse 10 Mo. Choisissez un PDF plus léger.',
+});
+export const storageFull = problem(409, 'storage_full', {
+  en: 'Your files have reached the limit of 2 GB. Delete some works or posts to make room.',
+  fr: 'Vos fichiers ont atteint la limite de 2 Go. Supprimez des réalisations ou des publications pour faire de la place.',
+});
+export const tooManyFilesAtOnce = problem(429, 'too_many_files_at_once', {
+  en: 'Other files of yours are still being sent. Try again in a moment.',
+  fr: 'D’autres fichiers sont encore en cours d’envoi. Réessayez dans un instant.',
 });
 export const notPdf = problem(415, 'not_pdf', {
   en: 'This file is not a PDF.',

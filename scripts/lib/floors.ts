@@ -4,7 +4,8 @@ import { fail, root } from './terminal.mjs';
 
 /** The server's features, lowest first. A feature imports only from floors below its own. */
 const floors = [
-  ['trades', 'cities', 'sessions', 'visibility'],
+  ['visibility', 'word-filter'],
+  ['trades', 'cities', 'sessions'],
   ['summaries', 'sockets'],
   ['uploads', 'notifications', 'search-index', 'timelines'],
   ['profiles'],

@@ -2,6 +2,7 @@ import { getFeed } from '@coulisses/contract/feed';
 import { follow } from '@coulisses/contract/follows';
 import { listNotifications } from '@coulisses/contract/notifications';
 import { createPost, giveBravo } from '@coulisses/contract/posts';
+import { setRemoved } from '../src/features/visibility/removals.ts';
 import { pagesOf } from './answers.ts';
 
 /** The request that names a person or a thing in its path. */
@@ -19,8 +20,5 @@ export const wholeFeedOf = async (person) => (await pagesOf(person, getFeed)).fl
 export const noticesOf = async (person, type) =>
   (await person.call(listNotifications)).items.filter((notice) => notice.type === type);
 
-/** No route takes anything down yet. */
-export const takeDown = (world, { id }) =>
-  world.services.database.write(({ db, now }) =>
-    db.insertInto('removals').values({ id, kind: 'test', createdAt: now }).execute(),
-  );
+/** A shortcut past the report and the moderator's decision. */
+export const takeDown = (world, { id }) => world.services.database.write((tx) => setRemoved(tx, id, true));

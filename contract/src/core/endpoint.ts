@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** `account` is anyone signed in; `member` has also completed their profile. */
+/** `account` is anyone signed in; `member` has also completed their profile, and is not suspended. */
 export type Audience = 'public' | 'account' | 'member';
 
 /** One HTTP route. The server's routes, the app's client, its forms and the OpenAPI page all derive from it. */
@@ -16,6 +16,8 @@ export interface Endpoint {
   takesFile?: true;
   /** Answers 201 and honours `Idempotency-Key`. */
   creates?: true;
+  /** How many things one account can create with it in 24 hours. */
+  perDay?: number;
   /** A schema for JSON, or the media type of a file. Without one the answer is 204. */
   reply?: z.ZodType | `${string}/${string}`;
 }

@@ -36,6 +36,10 @@ export const profileIncomplete = problem(403, 'profile_incomplete', {
   en: 'Complete your profile first.',
   fr: 'Complétez d’abord votre profil.',
 });
+export const suspended = problem(403, 'suspended', {
+  en: 'Your account is suspended.',
+  fr: 'Votre compte est suspendu.',
+});
 export const notAllowed = problem(403, 'not_allowed', {
   en: 'You do not have the right to do this.',
   fr: 'Vous n’avez pas les droits nécessaires.',
@@ -55,6 +59,10 @@ export const requestTooLarge = problem(413, 'too_large', {
 export const tooManyRequests = problem(429, 'too_many_requests', {
   en: 'Too many attempts. Try again later.',
   fr: 'Trop de tentatives. Réessayez plus tard.',
+});
+export const dailyLimitReached = problem(429, 'daily_limit_reached', {
+  en: 'You can do this {limit, number} times a day. Try again tomorrow.',
+  fr: 'Vous pouvez le faire {limit, number} fois par jour. Réessayez demain.',
 });
 export const serverError = problem(500, 'server_error', {
   en: 'Something went wrong. Try again.',

@@ -1,4 +1,4 @@
-import { integer, primaryId, reference, type Schema, text } from '../platform/db/schema.ts';
+import { primaryId, reference, type Schema } from '../platform/db/schema.ts';
 
 export function visibility(schema: Schema): void {
   schema.table(
@@ -6,5 +6,5 @@ export function visibility(schema: Schema): void {
     { id: primaryId, blockerId: reference('users'), blockedId: reference('users') },
     { unique: [['blockerId', 'blockedId']], indexes: [['blockedId', 'blockerId']] },
   );
-  schema.table('removals', { id: primaryId, kind: text, createdAt: integer });
+  schema.table('removals', { id: primaryId });
 }

@@ -1,6 +1,9 @@
+import { dailyLimitReached } from '@coulisses/contract/core/problem';
 import { sql } from 'kysely';
+import { day } from './clock.ts';
 import type { Transaction } from './db/database.ts';
 import { sweep } from './jobs/sweep.ts';
+import { Refusal } from './refusal.ts';
 
 declare module './db/database.ts' {
   interface Tables {
@@ -39,6 +42,11 @@ export async function spend(
     .returning('count')
     .executeTakeFirstOrThrow();
   return limit.max - count;
+}
+
+export async function spendDaily(tx: Transaction, limit: Omit<Limit, 'windowMs'>, accountId: string): Promise<void> {
+  const left = await spend(tx, { ...limit, windowMs: day }, accountId);
+  if (left < 0) throw new Refusal(dailyLimitReached, { values: { limit: limit.max } });
 }
 
 export const sweepLimitCounts = sweep('limitCounts');

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { features } from '../../src/features.ts';
 import { endpoints, nameOf } from '../endpoints.ts';
 import { test } from '../world.ts';
-import { makeCallers } from './callers.ts';
+import { makeCallers, makeOutcasts } from './callers.ts';
 
 /**
  * Each file exports `rows`, a list of `{ endpoint, gives, request?, about? }`. `gives` is each caller's status.
@@ -24,7 +24,8 @@ test('every endpoint of the contract has a row in the access table', () => {
 });
 
 async function statusesFor(world, { endpoint, request }) {
-  const callers = await makeCallers(world);
+  const usual = await makeCallers(world);
+  const callers = { ...usual, ...(await makeOutcasts(world, usual)) };
   const statuses = {};
   for (const [name, caller] of Object.entries(callers)) {
     statuses[name] = (await caller.send(endpoint, await request?.({ world, caller, ...callers }))).status;

@@ -17,8 +17,10 @@ import { fromJson } from '../../platform/db/json.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { cityById } from '../cities/gazetteer.ts';
+import { isModerator } from '../moderation/moderators.ts';
 import { organisationsOf } from '../organisations/queries.ts';
 import { viewerOfSession } from '../sessions/gate.ts';
+import { isVisibleTo } from '../visibility/visible-to.ts';
 import { changeEmail, sendChangeCode } from './change-email.ts';
 import { eraseAccount } from './delete-account.ts';
 import { countExport, openArchive, openData } from './export.ts';
@@ -29,6 +31,8 @@ export const routes: Route[] = [
     ...found(await read.db.selectFrom('accounts').selectAll().where('id', '=', viewer.id).executeTakeFirst()),
     profile: await ownProfile(read, viewer.id),
     organisations: await organisationsOf(read, viewer.id),
+    suspended: !(await isVisibleTo(read, undefined, viewer.id)),
+    isModerator: await isModerator(read, viewer.id),
   })),
 
   route(requestEmailChange, async ({ body, viewer, services, write }) => ({

@@ -6,7 +6,6 @@ export const blocksData: PersonalData = {
       .deleteFrom('blocks')
       .where((eb) => eb('blockerId', '=', userId).or('blockedId', '=', userId))
       .execute();
-    await db.deleteFrom('removals').where('id', '=', userId).execute();
   },
 
   export: ({ db }, userId) =>

@@ -5,6 +5,7 @@ import { type Route, route } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { endFollowsBetween } from '../follows/set-follow.ts';
+import { sidesOf } from '../messages/queries.ts';
 import { inOrder, peopleById } from '../summaries/queries.ts';
 
 export const routes: Route[] = [
@@ -33,7 +34,11 @@ export const routes: Route[] = [
     const own = read.db.selectFrom('blocks').select('blockedId').where('blockerId', '=', viewer.id);
     return mapPage(await newestFirst(own, 'id', query.cursor), async (rows) => {
       const ids = rows.map(({ blockedId }) => blockedId);
-      return inOrder(ids, await peopleById(read, ids));
+      const conversations = await sidesOf(read, viewer).where('otherId', 'in', ids).where('lastSeq', '>', 0).execute();
+      return inOrder(ids, await peopleById(read, ids)).map((person) => ({
+        ...person,
+        conversationId: conversations.find(({ otherId }) => otherId === person.id)?.id ?? null,
+      }));
     });
   }),
 ];

@@ -31,6 +31,7 @@ import {
   signedReport,
   soldOutside,
 } from '../../../test/events.ts';
+import { takeDown } from '../../../test/feed.ts';
 import { invite } from '../../../test/orders.ts';
 import { startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
@@ -226,9 +227,7 @@ test('45 events at one instant page as 20, 20 and 5', async ({ world }) => {
 test('an event that a moderator removed is nowhere', async ({ world }) => {
   const admin = await world.admin();
   const { id, runId } = await publishEvent(admin);
-  await world.services.database.write(({ db, now }) =>
-    db.insertInto('removals').values({ id: runId, kind: 'event', createdAt: now }).execute(),
-  );
+  await takeDown(world, { id: runId });
   expect(await listed(admin)).toEqual([]);
   expect((await fetch(`${world.url}/e/${id}`)).status).toBe(404);
 });

@@ -16,6 +16,7 @@ import type { OrganisationRow } from '../organisations/tables.ts';
 import { linkableProject } from '../projects/access.ts';
 import { placeInTimelines, removeFromTimelines } from '../timelines/entries.ts';
 import { dropAttachments, setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import type { LockedRun } from './access.ts';
 import { scheduleDate } from './schedule.ts';
 import type { EventRow, RunRow } from './tables.ts';
@@ -43,6 +44,7 @@ export async function addRun(
   for (const [at, date] of input.moreDates.entries()) await addDate(tx, run, date, `moreDates.${at}.`);
   await attachImage(tx, viewer, run, input);
   await syncTimelines(tx, run);
+  await screenWords(tx, { kind: 'event', id: run.id }, input);
   return id;
 }
 
@@ -72,6 +74,7 @@ export async function rewriteRun(
   await raiseRevisions(tx, [...moved]);
   await attachImage(tx, viewer, run, input);
   await syncTimelines(tx, run);
+  await screenWords(tx, { kind: 'event', id: run.id }, input);
   return [...moved];
 }
 

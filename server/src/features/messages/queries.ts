@@ -75,8 +75,8 @@ export function unreadConversations(
   );
 }
 
-export function shapeMessage({ id, conversationId, senderId, text, seq, sentAt }: MessageRow): Message {
-  return { id, conversationId, senderId, text, seq, sentAt: toInstant(sentAt) };
+export function shapeMessage({ id, conversationId, senderId, text, seq, sentAt, removed }: MessageRow): Message {
+  return { id, conversationId, senderId, text: removed ? '' : text, seq, sentAt: toInstant(sentAt) };
 }
 
 export async function messagesIn(
@@ -101,12 +101,13 @@ export async function messagesIn(
 export async function shapeConversations(read: Reading, viewer: Person, sides: SeenSide[]): Promise<Conversation[]> {
   const idsIn = (column: 'id' | 'otherId' | 'orgId' | 'opportunityId'): string[] =>
     sides.flatMap((side) => side[column] ?? []);
-  const [people, organisations, opportunities, lastMessages, unread] = await Promise.all([
+  const [people, organisations, opportunities, lastMessages, unread, removed] = await Promise.all([
     peopleById(read, idsIn('otherId')),
     organisationsById(read, idsIn('orgId')),
     opportunitiesById(read, viewer, idsIn('opportunityId')),
     lastMessagesOf(read, idsIn('id')),
     unreadConversations(read, [viewer.id], idsIn('id')),
+    removedIn(read, idsIn('id')),
   ]);
   return sides.map(({ id, otherId, visible, orgId, opportunityId, readSeq }) => ({
     id,
@@ -117,7 +118,14 @@ export async function shapeConversations(read: Reading, viewer: Person, sides: S
     lastMessage: lastMessages.get(id) ?? null,
     readSeq,
     unread: unread.find(({ conversationId }) => conversationId === id)?.unread ?? 0,
+    removedSeqs: removed.filter(({ conversationId }) => conversationId === id).map(({ seq }) => seq),
   }));
+}
+
+function removedIn({ db }: Reading, conversationIds: string[]): Promise<Pick<MessageRow, 'conversationId' | 'seq'>[]> {
+  // A literal, or the partial index would not be used.
+  const removed = db.selectFrom('messages').select(['conversationId', 'seq']).where('removed', '=', sql.lit(1));
+  return removed.where('conversationId', 'in', conversationIds).execute();
 }
 
 async function lastMessagesOf({ db }: Reading, conversationIds: string[]): Promise<Map<string, Message>> {

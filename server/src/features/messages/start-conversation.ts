@@ -8,6 +8,7 @@ import { type Limit, spend } from '../../platform/limits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { managedOpportunity } from '../opportunities/access.ts';
 import { visibleOrganisation } from '../organisations/access.ts';
+import { reachableAdminIds } from '../organisations/queries.ts';
 import { holdUser } from '../profiles/access.ts';
 import type { ConversationRow } from './tables.ts';
 
@@ -28,7 +29,12 @@ async function addresseeOf(
 ): Promise<Addressee> {
   if (orgId) {
     const { contactId } = await visibleOrganisation(tx, orgId);
-    return { userId: contactId, subject: { orgId, opportunityId: null } };
+    // Another admin stands in for a contact who is suspended or across a block.
+    const adminIds = await reachableAdminIds(tx, viewer, orgId);
+    return {
+      userId: adminIds.includes(contactId) ? contactId : found(adminIds[0]),
+      subject: { orgId, opportunityId: null },
+    };
   }
   if (applicationId) {
     const application = tx.db.selectFrom('applications').select(['applicantId', 'opportunityId']);

@@ -30,6 +30,8 @@ export interface MessageRow {
   id: string;
   sentAt: number;
   text: string;
+  /** By a moderator. */
+  removed?: 0 | 1;
 }
 
 declare module '../../platform/db/database.ts' {

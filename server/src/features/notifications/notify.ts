@@ -30,7 +30,7 @@ interface Recipient {
   hasReminder: SqlBool;
 }
 
-/** Tells people on their notifications screen and their devices, unless they muted the type or a block stands between. */
+/** Tells people on their notifications screen and their devices, unless they muted the type, are suspended, or a block stands between. */
 export async function notify(tx: Transaction, userIds: string[], notice: Notice): Promise<void> {
   const recipients = await willingAmong(tx, userIds, notice);
   if (recipients.length === 0) return;
@@ -65,9 +65,9 @@ function willingAmong({ db }: Transaction, userIds: string[], { type, actorId }:
     .select(['id', has('devices').as('hasDevice'), has('reminders', sql`"dueAt" is not null`).as('hasReminder')])
     .where('id', 'in', userIds)
     .where((eb) => eb.not(has('notificationSettings', sql`${sql.ref(type)} = 0`)));
-  const unblocked = actorId ? willing.where(visibleTo({ id: actorId }, 'accounts.id')) : willing;
+  const reachable = willing.where(visibleTo(actorId ? { id: actorId } : undefined, 'accounts.id'));
   // The lock skips an account that is being deleted, where an insert would fail.
-  return unblocked.orderBy('id').forKeyShare().execute();
+  return reachable.orderBy('id').forKeyShare().execute();
 }
 
 function worded({ type, targetId, path, actorId, title, body, values }: Notice): News {

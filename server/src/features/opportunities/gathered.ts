@@ -3,6 +3,7 @@ import { defaultReplyBy } from '@coulisses/contract/rules/reply-by';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson, toJson } from '../../platform/db/json.ts';
 import { newId } from '../../platform/ids.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { indexOpportunity } from './index-opportunity.ts';
 import { contentOf } from './save-opportunity.ts';
 import type { OpportunityRow } from './tables.ts';
@@ -33,6 +34,7 @@ export async function addGathered(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await screenWords(tx, { kind: 'opportunity', id }, listing);
   await indexOpportunity(tx, row);
   return id;
 }
@@ -59,6 +61,7 @@ export async function updateGathered(
     ...(source && { source: toJson(source) }),
   };
   await tx.db.updateTable('opportunities').set(content).where('id', '=', before.id).execute();
+  await screenWords(tx, { kind: 'opportunity', id: before.id }, changes);
   await indexOpportunity(tx, { ...before, ...content });
 }
 

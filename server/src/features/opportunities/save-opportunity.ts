@@ -12,6 +12,7 @@ import { Refusal } from '../../platform/refusal.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
 import { announceOpportunity } from '../notifications/announce.ts';
 import { listAnew, unindexEntries } from '../search-index/entries.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { endOfDay, lastUndatedDay } from './deadline.ts';
 import { indexOpportunity } from './index-opportunity.ts';
 import type { OpportunityRow } from './tables.ts';
@@ -61,6 +62,7 @@ export async function changeStatus(
   opportunity: OpportunityRow,
   status: OpportunityInput['status'],
 ): Promise<void> {
+  if (status === 'open') await screenWords(tx, { kind: 'opportunity', id: opportunity.id }, opportunity);
   if (status === opportunity.status) return;
   if (status === 'draft') throw new Refusal(alreadyPublished, { field: 'status' });
   if (status === 'closed' && !opportunity.publicationId) throw new Refusal(neverPublished, { field: 'status' });

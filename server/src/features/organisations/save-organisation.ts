@@ -6,6 +6,7 @@ import { Refusal } from '../../platform/refusal.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
 import { indexEntry } from '../search-index/entries.ts';
 import { setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { isAdmin } from './access.ts';
 import { addMember } from './change-team.ts';
 
@@ -36,6 +37,7 @@ export async function rewriteOrganisation(
     .set({ ...input, fields: toJson(fields) })
     .where('id', '=', id)
     .execute();
+  await screenWords(tx, { kind: 'organisation', id }, input);
   await setAttachments(tx, { holderId: id, userId, kind: 'image', uploadIds: logoId ? [logoId] : [], field: 'logoId' });
   const facets = { field: fields, city: cityId, type };
   await indexEntry(tx, { id, kind: 'organisation', name, texts: [description], facets });

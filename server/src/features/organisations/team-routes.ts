@@ -54,7 +54,8 @@ export const teamRoutes: Route[] = [
   route(inviteMember, async ({ params, body, viewer, read, create }) => {
     const id = await create(async (tx) => {
       await holdUser(tx, viewer, body.userId);
-      const organisation = await lockManagedOrganisation(tx, viewer, params.id);
+      await lockManagedOrganisation(tx, viewer, params.id);
+      const organisation = await visibleOrganisation(tx, params.id);
       return sendInvitation(tx, organisation, { ...body, invitedById: viewer.id });
     });
     return found((await invitationsWhere(read, viewer, { id }))[0]);

@@ -8,6 +8,7 @@ import { representedOrganisation } from '../organisations/access.ts';
 import { linkableProject } from '../projects/access.ts';
 import { placeInTimelines, removeFromTimelines } from '../timelines/entries.ts';
 import { dropAttachments, setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import type { PostRow } from './tables.ts';
 
 type Contents = Body<typeof replacePost>;
@@ -49,6 +50,7 @@ async function attachAndPlace(tx: Transaction, viewer: Viewer, post: PostRow, co
     field: 'imageIds',
   });
   await placeInTimelines(tx, post.id, [post.authorId, contents.projectId]);
+  await screenWords(tx, { kind: 'post', id: post.id }, contents);
 }
 
 export async function removePosts(tx: Transaction, filter: { id: string } | { authorId: string }): Promise<void> {

@@ -5,6 +5,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson, toJson } from '../../platform/db/json.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
 import { setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { indexProfile } from './index-profile.ts';
 import type { UserRow } from './tables.ts';
 
@@ -45,6 +46,7 @@ export async function changeProfile(
   const { fields, skills, links, furtherTradeIds = fromJson(user.furtherTradeIds), ...plain } = changes;
   const { cityId, photoId, tradeId = user.tradeId } = plain;
   if (cityId) chosenCity(cityId);
+  await screenWords(tx, { kind: 'profile', id: user.id }, [user.displayName, changes]);
   if (photoId !== undefined) {
     const uploadIds = photoId ? [photoId] : [];
     await setAttachments(tx, { holderId: user.id, userId: user.id, kind: 'image', uploadIds, field: 'photoId' });

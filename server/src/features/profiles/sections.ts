@@ -5,6 +5,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { dropAttachments, setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { indexProfile } from './index-profile.ts';
 import type { WorkRow } from './tables.ts';
 
@@ -22,6 +23,7 @@ export async function saveCareerEntry(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(entry))
     .execute();
   await checkLimit(tx, 'careerEntries', userId);
+  await screenWords(tx, { kind: 'profile', id: userId }, entry);
   await indexProfile(tx, userId);
   return id;
 }
@@ -44,6 +46,7 @@ export async function saveWork(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(work))
     .execute();
   await checkLimit(tx, 'works', userId);
+  await screenWords(tx, { kind: 'profile', id: userId }, input);
   await setAttachments(tx, {
     holderId: id,
     userId,
@@ -71,6 +74,7 @@ export async function addEntries(
 ): Promise<void> {
   const owned = <Entry>(entry: Entry) => ({ ...entry, id: newId(tx.now), userId });
   if (career.length > 0) await tx.db.insertInto('careerEntries').values(career.map(owned)).execute();
+  await screenWords(tx, { kind: 'profile', id: userId }, [career, works]);
   if (works.length > 0) await tx.db.insertInto('works').values(works.map(owned)).execute();
   await checkLimit(tx, 'careerEntries', userId);
   await checkLimit(tx, 'works', userId);

@@ -5,6 +5,7 @@ import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { indexEntry } from '../search-index/entries.ts';
 import { setAttachments } from '../uploads/attachments.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { indexCredits } from './index-credits.ts';
 import type { ProjectRow } from './tables.ts';
 
@@ -24,6 +25,7 @@ export async function addProject(tx: Transaction, userId: string, owner: Owner, 
 }
 
 export async function rewriteProject(tx: Transaction, userId: string, id: string, input: ProjectInput): Promise<void> {
+  await screenWords(tx, { kind: 'project', id }, input);
   const { imageIds, imageDescriptions, ...content } = input;
   const { title, summary, field, coverId } = content;
   await tx.db.updateTable('projects').set(content).where('id', '=', id).execute();

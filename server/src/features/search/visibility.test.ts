@@ -15,6 +15,7 @@ import { searchOrganisations, searchPeople, searchProjects } from '@coulisses/co
 import { expect } from 'vitest';
 import { idsOf, pagesOf, times } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity, uploadDocument } from '../../../test/cast.ts';
+import { takeDown } from '../../../test/feed.ts';
 import { workInput } from '../../../test/inputs.ts';
 import { recruit, startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
@@ -69,9 +70,7 @@ test('a removed organisation is hidden with all that it shows, yet can be withdr
   const opportunity = await publishOpportunity(admin);
   const application = await applyTo(applicant, opportunity);
 
-  await world.services.database.write(({ db, now }) =>
-    db.insertInto('removals').values({ id: admin.orgId, kind: 'organisation', createdAt: now }).execute(),
-  );
+  await takeDown(world, { id: admin.orgId });
 
   for (const list of [listOpportunities, searchOrganisations, searchProjects])
     expect((await applicant.call(list)).items).toEqual([]);

@@ -1,18 +1,21 @@
-import { profileIncomplete, signedOut, tokenExpired } from '@coulisses/contract/core/problem';
+import { profileIncomplete, signedOut, suspended, tokenExpired } from '@coulisses/contract/core/problem';
+import type { SqlBool } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import type { Gate } from '../../platform/http/mount.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 
-/** Read on every request, so that signing out and deletion act at once. */
+/** Read on every request, so that signing out, suspension and deletion act at once. */
 export function viewerOfSession(
   { db }: Reading,
   sessionId: string,
-): Promise<(Viewer & { profileId: string | null }) | undefined> {
+): Promise<(Viewer & { profileId: string | null; standing: SqlBool }) | undefined> {
   return db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.accountId')
     .select(['sessions.accountId as id', 'sessions.id as sessionId', 'users.id as profileId'])
+    .select(visibleTo(undefined, 'sessions.accountId').as('standing'))
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
 }
@@ -25,6 +28,7 @@ export const gate: Gate = {
     const viewer = claims !== 'invalid' && (await viewerOfSession(read, claims.sid ?? ''));
     if (!viewer) throw new Refusal(signedOut);
     if (audience === 'member' && !viewer.profileId) throw new Refusal(profileIncomplete);
+    if (audience === 'member' && !viewer.standing) throw new Refusal(suspended);
     return viewer;
   },
 

@@ -1,12 +1,14 @@
 import type { Endpoint } from '@coulisses/contract/core/endpoint';
-import { tooManyRequests } from '@coulisses/contract/core/problem';
-import { type ImageSize, isPdf, notPdf } from '@coulisses/contract/uploads';
+import { suspended } from '@coulisses/contract/core/problem';
+import { type ImageSize, isPdf, maxStoredBytes, notPdf, storageFull } from '@coulisses/contract/uploads';
 import { day } from '../../platform/clock.ts';
+import type { Transaction } from '../../platform/db/database.ts';
 import type { Call, Viewer } from '../../platform/http/route.ts';
 import { unguessableId } from '../../platform/ids.ts';
 import { enqueue } from '../../platform/jobs/job.ts';
-import { type Limit, spend } from '../../platform/limits.ts';
+import { type Limit, spend, spendDaily } from '../../platform/limits.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
+import { isVisibleTo } from '../visibility/visible-to.ts';
 import { convertImage } from './convert-image.ts';
 import { fileKey, removeFiles, sweepUpload } from './stored-files.ts';
 import type { UploadRow } from './tables.ts';
@@ -24,8 +26,9 @@ interface Prepared extends Pick<UploadRow, 'kind' | 'name' | 'size' | 'width' | 
 type Uploading = Pick<Call<Endpoint>, 'services' | 'read' | 'write' | 'create'> & { viewer: Viewer };
 
 /** Comes before the file is read or made. */
-export async function spendUpload({ write, viewer }: Uploading): Promise<void> {
-  if ((await write((tx) => spend(tx, uploadsPerAccount, viewer.id))) < 0) throw new Refusal(tooManyRequests);
+export async function spendUpload({ read, write, viewer }: Uploading): Promise<void> {
+  if (!(await isVisibleTo(read, undefined, viewer.id))) throw new Refusal(suspended);
+  await write((tx) => spendDaily(tx, uploadsPerAccount, viewer.id));
 }
 
 /** `content` tells a repeated request from another under the same key. */
@@ -39,10 +42,11 @@ export async function storeUpload(call: Uploading, prepared: Prepared, content?:
   );
   let id: string | undefined;
   try {
-    id = await create(async ({ db, now }) => {
-      await db
+    id = await create(async (tx) => {
+      await checkRoom(tx, viewer.id, details.size);
+      await tx.db
         .insertInto('uploads')
-        .values({ ...details, id: newId, ownerId: viewer.id, createdAt: now })
+        .values({ ...details, id: newId, ownerId: viewer.id, createdAt: tx.now })
         .execute();
       return newId;
     }, content);
@@ -52,6 +56,17 @@ export async function storeUpload(call: Uploading, prepared: Prepared, content?:
   }
 
   return found(await read.db.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+async function checkRoom(tx: Transaction, ownerId: string, size: number): Promise<void> {
+  // The count of uploads is the lock, so that two files cannot both take the last of the room.
+  await spend(tx, uploadsPerAccount, ownerId, 0);
+  const { stored } = await tx.db
+    .selectFrom('uploads')
+    .select(({ fn }) => fn.sum('size').as('stored'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  if (Number(stored) + size > maxStoredBytes) throw new Refusal(storageFull, { field: 'file' });
 }
 
 export async function prepareImage(bytes: Buffer): Promise<Prepared> {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { getApplicationDocument } from '@coulisses/contract/applications';
-import { tooManyRequests } from '@coulisses/contract/core/problem';
+import { dailyLimitReached } from '@coulisses/contract/core/problem';
 import { updateProfile } from '@coulisses/contract/profiles';
 import { createUpload, documentTooLarge, imagePath, missingFile, notPdf } from '@coulisses/contract/uploads';
 import { parse as parseDisposition } from 'content-disposition';
@@ -122,7 +122,7 @@ test('an account’s uploads are capped for a day, and its neighbour’s are not
   await world.services.database.write((tx) => spend(tx, uploadsPerAccount, person.id, uploadsPerAccount.max - 1));
 
   expect((await send(person, pdfFile())).status).toBe(201);
-  expect(await send(person, pdfFile())).toMatchObject(refusal(tooManyRequests));
+  expect(await send(person, pdfFile())).toMatchObject(refusal(dailyLimitReached));
   expect((await send(neighbour, pdfFile())).status).toBe(201);
   world.travel(day);
   expect((await send(person, pdfFile())).status).toBe(201);

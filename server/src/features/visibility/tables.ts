@@ -8,6 +8,6 @@ declare module '../../platform/db/database.ts' {
   interface Tables {
     blocks: BlockRow;
     /** Suspended people and things that a moderator took down, by their own ids. */
-    removals: { id: string; kind: string; createdAt: number };
+    removals: { id: string };
   }
 }

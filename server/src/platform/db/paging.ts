@@ -13,24 +13,39 @@ export function checkIdCursor(cursor: string | undefined): void {
   if (cursor && !/^\w+$/.test(cursor)) throw badCursor();
 }
 
+type Key<Db, Table extends keyof Db> = Extract<ReferenceExpression<Db, Table>, string>;
+
 /**
- * One page of a query, newest first. `key` is a column holding an id from `newId`, which sorts by time and never
+ * One page of a query. `key` is a column holding an id from `newId`, which sorts by time and never
  * changes, so that rows added or removed between pages cause no repeat and no gap.
  */
-export async function newestFirst<Db, Table extends keyof Db, Row>(
+type Pager = <Db, Table extends keyof Db, Row>(
   query: SelectQueryBuilder<Db, Table, Row>,
-  key: Extract<ReferenceExpression<Db, Table>, string>,
+  key: Key<Db, Table>,
   cursor: string | undefined,
-): Promise<Page<Row>> {
-  checkIdCursor(cursor);
-  const rows = (await query
-    .select((eb) => eb.ref(key).as('pageKey'))
-    .$if(Boolean(cursor), (rest) => rest.where((eb) => eb(eb.ref(key), '<', cursor as never)))
-    .orderBy((eb) => eb.ref(key), 'desc')
-    .limit(pageSize + 1)
-    .execute()) as (Row & { pageKey: string })[];
-  const items = rows.slice(0, pageSize);
-  return { items, nextCursor: rows.length > pageSize ? (items.at(-1)?.pageKey ?? null) : null };
+) => Promise<Page<Row>>;
+
+export const newestFirst: Pager = byId('desc');
+export const oldestFirst: Pager = byId('asc');
+
+function byId(direction: 'asc' | 'desc'): Pager {
+  return async <Db, Table extends keyof Db, Row>(
+    query: SelectQueryBuilder<Db, Table, Row>,
+    key: Key<Db, Table>,
+    cursor: string | undefined,
+  ) => {
+    checkIdCursor(cursor);
+    const rows = (await query
+      .select((eb) => eb.ref(key).as('pageKey'))
+      .$if(Boolean(cursor), (rest) =>
+        rest.where((eb) => eb(eb.ref(key), direction === 'desc' ? '<' : '>', cursor as never)),
+      )
+      .orderBy((eb) => eb.ref(key), direction)
+      .limit(pageSize + 1)
+      .execute()) as (Row & { pageKey: string })[];
+    const items = rows.slice(0, pageSize);
+    return { items, nextCursor: rows.length > pageSize ? (items.at(-1)?.pageKey ?? null) : null };
+  };
 }
 
 export async function mapPage<Row, Item>(

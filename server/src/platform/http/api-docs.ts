@@ -23,10 +23,21 @@ export async function serveApiDocs(server: FastifyInstance): Promise<void> {
   await server.register(swaggerUi, { routePrefix: '/api/docs', theme: { title: 'Coulisses API' } });
 }
 
-function describe({ path, summary, audience, query, body, takesFile, creates, reply }: Endpoint): FastifySchema {
+function describe({
+  path,
+  summary,
+  audience,
+  query,
+  body,
+  takesFile,
+  creates,
+  perDay,
+  reply,
+}: Endpoint): FastifySchema {
   const input = (schema: z.ZodType): object => z.toJSONSchema(schema, { io: 'input' });
   return {
     summary,
+    ...(perDay && { description: `At most ${perDay} a day for each account.` }),
     tags: [path.split('/')[1] ?? ''],
     security: audience === 'public' ? [] : [{ bearer: [] }],
     ...(query && { querystring: input(query) }),

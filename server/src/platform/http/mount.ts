@@ -6,8 +6,10 @@ import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Transaction } from '../db/database.ts';
+import { spendDaily } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { limitFilesAtOnce } from './files-at-once.ts';
 import { createOnce } from './idempotency.ts';
 import type { Call, Download, Route, Viewer } from './route.ts';
 
@@ -32,6 +34,7 @@ export function languageOf(request: FastifyRequest): Language {
 
 export function mountRoutes(server: FastifyInstance, services: Services, gate: Gate, routes: Route[]): void {
   server.decorateRequest('viewer', undefined);
+  const amongOwnFiles = limitFilesAtOnce();
   for (const { endpoint, handle } of routes) {
     server.route({
       method: endpoint.method,
@@ -45,7 +48,9 @@ export function mountRoutes(server: FastifyInstance, services: Services, gate: G
         request.viewer = await gate.admit(services, endpoint.audience, token);
       },
       async handler(request, reply) {
-        return send(reply, endpoint, await handle(callFor(endpoint, services, gate, request, reply)));
+        const call = callFor(endpoint, services, gate, request, reply);
+        const senderId = endpoint.takesFile && request.viewer?.id;
+        return send(reply, endpoint, await (senderId ? amongOwnFiles(senderId, () => handle(call)) : handle(call)));
       },
     });
   }
@@ -71,7 +76,12 @@ function callFor(
       return work(tx);
     }, language);
 
-  const create: Call<Endpoint>['create'] = (work, content) => {
+  const create: Call<Endpoint>['create'] = (make, content) => {
+    // Inside the work, so that neither a repeat nor a refusal counts.
+    async function work(tx: Transaction): Promise<string> {
+      if (viewer && endpoint.perDay) await spendDaily(tx, { name: endpoint.path, max: endpoint.perDay }, viewer.id);
+      return make(tx);
+    }
     const key = request.headers['idempotency-key'];
     if (!key) return write(work);
     const fingerprint = services.keys.hash('request', JSON.stringify([viewer?.id, request.url, key, body, content]));

@@ -8,5 +8,9 @@ export const rows = [
     gives: members(200),
     request: () => ({ body: { findable: true, busy: [{ from: '2027-03-12', to: '2027-03-15' }] } }),
   },
-  { endpoint: getAvailability, gives: members(200), request: ({ owner }) => ({ params: { id: owner.id } }) },
+  {
+    endpoint: getAvailability,
+    gives: members(200, { blocked: 404 }),
+    request: ({ owner }) => ({ params: { id: owner.id } }),
+  },
 ];

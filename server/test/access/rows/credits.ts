@@ -30,7 +30,7 @@ const ownersPage = ({ owner }) => ({ params: { id: owner.id } });
 export const rows = [
   {
     endpoint: proposeCredit,
-    gives: members(403, { owner: 201, admin: 201 }),
+    gives: members(403, { blocked: 404, owner: 201, admin: 201 }),
     request: async (scene) => ({ params: { id: (await project(scene)).id }, body: { userId: scene.owner.id, role } }),
   },
   { endpoint: getCredit, gives: bothSides(200), request: credit('admin') },
@@ -53,8 +53,8 @@ export const rows = [
     gives: members(200),
     request: async (scene) => ({ params: { id: (await project(scene)).id } }),
   },
-  { endpoint: listPersonCredits, gives: members(200), request: ownersPage },
-  { endpoint: listCollaborators, gives: members(200), request: ownersPage },
+  { endpoint: listPersonCredits, gives: members(200, { blocked: 404 }), request: ownersPage },
+  { endpoint: listCollaborators, gives: members(200, { blocked: 404 }), request: ownersPage },
   { endpoint: getRequests, gives: members(200) },
   {
     endpoint: addWork,

@@ -37,7 +37,7 @@ export const rows = [
     request: door(({ event }) => ({ tickets: [{ typeId: event.ticketTypes[0].id, quantity: 1 }] })),
   },
   { endpoint: listDoorKeepers, gives: members(404, { admin: 200 }), request: door() },
-  { endpoint: addDoorKeeper, gives: members(403, { admin: 204 }), request: door() },
+  { endpoint: addDoorKeeper, gives: members(403, { blocked: 404, admin: 204 }), request: door() },
   { endpoint: removeDoorKeeper, gives: members(403, { admin: 204, owner: 204 }), request: door() },
   { endpoint: listMyDoors, gives: members(200) },
 ];

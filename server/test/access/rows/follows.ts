@@ -1,4 +1,3 @@
-import { block } from '@coulisses/contract/blocks';
 import { follow, getFollowState, listFollowers, listFollowing, unfollow } from '@coulisses/contract/follows';
 import { naming } from '../../feed.ts';
 import { startProject } from '../../teams.ts';
@@ -6,19 +5,8 @@ import { members } from '../callers.ts';
 
 const person = ({ owner }) => naming(owner);
 
-async function personWhoBlocks({ owner, stranger }) {
-  await owner.call(block, naming(stranger));
-  return naming(owner);
-}
-
 export const rows = [
-  { endpoint: follow, gives: members(200, { owner: 403 }), request: person },
-  {
-    endpoint: follow,
-    about: 'after a block',
-    gives: members(200, { owner: 403, stranger: 404 }),
-    request: personWhoBlocks,
-  },
+  { endpoint: follow, gives: members(200, { blocked: 404, owner: 403 }), request: person },
   {
     endpoint: follow,
     about: 'an organisation',
@@ -28,7 +16,7 @@ export const rows = [
   {
     endpoint: follow,
     about: 'a project',
-    gives: members(200),
+    gives: members(200, { blocked: 404 }),
     request: async ({ owner }) => naming(await startProject(owner)),
   },
   {
@@ -39,8 +27,7 @@ export const rows = [
   },
   ...[getFollowState, unfollow, listFollowers, listFollowing].map((endpoint) => ({
     endpoint,
-    gives: members(200, { stranger: 404 }),
-    about: 'of someone who blocked the stranger',
-    request: personWhoBlocks,
+    gives: members(200, { blocked: 404 }),
+    request: person,
   })),
 ];

@@ -37,7 +37,7 @@ export const rows = [
   {
     endpoint: askOption,
     about: 'for the owner’s project',
-    gives: members(403, { owner: 201 }),
+    gives: members(403, { blocked: 404, owner: 201 }),
     request: async ({ owner, stranger }) => ({
       body: optionBody(owner, stranger, { projectId: (await startProject(owner)).id }),
     }),

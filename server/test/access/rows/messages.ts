@@ -20,13 +20,13 @@ export const rows = [
   {
     endpoint: startConversation,
     about: 'with a person',
-    gives: members(201, { owner: 403 }),
+    gives: members(201, { blocked: 404, owner: 403 }),
     request: ({ owner }) => ({ body: { userId: owner.id } }),
   },
   {
     endpoint: startConversation,
     about: 'with an organisation',
-    gives: members(201, { admin: 403 }),
+    gives: members(201, { blocked: 404, admin: 403 }),
     request: ({ admin }) => ({ body: { orgId: admin.orgId } }),
   },
   {

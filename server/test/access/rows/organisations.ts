@@ -24,7 +24,7 @@ export const rows = [
   },
   {
     endpoint: createProjectOrganisation,
-    gives: members(403, { owner: 201 }),
+    gives: members(403, { blocked: 404, owner: 201 }),
     request: async ({ owner }) => ({ params: { id: (await startProject(owner)).id } }),
   },
   {

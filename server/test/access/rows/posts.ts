@@ -1,4 +1,3 @@
-import { block } from '@coulisses/contract/blocks';
 import {
   createPost,
   deletePost,
@@ -16,14 +15,10 @@ import { members } from '../callers.ts';
 
 const text = 'Opening night.';
 
-/** By the owner, who has blocked the other admin. */
-async function ownersPost({ owner, otherAdmin }) {
-  await owner.call(block, naming(otherAdmin));
-  return naming(await publishPost(owner));
-}
+const ownersPost = async ({ owner }) => naming(await publishPost(owner));
 const organisationsPost = async ({ admin }) => naming(await publishPost(admin, { orgId: admin.orgId }));
 const rewriting = (post) => async (scene) => ({ ...(await post(scene)), body: { text } });
-const blocked = { otherAdmin: 404 };
+const blocked = { blocked: 404 };
 
 export const rows = [
   { endpoint: createPost, gives: members(201), request: () => ({ body: { text } }) },
@@ -36,7 +31,7 @@ export const rows = [
   {
     endpoint: createPost,
     about: 'on the owner’s project',
-    gives: members(403, { owner: 201 }),
+    gives: members(403, { blocked: 404, owner: 201 }),
     request: async ({ owner }) => ({ body: { text, projectId: (await startProject(owner)).id } }),
   },
   {

@@ -24,7 +24,11 @@ const careerEntry = (body) => async (scene) => ({
 });
 
 export const rows = [
-  { endpoint: getProfile, gives: members(200), request: ({ owner }) => ({ params: { id: owner.id } }) },
+  {
+    endpoint: getProfile,
+    gives: members(200, { blocked: 404 }),
+    request: ({ owner }) => ({ params: { id: owner.id } }),
+  },
   {
     endpoint: getProfile,
     about: 'of an account with no profile',
@@ -48,7 +52,7 @@ export const rows = [
     gives: members(404, { owner: 201 }),
     request: async ({ owner }) => ({ body: { ...workInput, imageIds: [(await uploadImage(owner)).id] } }),
   },
-  { endpoint: getWork, gives: members(200), request: work() },
-  { endpoint: replaceWork, gives: members(403, { owner: 200 }), request: work(workInput) },
-  { endpoint: deleteWork, gives: members(403, { owner: 204 }), request: work() },
+  { endpoint: getWork, gives: members(200, { blocked: 404 }), request: work() },
+  { endpoint: replaceWork, gives: members(403, { blocked: 404, owner: 200 }), request: work(workInput) },
+  { endpoint: deleteWork, gives: members(403, { blocked: 404, owner: 204 }), request: work() },
 ];

@@ -35,11 +35,11 @@ export const rows = [
     gives: members(404, { owner: 201 }),
     request: async ({ owner }) => ({ body: { ...projectInput, coverId: (await uploadImage(owner)).id } }),
   },
-  { endpoint: getProject, gives: members(200), request: ownProject() },
+  { endpoint: getProject, gives: members(200, { blocked: 404 }), request: ownProject() },
   { endpoint: listProjects, gives: members(200), request: ({ owner }) => ({ query: { ownerId: owner.id } }) },
   { endpoint: listMyProjects, gives: members(200) },
   ...changes.flatMap(({ endpoint, body, status }) => [
-    { endpoint, gives: members(403, { owner: status }), request: ownProject(body) },
+    { endpoint, gives: members(403, { blocked: 404, owner: status }), request: ownProject(body) },
     {
       endpoint,
       about: 'the organisation’s',

@@ -5,5 +5,3 @@ export async function leave({ world, person }) {
   await person.call(block, { params: { id: other.id } });
   await other.call(block, { params: { id: person.id } });
 }
-
-export const impersonal = { removals: 'Only a moderator fills it.' };
