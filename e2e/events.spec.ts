@@ -1,4 +1,5 @@
-import { getEvent, getReportKey, listEvents, setPlacesRemaining } from '@coulisses/contract/events';
+import { getEvent, listEvents } from '@coulisses/contract/events';
+import { getReportKey, setPlacesRemaining } from '@coulisses/contract/outside-sales';
 import { expect } from '@playwright/test';
 import { publishEvent, soldOutside } from '../server/test/events.ts';
 import { buy } from '../server/test/orders.ts';

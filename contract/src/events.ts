@@ -65,7 +65,7 @@ export const eventCard = eventDate.extend({
 });
 export type EventCard = z.infer<typeof eventCard>;
 
-const event = eventCard.extend({
+export const eventDetail = eventCard.extend({
   description: z.string(),
   image: image.nullable(),
   project: projectSummary.nullable(),
@@ -80,7 +80,7 @@ const event = eventCard.extend({
   /** True for its admins too. */
   viewerKeepsDoor: z.boolean(),
 });
-export type EventDetail = z.infer<typeof event>;
+export type EventDetail = z.infer<typeof eventDetail>;
 
 const managedEvent = eventCard.extend({ sold: z.number(), held: z.number() });
 export type ManagedEvent = z.infer<typeof managedEvent>;
@@ -189,10 +189,6 @@ export const capacityTooLow = problem(409, 'capacity_too_low', {
   en: '{taken, plural, one {# place is} other {# places are}} already sold or held.',
   fr: '{taken, plural, one {# place est déjà vendue ou retenue} other {# places sont déjà vendues ou retenues}}.',
 });
-export const aboveCapacity = problem(400, 'above_capacity', {
-  en: 'This is more than the capacity of {capacity, number}.',
-  fr: 'Ce nombre dépasse la jauge de {capacity, number}.',
-});
 export const salesUnderWay = problem(409, 'sales_under_way', {
   en: 'Places have been booked here, so the box office and the currency cannot change.',
   fr: 'Des places ont été réservées ici : la billetterie et la devise ne peuvent plus changer.',
@@ -217,14 +213,6 @@ export const cardsUnavailable = problem(409, 'cards_unavailable', {
 export const sellerNotReady = problem(409, 'seller_not_ready', {
   en: 'Set up card payments for your organisation first, or make these tickets payable at the door.',
   fr: 'Activez d’abord le paiement par carte pour votre structure, ou rendez ces tarifs payables sur place.',
-});
-export const notSoldOutside = problem(409, 'not_sold_outside', {
-  en: 'This is only for a date that an outside box office sells, and that has a capacity.',
-  fr: 'Cela ne concerne qu’une date vendue par une billetterie externe, avec une jauge.',
-});
-export const badSignature = problem(401, 'bad_signature', {
-  en: 'The signature does not match, or its time is more than five minutes off.',
-  fr: 'La signature ne correspond pas, ou son heure diffère de plus de cinq minutes.',
 });
 
 export const listEvents = endpoint({
@@ -255,7 +243,7 @@ export const getEvent = endpoint({
   path: '/events/:id',
   summary: 'Read an event',
   audience: 'member',
-  reply: event,
+  reply: eventDetail,
 });
 
 export const createEvent = endpoint({
@@ -266,7 +254,7 @@ export const createEvent = endpoint({
   creates: true,
   perDay: 300,
   body: eventInput.safeExtend({ orgId: id }),
-  reply: event,
+  reply: eventDetail,
 });
 
 export const replaceEvent = endpoint({
@@ -275,7 +263,7 @@ export const replaceEvent = endpoint({
   summary: 'Rewrite an event and its run; ticket holders are mailed a new time or venue',
   audience: 'member',
   body: eventInput,
-  reply: event,
+  reply: eventDetail,
 });
 
 export const cancelEvent = endpoint({
@@ -283,7 +271,7 @@ export const cancelEvent = endpoint({
   path: '/events/:id/cancellation',
   summary: 'Cancel one date for good; ticket holders are refunded and told',
   audience: 'member',
-  reply: event,
+  reply: eventDetail,
 });
 
 export const deleteEvent = endpoint({
@@ -291,48 +279,4 @@ export const deleteEvent = endpoint({
   path: '/events/:id',
   summary: 'Delete one date that nobody has booked',
   audience: 'member',
-});
-
-export const setPlacesRemaining = endpoint({
-  method: 'PUT',
-  path: '/events/:id/places',
-  summary: 'Say how many places an outside box office has left',
-  audience: 'member',
-  body: z.object({ placesRemaining: z.int().min(0) }),
-  reply: event,
-});
-
-const reportKey = z.object({ key: z.string(), reportUrl: z.string() });
-
-export const getReportKey = endpoint({
-  method: 'GET',
-  path: '/events/:id/report-key',
-  summary: 'Read the key with which an outside box office signs its reports, for every date of the run',
-  audience: 'member',
-  reply: reportKey,
-});
-
-export const renewReportKey = endpoint({
-  method: 'POST',
-  path: '/events/:id/report-key',
-  summary: 'Replace that key',
-  audience: 'member',
-  reply: reportKey,
-});
-
-export const reportBooking = endpoint({
-  method: 'POST',
-  path: '/events/:id/booking-reports',
-  summary: 'As an outside box office, report how many places a booking now has; repeating a report changes nothing',
-  audience: 'public',
-  body: z.object({
-    reference: z.string().regex(/^[!-~]{1,100}$/),
-    /** Zero once it is cancelled. */
-    places: z.int().min(0).max(1000),
-    /** Unix seconds. */
-    timestamp: z.int().min(0),
-    /** Hex HMAC-SHA256, under the report key, of `{event id}.{timestamp}.{places}.{reference}`. */
-    signature: z.string().max(200),
-  }),
-  reply: z.object({ placesRemaining: z.number().nullable() }),
 });

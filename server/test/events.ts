@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
-import { createEvent, getEvent, getReportKey } from '@coulisses/contract/events';
+import { createEvent, getEvent } from '@coulisses/contract/events';
+import { getReportKey } from '@coulisses/contract/outside-sales';
 import { cities } from './cast.ts';
 
 export const fullPrice = { name: 'Full price', price: 1800, currency: 'EUR' };

@@ -1,4 +1,5 @@
-import { type EventDetail, getReportKey, renewReportKey, setPlacesRemaining } from '@coulisses/contract/events';
+import type { EventDetail } from '@coulisses/contract/events';
+import { getReportKey, renewReportKey, setPlacesRemaining } from '@coulisses/contract/outside-sales';
 import { mdiContentCopy } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { useTranslate } from '@/platform/language';

@@ -1,7 +1,5 @@
 import { invalidInput, notFound } from '@coulisses/contract/core/problem';
 import {
-  aboveCapacity,
-  badSignature,
   cancelEvent,
   createEvent,
   deleteEvent,
@@ -9,14 +7,18 @@ import {
   getEvent,
   listEvents,
   listManagedEvents,
-  notSoldOutside,
-  renewReportKey,
   replaceEvent,
-  reportBooking,
-  setPlacesRemaining,
   timePassed,
   timeSkipped,
 } from '@coulisses/contract/events';
+import {
+  aboveCapacity,
+  badSignature,
+  notSoldOutside,
+  renewReportKey,
+  reportBooking,
+  setPlacesRemaining,
+} from '@coulisses/contract/outside-sales';
 import { deleteProject, notInTeam } from '@coulisses/contract/projects';
 import { imagePath } from '@coulisses/contract/uploads';
 import { describe, expect } from 'vitest';

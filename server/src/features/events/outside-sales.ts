@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Body } from '@coulisses/contract/core/endpoint';
-import { aboveCapacity, badSignature, notSoldOutside, type reportBooking } from '@coulisses/contract/events';
+import { aboveCapacity, badSignature, notSoldOutside, type reportBooking } from '@coulisses/contract/outside-sales';
 import { minute, second } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Keys } from '../../platform/keys.ts';

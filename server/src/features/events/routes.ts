@@ -1,16 +1,7 @@
 import { fillPath } from '@coulisses/contract/core/endpoint';
 import { notFound } from '@coulisses/contract/core/problem';
-import {
-  createEvent,
-  type EventDetail,
-  getEvent,
-  getReportKey,
-  listEvents,
-  listManagedEvents,
-  renewReportKey,
-  reportBooking,
-  setPlacesRemaining,
-} from '@coulisses/contract/events';
+import { createEvent, type EventDetail, getEvent, listEvents, listManagedEvents } from '@coulisses/contract/events';
+import { getReportKey, renewReportKey, reportBooking, setPlacesRemaining } from '@coulisses/contract/outside-sales';
 import { type Call, type Route, route } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { isAdmin, representedOrganisation } from '../organisations/access.ts';

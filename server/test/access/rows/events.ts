@@ -3,14 +3,11 @@ import {
   createEvent,
   deleteEvent,
   getEvent,
-  getReportKey,
   listEvents,
   listManagedEvents,
-  renewReportKey,
   replaceEvent,
-  reportBooking,
-  setPlacesRemaining,
 } from '@coulisses/contract/events';
+import { getReportKey, renewReportKey, reportBooking, setPlacesRemaining } from '@coulisses/contract/outside-sales';
 import { eventInput, publishEvent, signedReport, soldOutside } from '../../events.ts';
 import { everyone, members } from '../callers.ts';
 
