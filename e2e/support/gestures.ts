@@ -52,9 +52,13 @@ export async function expectAccessible(page) {
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`)).toEqual([]);
 }
 
+export function dayOfNextMonth(page, day) {
+  const month = new Date(new Date().getFullYear(), new Date().getMonth() + 1);
+  return page.getByTestId(`react-native-paper-dates-day-${month.getFullYear()}-${month.getMonth()}-${day}`);
+}
+
 export async function pickDayNextMonth(page, label, day) {
   await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
-  const month = new Date(new Date().getFullYear(), new Date().getMonth() + 1);
   await tapInSheet(page, 'Next');
-  await page.getByTestId(`react-native-paper-dates-day-${month.getFullYear()}-${month.getMonth()}-${day}`).click();
+  await dayOfNextMonth(page, day).click();
 }
