@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { cancelEvent } from '@coulisses/contract/events';
+import { setPortfolio } from '@coulisses/contract/portfolios';
 import { describe, expect } from 'vitest';
 import { times } from '../../test/answers.ts';
 import { cities, uploadImage } from '../../test/cast.ts';
@@ -59,15 +60,21 @@ describe('the event page', () => {
     expect((await visit(world, `${event.url}/${(await uploadImage(admin)).id}/small.jpg`)).status).toBe(404);
   });
 
-  test('names the project’s team, without those who have not agreed or who are suspended', async ({ world }) => {
+  test('names the project’s team, but no one who has not agreed, is suspended or has no public page', async ({
+    world,
+  }) => {
     const admin = await world.admin();
     const project = await startProject(admin);
-    const [agreed, invited, suspended] = await times(3, (n) => world.member({ displayName: `Crew ${'ABC'[n]}` }));
-    for (const person of [agreed, suspended]) await creditOn(admin, project, person, 'Light');
+    const crew = await times(4, (n) => world.member({ displayName: `Crew ${'ABCD'[n]}` }));
+    const [agreed, invited, suspended, discreet] = crew;
+    for (const [at, person] of crew.entries()) {
+      await person.call(setPortfolio, { params: person, body: { name: `crew-${at}`, isPublic: person !== discreet } });
+    }
+    for (const person of [agreed, suspended, discreet]) await creditOn(admin, project, person, 'Light');
     await propose(admin, project, invited, 'Sound');
     await takeDown(world, suspended);
     const text = await textOf(visit(world, (await publishEvent(admin, { projectId: project.id })).url));
-    expect([text.includes('Team'), text.match(/\w+ · Crew \w/g)]).toEqual([true, ['Light · Crew A']]);
+    expect([text.includes('Team'), text.match(/Crew \w/g)]).toEqual([true, ['Crew A']]);
   });
 
   test('has a bar that follows the places left', async ({ world }) => {

@@ -31,8 +31,8 @@ const kinds = {
   claim: {
     submit: { en: 'Ask for confirmation', fr: 'Demander la confirmation' },
     outcome: {
-      en: 'You appear in the team, and on the public pages of its events, once someone who runs the project confirms it.',
-      fr: 'Vous apparaîtrez dans l’équipe, et sur la page publique de ses événements, dès qu’une personne qui porte le projet l’aura confirmé.',
+      en: 'You appear in the team once someone who runs the project confirms it.',
+      fr: 'Vous apparaîtrez dans l’équipe dès qu’une personne qui porte le projet l’aura confirmé.',
     },
   },
   own: {

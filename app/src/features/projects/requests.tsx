@@ -17,8 +17,8 @@ const phrases = {
     fr: '{admin} vous invite à rejoindre l’équipe {role, select, admin {et à administrer la structure} other {en tant que membre}}.',
   },
   offered: {
-    en: 'You are offered a credit on “{title}”: {role}. The team is also named on the public pages of its events.',
-    fr: 'Un crédit vous est proposé sur « {title} » : {role}. L’équipe figure aussi sur la page publique de ses événements.',
+    en: 'You are offered a credit on “{title}”: {role}.',
+    fr: 'Un crédit vous est proposé sur « {title} » : {role}.',
   },
   claimed: {
     en: '{name} claims a credit on “{title}”: {role}.',

@@ -5,14 +5,17 @@ import { visibleTo } from '../visibility/visible-to.ts';
 export interface TeamLine {
   role: string;
   name: string;
+  portfolio: string;
 }
 
-/** What a programme prints of a project's agreed credits: a role and a name, and no way to the profile. */
+/** A project's agreed credits, for the website: so only those of people who have made their own page public. */
 export function teamOf({ db }: Reading, projectId: string): Promise<TeamLine[]> {
   return db
     .selectFrom('credits')
     .innerJoin('users', 'users.id', 'credits.userId')
-    .select(['role', 'displayName as name'])
+    .innerJoin('portfolios', 'portfolios.id', 'credits.userId')
+    .select(['role', 'displayName as name', 'portfolios.name as portfolio'])
+    .where('isPublic', '=', 1)
     .where('projectId', '=', projectId)
     .where('status', 'in', agreedStatuses)
     .where(visibleTo(undefined, 'users.id'))

@@ -1,5 +1,6 @@
 import type { EventDate, EventDetail } from '@coulisses/contract/events';
 import { fieldLabels } from '@coulisses/contract/fields';
+import { portfolioPath } from '@coulisses/contract/portfolios';
 import { fullAddress } from '@coulisses/contract/rules/full-address';
 import { availabilityLabel, canBeBooked } from '@coulisses/contract/rules/places-left';
 import { ticketPrice } from '@coulisses/contract/rules/ticket-price';
@@ -69,8 +70,10 @@ export function showEventPage(visit: Visit, event: EventDetail, team: TeamLine[]
           <section>
             <h2>{say(phrases.team)}</h2>
             <ul class="muted">
-              {team.map(({ role, name }) => (
-                <li>{`${role} · ${name}`}</li>
+              {team.map(({ role, name, portfolio }) => (
+                <li>
+                  {role} · <a href={portfolioPath(portfolio)}>{name}</a>
+                </li>
               ))}
             </ul>
           </section>
