@@ -10,7 +10,7 @@ main { flex: 1; }
 .masthead { padding: 8px 0; border-bottom: 1px solid var(--hairline); font-size: 0.875rem; }
 .masthead .brand { margin-right: auto; color: var(--accent); font-size: 1.375rem; }
 .colophon { padding: 12px 0; border-top: 1px solid var(--hairline); }
-.colophon a:first-child { margin-right: auto; }
+.colophon a:first-child { flex: 1 1 20rem; }
 .test-banner { padding: 6px 20px; background: var(--ink); color: var(--background); text-align: center; }
 .heading { display: grid; gap: 6px; }
 .icon { flex: none; width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round; }

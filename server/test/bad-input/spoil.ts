@@ -34,7 +34,7 @@ function limitsOf({ minimum, maximum, maxLength }) {
 const formatExamples = { date: '2099-03-15', 'date-time': '2099-03-15T10:00:00Z' };
 
 /** A value likely to pass, for a part that the good request leaves out. */
-function example(schema) {
+export function example(schema) {
   const branch = (schema.anyOf ?? schema.oneOf)?.[0];
   if (branch) return example(branch);
   if ('const' in schema || schema.enum) return schema.const ?? schema.enum[0];

@@ -13,6 +13,7 @@ const keptFor = { years: 2 };
 export const eraseOldNotes: Job<null> = {
   name: 'erase-old-notes',
   everyMs: day,
+  sweeps: true,
   async run({ database }) {
     const { db, now } = database.read();
     const cutoff = Temporal.Instant.fromEpochMilliseconds(now)
