@@ -51,7 +51,8 @@ export const transferRights = endpoint({
   method: 'POST',
   path: '/organisations/:id/transfer',
   summary: 'Hand your admin rights to someone in the team, and stay as a member',
-  audience: 'member',
+  // A suspended last admin needs it in order to leave.
+  audience: 'account',
   body: z.object({ userId: id }),
 });
 

@@ -13,6 +13,7 @@ import type { Services } from '../../platform/services.ts';
 import { moveOrders } from '../orders/move-orders.ts';
 import { emailOf } from '../orders/queries.ts';
 import { type CodeRequest, randomCode, redeemCode, storeCode } from '../sessions/codes.ts';
+import { lockAccount } from './access.ts';
 
 // Apart from the caps on sign-in codes, which could otherwise be used up by mails that sign no one in.
 const sendsPerAccount: Limit = { name: 'email-changes-per-account', max: 10, windowMs: hour };
@@ -40,12 +41,7 @@ export async function changeEmail(
   proof: { accountId: string; requestId: string; code: string },
 ): Promise<Refusal | undefined> {
   const { db } = tx;
-  const account = await db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('id', '=', proof.accountId)
-    .forUpdate()
-    .executeTakeFirstOrThrow();
+  const account = await lockAccount(tx, proof.accountId);
   const email = await redeemCode(tx, keys, proof);
   if (email instanceof Refusal) {
     return email.problem === tooManyTries ? new Refusal(tooManyEmailTries, email.details) : email;

@@ -3,10 +3,10 @@ import { enqueue } from '../../platform/jobs/job.ts';
 import { scrubDatabase } from '../../platform/jobs/scrub.ts';
 import { eraseProjectsOf } from '../erasure/erase.ts';
 import { personalData } from '../erasure/registry.ts';
+import { lockAccount } from './access.ts';
 
 export async function eraseAccount(tx: Transaction, userId: string): Promise<void> {
-  // Waits for the person's writes under way, and makes later ones find no account.
-  await tx.db.selectFrom('accounts').select('id').where('id', '=', userId).forUpdate().execute();
+  await lockAccount(tx, userId);
   await tx.db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
   await eraseProjectsOf(tx, userId);
   for (const data of Object.values(personalData)) await data.erase(tx, userId);

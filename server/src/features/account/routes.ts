@@ -39,8 +39,9 @@ export const routes: Route[] = [
     requestId: await write((tx) => sendChangeCode(tx, services, { ...body, accountId: viewer.id })),
   })),
 
-  route(confirmEmailChange, async ({ body, viewer, services, write }) => {
-    const refusal = await write((tx) => changeEmail(tx, services, { ...body, accountId: viewer.id }));
+  route(confirmEmailChange, async ({ body, viewer, read, services }) => {
+    const proof = { ...body, accountId: viewer.id };
+    const refusal = await services.database.write((tx) => changeEmail(tx, services, proof), read.language);
     if (refusal) throw refusal;
   }),
 
@@ -66,7 +67,9 @@ export const routes: Route[] = [
 
   route(listSoleCharges, async ({ viewer, read }) => ({ items: await soleChargesOf(read, viewer), nextCursor: null })),
 
-  route(deleteAccount, ({ viewer, write }) => write((tx) => eraseAccount(tx, viewer.id))),
+  route(deleteAccount, ({ viewer, read, services }) =>
+    services.database.write((tx) => eraseAccount(tx, viewer.id), read.language),
+  ),
 ];
 
 async function ownProfile({ db, language }: Reading, userId: string): Promise<Me['profile']> {

@@ -2,12 +2,15 @@ import { deleteAccount, listSoleCharges } from '@coulisses/contract/account';
 import { cancelEvent } from '@coulisses/contract/events';
 import { transferRights } from '@coulisses/contract/memberships';
 import { futureSales } from '@coulisses/contract/orders';
-import { deleteOrganisation } from '@coulisses/contract/organisations';
+import { createOrganisation, deleteOrganisation } from '@coulisses/contract/organisations';
 import { expect } from 'vitest';
 import { refusal, times } from '../../../test/answers.ts';
 import { publishEvent } from '../../../test/events.ts';
+import { takeDown } from '../../../test/feed.ts';
 import { join } from '../../../test/memberships.ts';
 import { buy } from '../../../test/orders.ts';
+import { archiveOf } from '../../../test/own-data.ts';
+import { organisationInput } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 
 const chargesOf = async (person) => (await person.call(listSoleCharges)).items;
@@ -26,6 +29,23 @@ test('a last admin is shown the organisations that they alone run, and who can t
 
   await admin.call(transferRights, { params: { id: admin.orgId }, body: { userId: member.id } });
   expect(await chargesOf(admin)).toEqual([]);
+  expect(await leave(admin)).toBe(204);
+});
+
+test('a suspended last admin can still hand over or delete, export and leave, and is no one’s successor', async ({
+  world,
+}) => {
+  const [admin, other] = await times(2, () => world.admin());
+  const second = await admin.call(createOrganisation, { body: organisationInput });
+  await join(world, admin.orgId, other, 'member');
+  await join(world, other.orgId, admin, 'member');
+  await takeDown(world, admin);
+  expect(await chargesOf(other)).toMatchObject([{ successors: [] }]);
+
+  await admin.call(transferRights, { params: { id: admin.orgId }, body: { userId: other.id } });
+  await admin.call(deleteOrganisation, { params: second });
+
+  expect(Object.keys(await archiveOf(admin))).toContain('resume.json');
   expect(await leave(admin)).toBe(204);
 });
 

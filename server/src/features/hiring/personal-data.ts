@@ -1,6 +1,7 @@
 import type { OptionSide } from '@coulisses/contract/rules/option-status';
 import { day, toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 import { type Options, optionsBy, optionsOn } from './access.ts';
@@ -46,11 +47,10 @@ export const hiringData: PersonalData = {
 
   async export(read, userId) {
     const person = { id: userId };
-    const shaped = async (options: Options): Promise<unknown> =>
-      shapeOptions(read, person, await options.orderBy('id').execute());
+    const shaped = (options: Options): unknown => inBatches(options, 'id', (rows) => shapeOptions(read, person, rows));
     return {
-      received: await shaped(optionsOn(read, person)),
-      asked: await shaped(optionsBy(read, person, [userId])),
+      received: shaped(optionsOn(read, person)),
+      asked: shaped(optionsBy(read, person, [userId])),
       // Not the address itself: an archive can be passed around.
       hasCalendarSubscription: (await subscriptionUrl(read, '', userId)) !== null,
     };

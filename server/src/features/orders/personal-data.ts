@@ -1,6 +1,7 @@
 import { toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
+import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { lockEventsOf } from '../events/access.ts';
 import { lockOrder } from './access.ts';
@@ -22,19 +23,14 @@ export const ordersData: PersonalData = {
 
   async export(read, userId) {
     const email = await emailOf(read, userId);
-    const orders = await read.db
+    const orders = read.db
       .selectFrom('orders')
       .innerJoin('events', 'events.id', 'orders.eventId')
       .innerJoin('runs', 'runs.id', 'events.runId')
       .selectAll('orders')
       .select(['title', 'startsAt'])
       .where('email', '=', email)
-      .where('disowned', '=', 0)
-      .orderBy('orders.id')
-      .execute();
-    const events = new Map(
-      orders.map(({ eventId, title, startsAt }) => [eventId, { title, startsAt: toInstant(startsAt) }]),
-    );
+      .where('disowned', '=', 0);
     const archived = await read.db
       .selectFrom('archivedOrders')
       .select(['seller', 'title', 'startsAt', 'name', 'lines', 'currency', 'paidByCard', 'refunded'])
@@ -42,7 +38,12 @@ export const ordersData: PersonalData = {
       .where('disowned', '=', 0)
       .execute();
     return {
-      orders: (await shapeOrders(read, orders)).map((order) => ({ ...order, event: events.get(order.eventId) })),
+      orders: inBatches(read.db.selectFrom(orders.as('own')).selectAll(), 'id', async (rows) => {
+        const events = new Map(
+          rows.map(({ eventId, title, startsAt }) => [eventId, { title, startsAt: toInstant(startsAt) }]),
+        );
+        return (await shapeOrders(read, rows)).map((order) => ({ ...order, event: events.get(order.eventId) }));
+      }),
       fromDeletedOrganisations: archived.map((order) => ({
         ...order,
         startsAt: toInstant(order.startsAt),

@@ -10,7 +10,7 @@ import {
 } from '@coulisses/contract/memberships';
 import { createOrganisation } from '@coulisses/contract/organisations';
 import { invite, organisationInput, recruit } from '../../teams.ts';
-import { members } from '../callers.ts';
+import { members, signedIn } from '../callers.ts';
 
 const founder = async (admin) => ({
   ...admin,
@@ -42,7 +42,7 @@ export const rows = [
   },
   {
     endpoint: transferRights,
-    gives: members(403, { admin: 204 }),
+    gives: signedIn(403, { admin: 204 }),
     request: team((id, { owner }) => ({ params: { id }, body: { userId: owner.id } })),
   },
   {

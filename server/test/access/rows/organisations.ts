@@ -7,7 +7,7 @@ import {
 } from '@coulisses/contract/organisations';
 import { uploadImage } from '../../cast.ts';
 import { organisationInput, startProject } from '../../teams.ts';
-import { members } from '../callers.ts';
+import { members, signedIn } from '../callers.ts';
 
 const newOrganisation = (body) => async (scene) => ({
   params: { id: (await scene.admin.call(createOrganisation, { body: organisationInput })).id },
@@ -35,5 +35,5 @@ export const rows = [
   },
   { endpoint: getOrganisation, gives: members(200), request: ({ admin }) => ({ params: { id: admin.orgId } }) },
   { endpoint: replaceOrganisation, gives: members(403, { admin: 200 }), request: newOrganisation(organisationInput) },
-  { endpoint: deleteOrganisation, gives: members(403, { admin: 204 }), request: newOrganisation() },
+  { endpoint: deleteOrganisation, gives: signedIn(403, { admin: 204 }), request: newOrganisation() },
 ];
