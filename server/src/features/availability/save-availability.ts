@@ -11,10 +11,14 @@ export async function saveAvailability(
   { findable, busy }: Body<typeof setMyAvailability>,
 ): Promise<void> {
   const { db } = tx;
-  await db.deleteFrom('findablePeople').where('userId', '=', userId).execute();
-  await db.deleteFrom('busyPeriods').where('userId', '=', userId).execute();
+  await clearAvailability(tx, userId);
   if (findable) await db.insertInto('findablePeople').values({ userId }).execute();
   const rows = mergePeriods(busy).map((period) => ({ ...period, userId }));
   if (rows.length > 0) await db.insertInto('busyPeriods').values(rows).execute();
   await indexProfile(tx, userId);
+}
+
+export async function clearAvailability({ db }: Transaction, userId: string): Promise<void> {
+  await db.deleteFrom('findablePeople').where('userId', '=', userId).execute();
+  await db.deleteFrom('busyPeriods').where('userId', '=', userId).execute();
 }
