@@ -26,7 +26,7 @@ test('an admin saves an opportunity and a search, and keeps a private list with 
   await expect(link(page, title)).toBeVisible();
 
   await goToTab(page, 'Search');
-  await page.getByRole('searchbox').fill('perchiste');
+  await page.getByRole('searchbox', { name: 'Name, trade' }).fill('perchiste');
   await tap(page, 'Save this search');
   await link(page, 'You will be told of new matches').click();
   await link(page, 'perchiste').click();

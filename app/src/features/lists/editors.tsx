@@ -22,7 +22,7 @@ import { listPhrases } from './phrases';
 
 const phrases = {
   name: { en: 'Name of the list', fr: 'Nom de la liste' },
-  example: { en: 'Crew for the spring tour', fr: 'Équipe de la tournée de printemps' },
+  example: { en: 'Touring crew', fr: 'Équipe de tournée' },
   organisation: { en: 'Organisation', fr: 'Structure' },
   note: { en: 'Note', fr: 'Note' },
 };

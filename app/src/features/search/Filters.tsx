@@ -40,7 +40,7 @@ interface Props {
   understood: Understood | undefined;
 }
 
-/** The filters that are set come first, so that none hides off the edge of a phone. */
+/** The filters that are set come first, where a phone shows them. */
 export function Filters({ search, understood }: Props): ReactNode {
   const t = useTranslate();
   const { kind, query, change } = search;

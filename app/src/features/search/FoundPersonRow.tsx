@@ -24,14 +24,14 @@ const phrases = {
 
 export function FoundPersonRow({ person, filters }: { person: FoundPerson; filters: Filters }): ReactNode {
   const t = useTranslate();
-  const { id, displayName, tradeId, confirmedCredits, workedWithViewer, sharedCollaborators, availability } = person;
+  const { id, displayName, confirmedCredits, workedWithViewer, sharedCollaborators, availability } = person;
   const { freeFrom, freeTo } = filters;
   const link = workedWithViewer
     ? t(phrases.together)
     : sharedCollaborators > 0 && t(phrases.shared, { count: sharedCollaborators });
   const below = (
     <>
-      <Reasons of={person} shownTradeId={tradeId} />
+      <Reasons of={person} person={person} />
       {confirmedCredits > 0 && (
         <Status
           tone="confirmed"

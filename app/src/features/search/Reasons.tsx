@@ -1,5 +1,6 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import type { Explained, Reason } from '@coulisses/contract/search-query';
+import type { PersonSummary } from '@coulisses/contract/summaries';
 import { mdiMagnify } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ const reasonPhrases: Record<Reason['kind'], Phrase> = {
   team: { en: 'Employs or is hiring this trade', fr: 'Emploie ou recrute ce métier' },
   skill: { en: 'Skill: {text}', fr: 'Compétence : {text}' },
   credit: { en: 'Credit: {text}', fr: 'Crédit : {text}' },
-  work: { en: 'Work: {text}', fr: 'Œuvre : {text}' },
+  work: { en: 'Work: {text}', fr: 'Réalisation : {text}' },
   career: { en: 'Career: {text}', fr: 'Parcours : {text}' },
   bio: { en: 'Bio: “{text}”', fr: 'Bio : « {text} »' },
   text: { en: '“{text}”', fr: '« {text} »' },
@@ -31,20 +32,22 @@ const phrases = {
 
 interface Props {
   of: Explained;
-  /** The trade that the row already shows, which need not be named again. */
-  shownTradeId?: string | null;
+  /** Their row already shows their main trade, which need not be named again. */
+  person?: PersonSummary;
   /** Whether the thing has a title, where people have a name. */
   titled?: boolean;
 }
 
 /** Why a result matches. */
-export function Reasons({ of: { reasons, distanceKm }, shownTradeId, titled }: Props): ReactNode {
+export function Reasons({ of: { reasons, distanceKm }, person, titled }: Props): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   function worded({ kind, text }: Reason): string {
     if (kind === 'name' && titled) return t(words.title);
     if (kind !== 'trade') return t(reasonPhrases[kind], { text });
-    return text === shownTradeId ? t(words.trade) : t(reasonPhrases.trade, { text: format.trade(text) });
+    return text === person?.tradeId
+      ? t(words.trade)
+      : t(reasonPhrases.trade, { text: format.trade(text, person?.tradeForm) });
   }
   const why = dotted(...reasons.map(worded), Boolean(distanceKm) && t(phrases.away, { km: distanceKm ?? 0 }));
   if (why === '') return null;

@@ -16,10 +16,12 @@ export function labelOf(criteria: Criteria, language: Language): string {
   const { q, tradeId, cityId, radiusKm, field, contractType } = criteria;
   const period = periodOf(criteria);
   const days = new Intl.DateTimeFormat(locales[language], { day: 'numeric', month: 'long', timeZone: 'UTC' });
+  // Without a city, a radius is around a place in the text.
+  const radius = radiusKm && (cityId || q) ? ` + ${radiusKm} km` : '';
   const parts = [
-    q,
+    cityId ? q : `${q}${radius}`,
     tradeId && tradeLabel(tradeId, language),
-    [cityId && citySummary(cityId, language).name, radiusKm && `+ ${radiusKm} km`].filter(Boolean).join(' '),
+    cityId && citySummary(cityId, language).name + radius,
     field && translate(fieldLabels[field], language),
     contractType && translate(contractLabels[contractType], language),
     period && translate(free, language, { dates: days.formatRange(new Date(period.from), new Date(period.to)) }),
