@@ -75,7 +75,7 @@ test('Search, the editors, Notifications and Settings open, and the app turns Fr
   await tap('Back');
 
   await tap('Search');
-  await type('Name, trade or skill', 'rowan');
+  await type('Name, trade, skill or city', 'rowan');
   await sees('Rowan Hale');
   await tap('Feed');
   await tap(/^Notifications/);
