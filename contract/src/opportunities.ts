@@ -215,6 +215,7 @@ export const createOpportunity = endpoint({
   summary: 'Create an opportunity for an organisation that you run',
   audience: 'member',
   creates: true,
+  perDay: 300,
   body: opportunityInput.safeExtend({ orgId: id }),
   reply: opportunity,
 });

@@ -14,6 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { openLegalPage } from '@/features/legal/open-legal-page';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
+import { SafetySettings } from '@/features/safety/SafetySettings';
 import { signInPhrases } from '@/features/sessions/phrases';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactNode {
       <Body>
         <NotificationSettings />
         <LanguageSection />
+        <SafetySettings />
         <Section title={t(phrases.account)}>
           <Column>
             <ActionRow icon={mdiEmailOutline} label={t(phrases.email)} detail={email} href="/settings/email" />

@@ -3,6 +3,7 @@ import type { Image } from '@coulisses/contract/uploads';
 import { mdiChevronLeft } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
@@ -28,7 +29,13 @@ export function EventScreen(): ReactNode {
   // The places left are read again at each opening.
   const query = useRead(getEvent, { params: useRouteId(), staleTime: 0 });
   const event = hasContent(query) ? query.data : undefined;
-  const menu = event?.viewerIsAdmin && <EventMenu event={event} />;
+  const menu =
+    event &&
+    (event.viewerIsAdmin ? (
+      <EventMenu event={event} />
+    ) : (
+      <SafetyMenu title={event.title} report={{ kind: 'event', id: event.id }} />
+    ));
   return (
     <Screen title={event?.title ?? t(eventPhrases.event)} header={event?.image ? 'none' : 'bare'} actions={menu}>
       <Loaded query={query}>
@@ -40,7 +47,7 @@ export function EventScreen(): ReactNode {
                   <View style={styles.disc}>
                     <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />
                   </View>
-                  {menu && <View style={styles.disc}>{menu}</View>}
+                  <View style={styles.disc}>{menu}</View>
                 </Row>
               )}
               <ScrollView tabIndex={0}>

@@ -54,7 +54,11 @@ export function Bubble({ line, conversationId, otherName }: Props): ReactNode {
         style={{ alignItems: own ? 'flex-end' : 'flex-start', marginBottom: endsGroup ? 12 : 4 }}
       >
         <View style={[styles.bubble, own ? styles[state] : styles.theirs]}>
-          <LinkedText text={text} tone={inked ? 'background' : undefined} />
+          {text ? (
+            <LinkedText text={text} tone={inked ? 'background' : undefined} />
+          ) : (
+            <Text tone={inked ? 'background' : 'muted'}>{t(messagePhrases.removed)}</Text>
+          )}
         </View>
         {endsGroup && (
           <Row gap={4}>

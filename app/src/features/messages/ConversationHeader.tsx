@@ -1,6 +1,7 @@
 import type { Conversation } from '@coulisses/contract/messages';
 import { mdiBriefcaseOutline, mdiChevronLeft, mdiChevronRight, mdiDomain } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Avatar } from '@/ui/Avatar';
@@ -28,6 +29,13 @@ export function ConversationHeader({ conversation, alone }: Props): ReactNode {
       <Row gap={0} style={[styles.header, alone && styles.withBack]}>
         {alone && <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />}
         {conversation && <Correspondent conversation={conversation} level={alone ? 1 : 2} />}
+        {conversation && (
+          <SafetyMenu
+            title={conversation.other?.displayName ?? t(words.deletedUser)}
+            report={{ kind: 'message', id: conversation.id }}
+            person={conversation.open && conversation.other}
+          />
+        )}
       </Row>
       <Hairline />
       {conversation && <Subject conversation={conversation} />}
@@ -86,7 +94,7 @@ function Subject({ conversation: { opportunity, organisation } }: { conversation
 }
 
 const useStyles = themedStyles((colors) => ({
-  header: { minHeight: 64, paddingHorizontal: margin },
+  header: { minHeight: 64, paddingLeft: margin, paddingRight: 10 },
   withBack: { paddingLeft: 8 },
   correspondent: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: touchTarget },
   subject: {

@@ -39,7 +39,8 @@ export function ConversationRow({
   const name = other?.displayName ?? t(words.deletedUser);
   const subject = opportunity?.title ?? organisation?.name;
   const age = lastMessage && format.ago(lastMessage.sentAt);
-  const text = (waiting ?? lastMessage)?.text.slice(0, 200).replace(/\s+/g, ' ') ?? '';
+  const last = waiting ?? lastMessage;
+  const text = last ? last.text.slice(0, 200).replace(/\s+/g, ' ') || t(messagePhrases.removed) : '';
   const own = lastMessage?.senderId === me.id ? t(messagePhrases.you, { text }) : text;
   const preview = waiting ? dotted(t(messagePhrases[waiting.state]), text) : own;
   const tone = failed ? 'accent' : unread > 0 ? 'ink' : 'muted';

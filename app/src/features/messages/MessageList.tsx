@@ -14,7 +14,7 @@ import { Bubble } from './Bubble';
 import { useChat } from './ChatProvider';
 import { useUnsent } from './hooks';
 import { type Line, linesOf } from './lines';
-import { hasOlder, type Thread } from './thread';
+import { hasOlder, type Thread, withoutRemoved } from './thread';
 
 const phrases = {
   first: { en: 'Write your first message to {name}.', fr: 'Écrivez votre premier message à {name}.' },
@@ -31,10 +31,13 @@ export function MessageList({ conversation, stored }: { conversation: Conversati
   const online = useIsOnline();
   const { muted } = useColors();
   const { id: accountId } = useMe();
-  const { id, other, open } = conversation;
+  const { id, other, open, removedSeqs } = conversation;
   const name = other?.displayName ?? t(words.deletedUser);
   const unsent = useUnsent(id);
-  const lines = useMemo(() => linesOf(stored, unsent, accountId).reverse(), [stored, unsent, accountId]);
+  const lines = useMemo(
+    () => linesOf(withoutRemoved(stored, removedSeqs), unsent, accountId).reverse(),
+    [stored, removedSeqs, unsent, accountId],
+  );
   const older = useMutation({ mutationFn: () => chat.loadOlder(id) });
 
   const list = useRef<FlatList<Line>>(null);

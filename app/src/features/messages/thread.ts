@@ -21,3 +21,8 @@ export function hasGap(thread: Thread): boolean {
 export function hasOlder(thread: Thread): boolean {
   return (thread[0]?.seq ?? 1) > 1;
 }
+
+/** The device may have kept a message from before a moderator removed it. */
+export function withoutRemoved(thread: Thread, removedSeqs: number[]): Thread {
+  return thread.map((message) => (removedSeqs.includes(message.seq) ? { ...message, text: '' } : message));
+}

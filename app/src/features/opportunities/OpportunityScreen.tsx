@@ -15,6 +15,7 @@ import type { ReactNode } from 'react';
 import { AnswerRate } from '@/features/applications/AnswerRate';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { SaveOpportunityButton } from '@/features/saved/SaveOpportunityButton';
 import { useRead } from '@/platform/api/hooks';
 import { hostOf, useFormat } from '@/platform/format';
@@ -52,7 +53,15 @@ export function OpportunityScreen(): ReactNode {
       title={data?.title ?? t(words.opportunities)}
       header="bare"
       actions={
-        data && (data.viewerIsAdmin ? <AdminMenu opportunity={data} /> : <SaveOpportunityButton opportunity={data} />)
+        data &&
+        (data.viewerIsAdmin ? (
+          <AdminMenu opportunity={data} />
+        ) : (
+          <>
+            <SaveOpportunityButton opportunity={data} />
+            <SafetyMenu title={data.title} report={{ kind: 'opportunity', id: data.id }} />
+          </>
+        ))
       }
     >
       <Loaded query={query}>

@@ -4,9 +4,9 @@ import { mdiAccountGroupOutline, mdiEarth, mdiExitToApp, mdiPencilOutline, mdiTr
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { publicPage } from '@/features/portfolios/wording';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
-import { Menu } from '@/ui/Menu';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { deletionQuestion, organisationPhrases } from './wording';
@@ -33,7 +33,8 @@ export function OrganisationMenu({
   const admin = viewerRole === 'admin';
   const leaving = { title: t(phrases.leaveQuestion, { name }), text: t(phrases.leaveText), action: t(phrases.leave) };
   return (
-    <Menu
+    <SafetyMenu
+      report={!admin && { kind: 'organisation', id }}
       title={name}
       items={[
         admin && { icon: mdiPencilOutline, label: t(organisationPhrases.edit), href: `/organisations/${id}/edit` },

@@ -1,8 +1,8 @@
 import { deletePost, type Post } from '@coulisses/contract/posts';
 import { mdiHandClap, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useTranslate } from '@/platform/language';
-import { Menu } from '@/ui/Menu';
 import { goBack } from '@/ui/Screen';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
@@ -14,12 +14,15 @@ const phrases = {
 };
 
 /** `alone` is on the post's own screen. */
-export function PostMenu({ post: { id, viewerIsAuthor }, alone }: { post: Post; alone?: boolean }): ReactNode {
+export function PostMenu({ post: { id, author, viewerIsAuthor }, alone }: { post: Post; alone?: boolean }): ReactNode {
   const t = useTranslate();
   const remove = useAction(deletePost, alone ? goBack : undefined);
   const question = { title: t(phrases.delete), text: t(words.irreversible), action: t(words.delete) };
   return (
-    <Menu
+    <SafetyMenu
+      report={!viewerIsAuthor && { kind: 'post', id }}
+      person={!viewerIsAuthor && author.kind === 'person' && author}
+      onBlocked={alone ? goBack : undefined}
       title={t(postWords.post)}
       items={[
         !alone && { icon: mdiHandClap, label: t(phrases.open), href: `/posts/${id}` },

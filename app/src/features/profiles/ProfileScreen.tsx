@@ -13,6 +13,7 @@ import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { ProfileCredits, WorkedWith } from '@/features/projects/ProfileCredits';
 import { RequestsButton } from '@/features/projects/RequestsScreen';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -21,7 +22,7 @@ import { useRouteId } from '@/platform/use-route-id';
 import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Masthead } from '@/ui/Masthead';
-import { Body, Loaded, Screen } from '@/ui/Screen';
+import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { sectionTitles } from './phrases';
@@ -55,10 +56,21 @@ export function ProfileScreen(): ReactNode {
     <Screen
       title={profile.data?.displayName ?? t(words.profile)}
       header="bare"
-      actions={profile.data && <AddToListButton userId={profile.data.id} />}
+      actions={profile.data && <ProfileActions profile={profile.data} />}
     >
       <Loaded query={profile}>{(loaded) => <ProfilePage profile={loaded} />}</Loaded>
     </Screen>
+  );
+}
+
+function ProfileActions({ profile }: { profile: Profile }): ReactNode {
+  const { id, displayName } = profile;
+  const own = useMe().id === id;
+  return (
+    <>
+      <AddToListButton userId={id} />
+      {!own && <SafetyMenu title={displayName} report={{ kind: 'profile', id }} person={profile} onBlocked={goBack} />}
+    </>
   );
 }
 

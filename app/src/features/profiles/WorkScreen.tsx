@@ -3,6 +3,7 @@ import { mdiOpenInNew, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, hostOf } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -12,7 +13,6 @@ import { Button } from '@/ui/Button';
 import { Gallery } from '@/ui/Gallery';
 import { PersonRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
-import { Menu } from '@/ui/Menu';
 import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Headline } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -41,9 +41,13 @@ export function WorkScreen(): ReactNode {
       onPress: () => remove.run({ params }, question),
     },
   ];
-  const own = work.data?.userId === useMe().id;
+  const authorId = work.data?.userId;
+  const own = authorId === useMe().id;
+  const menu = authorId && (
+    <SafetyMenu title={title} items={own ? items : []} report={!own && { kind: 'profile', id: authorId }} />
+  );
   return (
-    <Screen title={title} header="bare" actions={own && <Menu title={title} items={items} />}>
+    <Screen title={title} header="bare" actions={menu}>
       <Loaded query={work}>{(loaded) => <WorkPage work={loaded} />}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
 import { ProjectOpportunities } from '@/features/opportunities/OpenOpportunities';
 import { PostsSection } from '@/features/posts/SourcePosts';
+import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -14,7 +15,6 @@ import { useRouteId } from '@/platform/use-route-id';
 import { Gallery } from '@/ui/Gallery';
 import { OrganisationRow, PersonRow } from '@/ui/ListRow';
 import { Column, Row } from '@/ui/layout';
-import { Menu } from '@/ui/Menu';
 import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Fact, Headline } from '@/ui/Section';
 import { Text } from '@/ui/Text';
@@ -45,12 +45,15 @@ export function ProjectScreen(): ReactNode {
   );
 }
 
-function ProjectMenu({ project: { id, title, viewerRuns } }: { project: Project }): ReactNode {
+function ProjectMenu({ project: { id, title, owner, viewerRuns } }: { project: Project }): ReactNode {
   const t = useTranslate();
   const remove = useAction(deleteProject, goBack);
   const question = { title: t(phrases.delete), text: t(phrases.creditsStay), action: t(words.delete) };
   return (
-    <Menu
+    <SafetyMenu
+      report={!viewerRuns && { kind: 'project', id }}
+      person={!viewerRuns && owner.type === 'user' && owner.person}
+      onBlocked={goBack}
       title={title}
       items={[
         viewerRuns && { icon: mdiPencilOutline, label: t(words.edit), href: `/projects/${id}/edit` },

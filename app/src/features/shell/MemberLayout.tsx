@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDoorReports } from '@/features/door/use-door-reports';
 import { ChatProvider } from '@/features/messages/ChatProvider';
+import { useSuspension } from '@/features/moderation/use-suspension';
 import { Alerts } from '@/features/notifications/Alerts';
 import { SocketProvider } from '@/platform/socket/SocketProvider';
 import { useIsWide } from '@/ui/theme';
@@ -25,10 +26,11 @@ export function MemberLayout(): ReactNode {
 function Frame(): ReactNode {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
-  const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide;
+  const suspended = useSuspension();
+  const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide && !suspended;
   return (
     <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
-      {wide && <NavBar rail />}
+      {wide && !suspended && <NavBar rail />}
       <View style={{ flex: 1 }}>
         <SafeAreaInsetsContext value={barBelow ? { ...insets, bottom: 0 } : insets}>
           <Stack screenOptions={{ headerShown: false }} />

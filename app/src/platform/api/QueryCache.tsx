@@ -1,3 +1,5 @@
+import { getMe } from '@coulisses/contract/account';
+import { suspended } from '@coulisses/contract/core/problem';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache as Queries, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
@@ -5,7 +7,7 @@ import { AxiosError } from 'axios';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { accountStorage } from '../session/account-storage';
 import type { Session } from '../session/session';
-import { isWithheld, Refused } from './api-error';
+import { isRefusal, isWithheld, Refused } from './api-error';
 import { forgetWithheld, keptMs, serialiseCache } from './saved-cache';
 
 /** Raise it when a reply changes shape, so that no screen meets the old one. */
@@ -18,9 +20,12 @@ function timedOut(error: Error): boolean {
 
 function cacheFor(session: Session | undefined): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> {
   const queryCache: Queries = new Queries({
-    onError: (error, query) => isWithheld(error) && forgetWithheld(queryCache, query),
+    onError(error, query) {
+      if (isWithheld(error)) forgetWithheld(queryCache, query);
+      if (isRefusal(error, suspended)) void client.invalidateQueries({ queryKey: [getMe.path] });
+    },
   });
-  const client = new QueryClient({
+  const client: QueryClient = new QueryClient({
     queryCache,
     defaultOptions: {
       queries: {

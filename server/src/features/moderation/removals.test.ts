@@ -5,6 +5,7 @@ import { getCase } from '@coulisses/contract/moderation';
 import { getOpportunity } from '@coulisses/contract/opportunities';
 import { listGuests, listMyOrders, refundOrder } from '@coulisses/contract/orders';
 import { getOrganisation } from '@coulisses/contract/organisations';
+import { setPortfolio } from '@coulisses/contract/portfolios';
 import { getPost } from '@coulisses/contract/posts';
 import { addWork, getProfile, updateProfile } from '@coulisses/contract/profiles';
 import { getProject } from '@coulisses/contract/projects';
@@ -29,6 +30,12 @@ async function publishEverything(world, admin, reader) {
   const [photo, workImage, postImage, cover, poster, teamImage, unattached] = await times(7, () => uploadImage(admin));
   await admin.call(updateProfile, { body: { photoId: photo.id } });
   await admin.call(addWork, { body: { ...workInput, imageIds: [workImage.id] } });
+  for (const [id, name] of [
+    [admin.id, 'claire'],
+    [orgId, 'passage'],
+  ]) {
+    await admin.call(setPortfolio, { params: { id }, body: { name, isPublic: true } });
+  }
   const things = {
     profile: admin,
     organisation: { id: orgId },
@@ -50,6 +57,8 @@ async function publishEverything(world, admin, reader) {
   const images = Object.entries({ photo, workImage, postImage, cover, poster, teamImage, unattached });
   const paths = {
     ...Object.fromEntries(images.map(([name, { id }]) => [name, imagePath(id, 'small')])),
+    page: '/@claire',
+    teamPage: '/@passage',
     jobPage: `/jobs/${things.opportunity.id}`,
     eventPage: `/e/${things.event.id}`,
   };
@@ -67,8 +76,18 @@ async function publishEverything(world, admin, reader) {
   return { things, gone };
 }
 
-const ofThePerson = ['profile', 'post', 'project', 'photo', 'workImage', 'postImage', 'cover', 'unattached'];
-const ofTheTeam = ['organisation', 'teamPost', 'teamImage', 'opportunity', 'jobPage', 'event', 'eventPage', 'poster'];
+const ofThePerson = ['profile', 'page', 'post', 'project', 'photo', 'workImage', 'postImage', 'cover', 'unattached'];
+const ofTheTeam = [
+  'organisation',
+  'teamPage',
+  'teamPost',
+  'teamImage',
+  'opportunity',
+  'jobPage',
+  'event',
+  'eventPage',
+  'poster',
+];
 
 test('each decision hides exactly what it should, in the app, on the website and among images, until it is reversed', async ({
   world,

@@ -1,0 +1,1 @@
+export { SanctionsScreen as default } from '@/features/moderation/SanctionsScreen';
