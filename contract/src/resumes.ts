@@ -57,8 +57,12 @@ export const resumeTooLong = problem(413, 'resume_too_long', {
   fr: 'Ce fichier compte plus de {limit, number} lignes, bien plus qu’un profil n’en contient.',
 });
 export const notResume = problem(415, 'not_resume', {
-  en: 'No career was found in this file. Choose LinkedIn’s zip, one of its files such as Positions.csv, or a JSON Resume.',
-  fr: 'Aucun parcours dans ce fichier. Choisissez le zip de LinkedIn, l’un de ses fichiers comme Positions.csv, ou un JSON Resume.',
+  en: 'No career was found in this file. Choose LinkedIn’s zip, one of its files such as Positions.csv with its own columns, or a JSON Resume.',
+  fr: 'Aucun parcours dans ce fichier. Choisissez le zip de LinkedIn, l’un de ses fichiers comme Positions.csv avec ses colonnes d’origine, ou un JSON Resume.',
+});
+export const missingColumn = problem(415, 'missing_column', {
+  en: 'This table lacks LinkedIn’s “{column}” column.',
+  fr: 'Il manque à ce tableau la colonne « {column} » de LinkedIn.',
 });
 export const brokenJson = problem(415, 'broken_json', {
   en: 'This is not valid JSON: {reason}',

@@ -30,12 +30,12 @@ const styles = {
 } satisfies Record<string, Style>;
 
 const a4 = { width: 595.28, height: 841.89 };
-const margin = 54;
+const margin = 48;
 const width = a4.width - 2 * margin;
-const foot = a4.height - 62;
-const yearsWidth = 78;
+const foot = a4.height - 52;
+const yearsWidth = 100;
 const column = { x: margin + yearsWidth, width: width - yearsWidth };
-const [portraitSide, markWidth, stripHeight] = [84, 56, 104];
+const [portraitSide, markWidth, stripHeight] = [84, 56, 116];
 
 /** A document, and how far down its last page the text has come. */
 interface Flow {
@@ -65,6 +65,9 @@ function makeRoom(flow: Flow, height: number): void {
 
 const heightOf = ({ pdf }: Flow, text: string, style: Style, room: number): number =>
   layOut(pdf, text, style, { x: 0, y: 0, width: room }).bottom;
+
+const widthOf = ({ pdf }: Flow, text: string, style: Style): number =>
+  layOut(pdf, text, style, { x: 0, y: 0, width: Number.POSITIVE_INFINITY }).right;
 
 /** A page breaks between paragraphs, never inside one. */
 function write(flow: Flow, text: string, style: Style, box: { x: number; width: number }): void {
@@ -97,14 +100,24 @@ function drawHeading(flow: Flow, { dossier, addresses, pictures }: CvSheet): voi
   write(flow, dossier.name, styles.name, box);
   write(flow, `${dossier.calling} · ${dossier.city}`, styles.calling, box);
   flow.y += 6;
-  for (const { text, url } of addresses) {
-    const top = flow.y;
-    write(flow, text.length > 70 ? `${text.slice(0, 69)}…` : text, styles.address, box);
-    // A link in a PDF is ASCII.
-    pdf.link(box.x, top, Math.min(box.width, pdf.widthOfString(text)), flow.y - top, URL.parse(url)?.href ?? url);
-  }
+  drawAddresses(flow, addresses, box.width);
   flow.y = Math.max(flow.y, portrait ? margin + portraitSide : 0) + 12;
   write(flow, dossier.about, styles.about, { x: margin, width });
+}
+
+/** Side by side, as many to a line as fit. */
+function drawAddresses(flow: Flow, addresses: CvSheet['addresses'], room: number): void {
+  const leading = 13;
+  let x = margin + room;
+  for (const { text, url } of addresses) {
+    const shown = text.length > 60 ? `${text.slice(0, 59)}…` : text;
+    const length = widthOf(flow, shown, styles.address);
+    if (x + length > margin + room) [x, flow.y] = [margin, flow.y + leading];
+    layOut(flow.pdf, shown, styles.address, { x, y: flow.y - leading, width: a4.width }).draw();
+    // A link in a PDF is ASCII.
+    flow.pdf.link(x, flow.y - leading, length, leading, URL.parse(url)?.href ?? encodeURI(url));
+    x += length + 16;
+  }
 }
 
 /** The latest works side by side, at one height and uncropped. */
@@ -116,12 +129,11 @@ function drawStrip(flow: Flow, { dossier, pictures }: CvSheet): void {
   });
   if (covers.length === 0) return;
   const ratios = covers.reduce((sum, { ratio }) => sum + ratio, 0);
-  const fullHeight = (width - gap * (covers.length - 1)) / ratios;
-  const height = fullHeight < stripHeight * 1.4 ? fullHeight : stripHeight;
+  const height = Math.min(stripHeight, (column.width - gap * (covers.length - 1)) / ratios);
   flow.y += 14;
   makeRoom(flow, height + 60);
   const top = flow.y;
-  let x = margin;
+  let { x } = column;
   for (const { title, bytes, ratio } of covers) {
     flow.pdf.image(Buffer.from(bytes), x, top, { fit: [height * ratio, height], valign: 'bottom' });
     const caption = layOut(flow.pdf, title, styles.small, { x, y: top + height + 4, width: height * ratio });
@@ -144,7 +156,7 @@ function openingHeight(flow: Flow, { title, detail, description = '' }: Line): n
 
 function drawChapter(flow: Flow, { title, lines = [], words }: Chapter): void {
   const list = words?.join('\u00a0· ') ?? '';
-  flow.y += 14;
+  flow.y += 9;
   makeRoom(flow, 30 + (lines[0] ? openingHeight(flow, lines[0]) : heightOf(flow, list, styles.text, column.width)));
   flow.pdf
     .moveTo(margin, flow.y)
@@ -152,10 +164,15 @@ function drawChapter(flow: Flow, { title, lines = [], words }: Chapter): void {
     .lineWidth(0.75)
     .stroke(hairline);
   flow.y += 8;
-  write(flow, title.toUpperCase(), styles.chapter, { x: margin, width });
-  flow.y += 5;
-  write(flow, list, styles.text, column);
-  for (const [at, line] of lines.entries()) drawLine(flow, line, at === 0 ? 0 : 6);
+  const heading = layOut(flow.pdf, title.toUpperCase(), styles.chapter, {
+    x: margin,
+    y: flow.y + 1,
+    width: yearsWidth,
+  });
+  heading.draw();
+  if (words) write(flow, list, styles.text, column);
+  else flow.y = heading.bottom + 4;
+  for (const [at, line] of lines.entries()) drawLine(flow, line, at === 0 ? 0 : 4);
 }
 
 function drawLine(flow: Flow, line: Line, gapAbove: number): void {
@@ -165,11 +182,14 @@ function drawLine(flow: Flow, line: Line, gapAbove: number): void {
   const onBaseline = (style: Style): number => y + styles.title.size - style.size;
   layOut(pdf, line.when, styles.when, { x: margin, y: onBaseline(styles.when), width: yearsWidth }).draw();
   write(flow, line.title, styles.title, { ...column, width: column.width - markWidth });
+  const x = column.x + widthOf(flow, line.title, styles.title) + 8;
+  const fitsBeside = x + widthOf(flow, line.detail, styles.text) < margin + width - (line.confirmed ? markWidth : 0);
+  if (fitsBeside) layOut(pdf, line.detail, styles.text, { x, y: onBaseline(styles.text), width }).draw();
+  else write(flow, line.detail, styles.text, column);
   if (line.confirmed) {
     const box = { x: margin + width - markWidth + 4, y: onBaseline(styles.confirmed), width: markWidth };
     layOut(pdf, `✓ ${line.confirmed}`, styles.confirmed, box).draw();
   }
-  write(flow, line.detail, styles.text, column);
   write(flow, line.description ?? '', styles.note, column);
 }
 
@@ -178,6 +198,6 @@ function numberPages(pdf: PDFKit.PDFDocument, name: string): void {
   if (count === 1) return;
   for (let page = 0; page < count; page += 1) {
     pdf.switchToPage(page);
-    layOut(pdf, `${name} · ${page + 1} / ${count}`, styles.small, { x: margin, y: a4.height - 42, width }).draw();
+    layOut(pdf, `${name} · ${page + 1} / ${count}`, styles.small, { x: margin, y: a4.height - 36, width }).draw();
   }
 }

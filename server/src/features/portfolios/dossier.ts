@@ -37,7 +37,7 @@ export interface Chapter {
 export interface Dossier {
   kind: 'person' | 'organisation';
   name: string;
-  /** A trade, or a kind of organisation. */
+  /** A person's trade, or an organisation's fields. */
   calling: string;
   city: string;
   about: string;

@@ -2,7 +2,6 @@ import { type Phrase, translate } from '@coulisses/contract/core/language';
 import type { EventCard } from '@coulisses/contract/events';
 import { fieldLabels } from '@coulisses/contract/fields';
 import { venueTime } from '@coulisses/contract/rules/venue-time';
-import { organisationTypeLabels } from '@coulisses/contract/summaries';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { citySummary } from '../cities/gazetteer.ts';
@@ -68,7 +67,7 @@ export async function organisationDossier(read: Reading, origin: string, orgId: 
   return {
     kind: 'organisation',
     name: organisation.name,
-    calling: organisation.type === 'other' ? fields.join(', ') : say(organisationTypeLabels[organisation.type]),
+    calling: fields.join(', '),
     city: citySummary(organisation.cityId, language).name,
     about: organisation.description,
     pictureId: organisation.logoId,

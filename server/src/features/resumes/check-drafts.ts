@@ -16,6 +16,7 @@ export interface Resume extends ResumeEntries, Pick<ResumePreview, 'bio' | 'left
 
 const phrases = {
   studies: { en: 'Studies', fr: 'Études' },
+  writing: { en: 'Writing', fr: 'Écriture' },
   unnamed: { en: 'An entry with no name', fr: 'Une ligne sans intitulé' },
   undated: { en: 'It has no date.', fr: 'Aucune date n’est indiquée.' },
   badDate: { en: 'The year of “{date}” is unclear.', fr: 'L’année de « {date} » est incertaine.' },
@@ -67,7 +68,8 @@ export function checkDrafts(drafts: Draft[], { language, thisYear, trade }: Read
     } else if (start === null && end === null) {
       leaveOut(name, say(phrases.undated));
     } else if (draft.section === 'works') {
-      admit('works', name, { ...draft, year: end ?? start, role: draft.role || trade, link: draft.link || null });
+      const role = draft.role || (draft.isPublication ? say(phrases.writing) : trade);
+      admit('works', name, { ...draft, year: end ?? start, role, link: draft.link || null });
     } else {
       const title = draft.title || (draft.kind === 'education' ? say(phrases.studies) : '');
       admit('career', name, { ...draft, title, startYear: start ?? end, endYear: end });

@@ -11,7 +11,7 @@ interface Dated {
 /** An entry as its file words it, before any check. */
 export type Draft =
   | (Dated & { section: 'career'; kind: CareerKind; employer: string })
-  | (Dated & { section: 'works'; role: string; link: string })
+  | (Dated & { section: 'works'; role: string; link: string; isPublication?: boolean })
   | { section: 'skills'; name: string }
   | { section: 'links'; label: string; url: string }
   | { section: 'bio'; text: string }

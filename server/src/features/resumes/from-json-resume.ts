@@ -57,11 +57,11 @@ const course = (item: Item): Draft => ({
   employer: item.text('institution', 'issuer'),
 });
 
-function work(item: Item): Draft {
+function work(item: Item, isPublication = false): Draft {
   const title = item.text('name');
   if (item.text('type') === creditType) return { section: 'leftOut', what: title, why: reasons.credit };
   const details = { role: item.text('roles'), link: item.text('url', 'website') };
-  return { section: 'works', title, ...details, ...dated(item, 'description', 'summary') };
+  return { section: 'works', title, isPublication, ...details, ...dated(item, 'description', 'summary') };
 }
 
 const skills = (item: Item): Draft[] =>
@@ -91,7 +91,7 @@ const sections: Record<string, (item: Item) => Draft | Draft[]> = {
   education: course,
   certificates: course,
   projects: work,
-  publications: work,
+  publications: (item) => work(item, true),
   skills,
   languages: skills,
   awards: unplaced,

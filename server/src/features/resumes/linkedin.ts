@@ -1,5 +1,7 @@
+import { missingColumn } from '@coulisses/contract/resumes';
 import { fold } from '@coulisses/contract/rules/fold';
 import { readTables, type Table } from '../../platform/reading/tables.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import type { Draft } from './drafts.ts';
 
 /** LinkedIn's headings, folded, and those of someone who put them into French. */
@@ -57,6 +59,7 @@ const work = (cell: Cell): Draft => ({
   title: cell('title') || cell('name'),
   role: cell('role'),
   link: cell('url'),
+  isPublication: cell('title') === '',
 });
 
 const skill = (cell: Cell): Draft => ({ section: 'skills', name: cell('name') });
@@ -84,16 +87,30 @@ const kinds: { needs: Column[]; read(cell: Cell): Draft | Draft[] }[] = [
   { needs: ['summary'], read: profile },
 ];
 
-function readerFor(cells: string[]): (typeof kinds)[number]['read'] | undefined {
-  const present = cells.filter(Boolean).map(columnOf);
-  if (present.length === 1 && present[0] === 'name') return skill;
-  return kinds.find(({ needs }) => needs.every((column) => present.includes(column)))?.read;
+/** Skills.csv has one column, so nothing in its header tells which separator it has. */
+const isSkillList = (cells: string[]): boolean => /^(name|nom)$/i.test(cells.filter(Boolean).join());
+
+const missingFrom = (cells: string[], needs: Column[]): Column[] =>
+  needs.filter((column) => !cells.some((heading) => columnOf(heading) === column));
+
+const kindOf = (cells: string[]) => kinds.find(({ needs }) => missingFrom(cells, needs).length === 0);
+
+/** The one column that a file of positions or of studies lacks. */
+function lackingColumn(cells: string[]): Column | undefined {
+  const gaps = kinds.filter(({ needs }) => needs.length > 2).map(({ needs }) => missingFrom(cells, needs));
+  return gaps.find(({ length }) => length === 1)?.[0];
 }
 
-function draftsIn(table: Table): Draft[] | undefined {
-  const read = readerFor(table.headings);
-  const order = table.headings.map(columnOf);
-  return read && table.rows.flatMap(({ cells }) => read((column) => cells[order.indexOf(column)] ?? ''));
+function headerScore(cells: string[]): number {
+  if (kindOf(cells) || isSkillList(cells)) return cells.filter(columnOf).length;
+  return lackingColumn(cells) ? 0.5 : 0;
+}
+
+function draftsIn({ headings, rows }: Table): Draft[] | undefined {
+  const worded = rows.map(({ cells }) => cells).filter((cells) => fold(cells.join()) !== '');
+  if (isSkillList(headings)) return worded.map((cells) => skill(() => cells.filter(Boolean).join('; ')));
+  const [kind, order] = [kindOf(headings), headings.map(columnOf)];
+  return kind && worded.flatMap((cells) => kind.read((column) => cells[order.indexOf(column)] ?? ''));
 }
 
 /** The files of an export that make a profile. Messages, contacts and the rest are never unpacked. */
@@ -102,7 +119,10 @@ export const linkedInFile =
 
 /** Undefined when no table of the file has LinkedIn's columns. */
 export async function linkedInDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {
-  const tables = await readTables(bytes, (cells) => (readerFor(cells) ? cells.filter(columnOf).length : 0));
+  const tables = await readTables(bytes, headerScore);
   const read = tables.map(draftsIn).filter((drafts) => drafts !== undefined);
-  return read.length > 0 ? read.flat() : undefined;
+  if (read.length > 0) return read.flat();
+  const lacking = lackingColumn(tables[0]?.headings ?? []);
+  if (lacking) throw new Refusal(missingColumn, { values: { column: headings[lacking][0] ?? '' } });
+  return undefined;
 }

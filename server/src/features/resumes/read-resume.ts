@@ -25,8 +25,11 @@ export async function readResume({ bytes, ...reader }: ResumeFile): Promise<Resu
 }
 
 async function fileDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {
-  const text = decodeText(bytes);
-  return /^\s*{/.test(text) ? jsonResumeDrafts(text) : linkedInDrafts(bytes);
+  // Text copied from a chat comes between fences.
+  const text = decodeText(bytes)
+    .trim()
+    .replace(/^```\w*|```$/g, '');
+  return /^\s*({|\/[/*])/.test(text) ? jsonResumeDrafts(text) : linkedInDrafts(bytes);
 }
 
 async function archiveDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {

@@ -5,6 +5,7 @@ import {
   brokenJson,
   importResume,
   maxResumeBytes,
+  missingColumn,
   notResume,
   previewResume,
   resumeTooLarge,
@@ -96,6 +97,18 @@ test('Positions.csv reads the same however a spreadsheet saved it', async ({ wor
   for (const file of files) expect(lines((await previewOf(person, file)).career)).toEqual(jobs);
 });
 
+test('a list of skills keeps each whole, whatever separator or fence surrounds it', async ({ world }) => {
+  const person = await world.member();
+  const files = [
+    'Name\nLight; sound\n"Eos, Ion"',
+    'Name,\nLight; sound,\n"Eos, Ion",',
+    '```csv\nName\nLight; sound\n"Eos, Ion"\n```',
+    '```json\n{"skills": ["Light; sound", "Eos, Ion"]}\n```',
+  ];
+  for (const file of files)
+    expect((await previewOf(person, file)).skills).toMatchObject([{ name: 'Light; sound' }, { name: 'Eos, Ion' }]);
+});
+
 test('a row that cannot be read is named, in the reader’s language, and the others are kept', async ({ world }) => {
   const person = await world.member();
   const rows = ['A,Cintrier,,,20-Jan,', ',Habilleuse,,,2020,', 'C,Machiniste,,,2022,2020', 'D,Perchiste,,,2019,2019'];
@@ -117,6 +130,8 @@ test('other files, and those past a limit, are refused with their cause', async 
     [notResume, 'Name,Number\nDrawing,101'],
     [notResume, '{"name": "a package"}'],
     [notResume, zipOf({ 'messages.csv': positions })],
+    [missingColumn, 'Company Name,Title,Started On\nA,Cintrier,2020'],
+    [brokenJson, '// Mine\n{"work": []}'],
     [brokenJson, '{"work": [}'],
     [damagedFile, zipOf(linkedInFiles).subarray(0, 200)],
     [unpacksTooLarge, zipOf({ 'Positions.csv': ' '.repeat(41 * 1024 ** 2) })],

@@ -65,6 +65,8 @@ interface Box {
 export interface Paragraph {
   /** Where the next line would start. */
   bottom: number;
+  /** Where the last line ends. */
+  right: number;
   draw(): void;
 }
 
@@ -94,6 +96,7 @@ export function layOut(
   for (const word of text.split(/(?<= )/)) runsOf(word, families[family]).forEach(place);
   return {
     bottom: y + leading,
+    right: x,
     draw() {
       for (const run of placed)
         use(pdf, run.typeface, size)

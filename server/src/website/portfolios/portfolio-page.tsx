@@ -105,11 +105,15 @@ function Opening({ showing }: { showing: Showing }): VNode {
             {visit.say(phrases.cv)}
           </a>
         )}
-        {links.map(({ label, url }) => (
-          <a class="link" href={url} rel={memberLink}>
-            {label || plainAddress(url).split('/', 1)[0]}
-          </a>
-        ))}
+        {links.length > 0 && (
+          <span class="actions">
+            {links.map(({ label, url }) => (
+              <a class="link" href={url} rel={memberLink}>
+                {label || plainAddress(url).split('/', 1)[0]}
+              </a>
+            ))}
+          </span>
+        )}
       </p>
     </div>
   );

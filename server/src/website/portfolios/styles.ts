@@ -16,7 +16,7 @@ const portfolio = `
 .statement, .wording { white-space: pre-line; }
 .ways { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px; }
 .ways:empty { display: none; }
-.ways .link { margin-right: 8px; }
+.ways .button:has(+ .actions) { margin-right: 12px; }
 .hang, .chapter { display: grid; gap: 16px; padding-top: 16px; border-top: 1px solid var(--hairline); }
 .hang h2, .chapter h2 { font-family: inherit; }
 .hang ul { display: grid; gap: 40px; }
