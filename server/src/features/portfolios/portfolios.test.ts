@@ -9,6 +9,7 @@ import { expect } from 'vitest';
 import { refusal, statusesOf, times } from '../../../test/answers.ts';
 import { publishOpportunity, uploadImage } from '../../../test/cast.ts';
 import { publishEvent } from '../../../test/events.ts';
+import { takeDown } from '../../../test/feed.ts';
 import { workInput } from '../../../test/inputs.ts';
 import { visit } from '../../../test/orders.ts';
 import { textOf } from '../../../test/selling.ts';
@@ -19,10 +20,6 @@ const request = (id, name, body = {}) => ({ params: { id }, body: { name, isPubl
 const publish = (person, name, body) => person.call(setPortfolio, request(person.id, name, body));
 const htmlOf = async (world, path, headers) => (await visit(world, path, headers)).text();
 const statusesAt = (world, paths) => Promise.all(paths.map(async (path) => (await visit(world, path)).status));
-const remove = (world, id) =>
-  world.services.database.write(({ db, now }) =>
-    db.insertInto('removals').values({ id, kind: 'test', createdAt: now }).execute(),
-  );
 
 async function sculptor(world) {
   const person = await world.member({ displayName: 'Maëlle d’Été' });
@@ -51,7 +48,7 @@ test('a page, its works, images and CV are public only while it is switched on',
   expect(await htmlOf(world, '/sitemap.xml')).not.toContain('maelle');
 
   await publish(person, 'maelle');
-  await remove(world, person.id);
+  await takeDown(world, person);
   expect(await statusesAt(world, paths)).toEqual(everywhere(404));
 });
 
@@ -134,7 +131,7 @@ test('an organisation’s page has its projects, events and public opportunities
   expect(text).not.toMatch(/Members only|Private Admin/);
   const paths = [`/@passage/${project.id}`, `/@passage/${cover.id}/small.jpg`, '/@passage/cv.pdf'];
   expect(await statusesAt(world, paths)).toEqual([200, 200, 404]);
-  await remove(world, project.id);
+  await takeDown(world, project);
   expect(await statusesAt(world, paths)).toEqual([404, 404, 404]);
 });
 
