@@ -35,7 +35,7 @@ const width = a4.width - 2 * margin;
 const foot = a4.height - 52;
 const yearsWidth = 100;
 const column = { x: margin + yearsWidth, width: width - yearsWidth };
-const [portraitSide, markWidth, stripHeight] = [84, 56, 116];
+const [portraitSide, markWidth, stripHeight] = [84, 56, 104];
 
 /** A document, and how far down its last page the text has come. */
 interface Flow {
@@ -97,7 +97,8 @@ function drawHeading(flow: Flow, { dossier, addresses, pictures }: CvSheet): voi
     });
     pdf.restore();
   }
-  write(flow, dossier.name, styles.name, box);
+  const fitting = (0.98 * styles.name.size * box.width) / widthOf(flow, dossier.name, styles.name);
+  write(flow, dossier.name, { ...styles.name, size: Math.max(20, Math.min(styles.name.size, fitting)) }, box);
   write(flow, `${dossier.calling} · ${dossier.city}`, styles.calling, box);
   flow.y += 6;
   drawAddresses(flow, addresses, box.width);
@@ -157,7 +158,7 @@ function openingHeight(flow: Flow, { title, detail, description = '' }: Line): n
 function drawChapter(flow: Flow, { title, lines = [], words }: Chapter): void {
   const list = words?.join('\u00a0· ') ?? '';
   flow.y += 9;
-  makeRoom(flow, 30 + (lines[0] ? openingHeight(flow, lines[0]) : heightOf(flow, list, styles.text, column.width)));
+  makeRoom(flow, lines[0] ? 26 + openingHeight(flow, lines[0]) : 8 + heightOf(flow, list, styles.text, column.width));
   flow.pdf
     .moveTo(margin, flow.y)
     .lineTo(margin + width, flow.y)
