@@ -39,9 +39,10 @@ function onSqlite(schema: Schema): void {
     tokens text not null,
     borrowed text not null default ''
   ) strict`);
+  // A prefix of any other length is answered by merging all of its words' matches before the first is read.
   schema.raw(`create virtual table searchText using fts5(
-    tokens, borrowed, content = searchEntries, content_rowid = position, detail = none, columnsize = 0, prefix = '3 4',
-    tokenize = "ascii tokenchars '^=_-'"
+    tokens, borrowed, content = searchEntries, content_rowid = position, detail = none, columnsize = 0,
+    prefix = '3 4 5 6 7 8', tokenize = "ascii tokenchars '^=_-'"
   )`);
   // Otherwise a deleted person's words would stay in the index until it is next merged.
   schema.raw("insert into searchText (searchText, rank) values ('secure-delete', 1)");

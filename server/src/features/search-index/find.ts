@@ -1,7 +1,7 @@
 import type { City } from '@coulisses/contract/cities';
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
 import type { Understood } from '@coulisses/contract/search-query';
-import { type Expression, type SqlBool, sql } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { badCursor } from '../../platform/db/paging.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
@@ -124,10 +124,17 @@ async function readPage(tiers: Tier[], favoured: string[], start: Place, readTie
     if (favoured.length === 0) await take(2 * at + 1, tier, better);
     else if ((await readTier(tier, 1, better)).length > 0) {
       await take(2 * at, both(tier, { all: [{ any: favoured }] }), better);
-      await take(2 * at + 1, tier, [...better, ...favoured]);
+      // Each facet costs a look-up in the index, which is spared when all the favoured have just been read.
+      const taken = expressionBuilder()(
+        sql.ref('matches.id'),
+        'not in',
+        hits.map(({ id }) => id),
+      );
+      if (at === firstTier && start.before !== undefined) await take(2 * at + 1, tier, [...better, ...favoured]);
+      else await take(2 * at + 1, both(tier, { all: [], where: [taken] }), better);
     }
     // A tier that added nothing has nothing to leave out of the next ones.
-    if (hits.length > count || start.before !== undefined) better.push({ all: tier.all });
+    if (hits.length > count || (at === firstTier && start.before !== undefined)) better.push({ all: tier.all });
   }
   const last = hits.length > pageSize ? hits[pageSize - 1] : undefined;
   return {

@@ -4,7 +4,7 @@ import { visibleTo } from '../visibility/visible-to.ts';
 
 const mostOwnProjects = 20;
 const mostCollaborators = 100;
-const mostProjects = 80;
+const mostProjects = 48;
 
 /** The latest projects of the viewer and of those they have worked with, each with which of these people were on it. */
 export type Circle = Map<string, string[]>;
