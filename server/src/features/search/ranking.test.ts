@@ -57,6 +57,11 @@ test('paging reaches every match once, across the circle, the city, its surround
 
   expect(pages.map(({ length }) => length)).toEqual([20, 20, 4]);
   expect(pages.flat().sort()).toEqual(idsOf(people.filter((_, at) => at % 3 !== 2)).sort());
+
+  // Now the circle alone runs over a page.
+  await shoot(lead, viewer, ...people.slice(0, 30));
+  const everywhere = await pagesOf(viewer, searchPeople, { query: { q: 'boom operator' } });
+  expect(everywhere.flat().sort()).toEqual(idsOf(people).sort());
 });
 
 test('a new name and a deletion show at once, to a misspelt query too', async ({ world }) => {
