@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { migrations } from '../migrations/all.ts';
 import { SetupError } from '../platform/config.ts';
 import type { Transaction } from '../platform/db/database.ts';
@@ -26,6 +27,8 @@ export async function load(
   const tables = await storedTables(tx, asTaken);
 
   await loadingInAnyOrder(tx, async () => {
+    // A migration can give a table its first rows. The archive has them as they have since become.
+    for (const table of tables.keys()) await sql`delete from ${sql.id(table)}`.execute(tx.db);
     for await (const { name, bytes } of source) {
       const key = /^files\/([\w-]+\.\w+)$/.exec(name)?.[1];
       const table = /^tables\/(\w+)\//.exec(name)?.[1] ?? '';
