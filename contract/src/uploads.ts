@@ -57,6 +57,10 @@ export const imageTooLarge = problem(413, 'image_too_large', {
   en: 'This image is over 20 MB or 64 megapixels. Choose a smaller one.',
   fr: 'Cette image dépasse 20 Mo ou 64 mégapixels. Choisissez-en une plus petite.',
 });
+export const imageTooHeavy = problem(413, 'image_too_heavy', {
+  en: 'Over 25 megapixels, an image must be a JPEG or PNG that is not progressive. Choose a smaller one.',
+  fr: 'Au-delà de 25 mégapixels, il faut un JPEG ou un PNG non progressif. Choisissez une image plus petite.',
+});
 export const notImage = problem(415, 'not_image', {
   en: 'This file is not a photo that we can read. Use JPEG, PNG or WebP.',
   fr: 'Ce fichier n’est pas une photo lisible. Utilisez un JPEG, un PNG ou un WebP.',

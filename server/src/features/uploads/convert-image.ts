@@ -1,9 +1,18 @@
-import { heicImage, type ImageSize, imageSides, imageTooLarge, notImage } from '@coulisses/contract/uploads';
+import {
+  heicImage,
+  type ImageSize,
+  imageSides,
+  imageTooHeavy,
+  imageTooLarge,
+  notImage,
+} from '@coulisses/contract/uploads';
 import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 import { Refusal } from '../../platform/refusal.ts';
 
 const maxPixels = 64_000_000;
+/** For what cannot be decoded a few rows at a time, and takes up to eight bytes a pixel however small the file. */
+const maxPixelsHeldWhole = 25_000_000;
 
 // Only these decoders ever see an upload. SVG, which can hold scripts and fetch files, is not among them.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -25,15 +34,20 @@ export interface ConvertedImage {
 export function convertImage(bytes: Buffer): Promise<ConvertedImage> {
   return twoAtATime(async () => {
     if (bytes.length === 0) throw new Refusal(notImage, { field: 'file' });
-    const { data, info } = await sharp(bytes, { limitInputPixels: maxPixels, autoOrient: true, failOn: 'truncated' })
+    const refuse = (error: Error): never => {
+      throw refusalFor(bytes, error);
+    };
+    const image = sharp(bytes, { limitInputPixels: maxPixels, autoOrient: true, failOn: 'truncated' });
+    const { width, height, format, isProgressive } = await image.metadata().catch(refuse);
+    const streams = (format === 'jpeg' || format === 'png') && !isProgressive;
+    if (!streams && width * height > maxPixelsHeldWhole) throw new Refusal(imageTooHeavy, { field: 'file' });
+    const { data, info } = await image
       .resize(within('full'))
       .flatten({ background: '#ffffff' })
       .toColourspace('srgb')
       .raw({ depth: 'uchar' })
       .toBuffer({ resolveWithObject: true })
-      .catch((error: Error) => {
-        throw refusalFor(bytes, error);
-      });
+      .catch(refuse);
     const encode = (size: ImageSize): Promise<Buffer> =>
       sharp(data, { raw: info }).resize(within(size)).jpeg({ quality: 84 }).toBuffer();
     const copies = { full: await encode('full'), medium: await encode('medium'), small: await encode('small') };
