@@ -4,20 +4,10 @@ import { addArchivedSalesCommand } from './commands/archived-sales.ts';
 import { addDataCommands } from './commands/data.ts';
 import { addJobsCommand } from './commands/jobs.ts';
 import { addModeratorsCommand } from './commands/moderators.ts';
+import { serve } from './commands/serve.ts';
 import { addSourcesCommand } from './commands/sources.ts';
-import { startServer } from './main.ts';
 import { type Flags, readConfig, SetupError } from './platform/config.ts';
-
-async function serve(flags: Flags): Promise<void> {
-  const server = await startServer(readConfig(process.env, flags), { clock: Date.now, output: process.stdout });
-  const { config, log } = server.services;
-  server.jobs.start();
-
-  process.on('SIGINT', server.stop).on('SIGTERM', server.stop);
-
-  if (config.mode === 'local') console.log(`Coulisses is ready at ${config.publicUrl}. Sign-in codes appear here.`);
-  else log.info({ url: config.publicUrl }, 'ready');
-}
+import { Outage } from './platform/outage.ts';
 
 program
   .name('coulisses')
@@ -28,7 +18,9 @@ program
   .description('serve the API, the web app and the website')
   .option('--local', 'try it on this machine, with mail printed here instead of sent')
   .option('--lan', 'listen on the local network, for a phone')
-  .action(serve);
+  .action(async (flags: Flags) => {
+    await serve(readConfig(process.env, flags), { clock: Date.now, output: process.stdout });
+  });
 addArchivedSalesCommand(program);
 addDataCommands(program);
 addJobsCommand(program);
@@ -36,6 +28,6 @@ addModeratorsCommand(program);
 addSourcesCommand(program);
 
 await program.parseAsync().catch((error) => {
-  if (!(error instanceof SetupError)) throw error;
+  if (!(error instanceof SetupError || error instanceof Outage)) throw error;
   program.error(error.message);
 });

@@ -35,6 +35,7 @@ export async function startServer(settings: Config, surroundings: Surroundings):
   starting.defer(lockFolder(config));
   const { services, standIn } = await openServices(config, surroundings);
   starting.defer(services.database.close);
+  services.database.limitWaits();
   const jobs = await createJobRunner(services, [...platformJobs, ...features.flatMap((feature) => feature.jobs ?? [])]);
   starting.defer(jobs.stop);
   const http = await createHttpServer(services, gate, standIn ? [...features, standIn] : features);

@@ -69,6 +69,8 @@ export const serverError = problem(500, 'server_error', {
   fr: 'Une erreur est survenue. Réessayez.',
 });
 
+export const unavailable = problem(503, 'unavailable', serverError.message);
+
 /** Options for a zod refinement whose message exists in every language. */
 export function saying(phrase: Phrase, values?: PhraseValues): { params: { phrase: Phrase; values?: PhraseValues } } {
   return { params: { phrase, values } };

@@ -2,7 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 import pg from 'pg';
 import type { Config } from '../platform/config.ts';
 import { sqliteFile } from '../platform/db/open.ts';
-import { numericTypes } from '../platform/db/postgres.ts';
+import { numericTypes } from '../platform/db/postgres-pool.ts';
 
 const rowsPerBatch = 2000;
 

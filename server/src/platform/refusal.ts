@@ -1,5 +1,6 @@
 import { type Language, type PhraseValues, translate } from '@coulisses/contract/core/language';
-import { notFound, type Problem, type ProblemReply } from '@coulisses/contract/core/problem';
+import { notFound, type Problem, type ProblemReply, serverError, unavailable } from '@coulisses/contract/core/problem';
+import { Outage } from './outage.ts';
 
 interface Details {
   /** The request field to show the message beside. */
@@ -25,6 +26,13 @@ export class Refusal extends Error {
     const message = translate(this.problem.message, language, values);
     return { code: this.problem.code, message, fields: field ? { [field]: message } : fields };
   }
+}
+
+/** What the caller is told of an error. Whatever is not a refusal is ours, and its cause goes to the log alone. */
+export function refusalOf(error: unknown, log: { error(details: object, message: string): void }): Refusal {
+  if (error instanceof Refusal) return error;
+  log.error({ err: error }, 'request failed');
+  return new Refusal(error instanceof Outage ? unavailable : serverError);
 }
 
 export function found<Row>(row: Row | null | undefined): Row {

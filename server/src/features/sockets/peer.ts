@@ -1,4 +1,4 @@
-import { limitReached, serverError } from '@coulisses/contract/core/problem';
+import { limitReached } from '@coulisses/contract/core/problem';
 import type { Message } from '@coulisses/contract/messages';
 import {
   type AnswerFrame,
@@ -12,7 +12,7 @@ import {
 } from '@coulisses/contract/sockets';
 import type { WebSocket } from '@fastify/websocket';
 import { second } from '../../platform/clock.ts';
-import { Refusal } from '../../platform/refusal.ts';
+import { Refusal, refusalOf } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 import type { Hub, Listener } from './hub.ts';
 import { redeemTicket, type TicketHolder } from './tickets.ts';
@@ -130,8 +130,7 @@ export class Peer implements Listener {
       }
       return { type: 'done', ref };
     } catch (error) {
-      if (!(error instanceof Refusal)) services.log.error({ err: error }, 'socket request failed');
-      const refusal = error instanceof Refusal ? error : new Refusal(serverError);
+      const refusal = refusalOf(error, services.log);
       return { type: 'refused', ref, status: refusal.problem.status, ...refusal.toReply(holder.language) };
     }
   }

@@ -40,20 +40,21 @@ export async function storeUpload(call: Uploading, prepared: Prepared, content?:
   await Promise.all(
     Object.entries(copies).map(([copy, bytes]) => services.files.put(fileKey(newId, copy as ImageSize), bytes)),
   );
-  let id: string | undefined;
-  try {
-    id = await create(async (tx) => {
-      await checkRoom(tx, viewer.id, details.size);
-      await tx.db
-        .insertInto('uploads')
-        .values({ ...details, id: newId, ownerId: viewer.id, createdAt: tx.now })
-        .execute();
-      return newId;
-    }, content);
-  } finally {
-    // A repeated or refused request has written files that no row names, and that deletion would not find.
-    if (id !== newId) await removeFiles.run(services, [newId]);
-  }
+  // A repeated or refused request has written files that no row names, and that deletion would not find.
+  const takeBack = (): Promise<void> => removeFiles.run(services, [newId]);
+  const id = await create(async (tx) => {
+    await checkRoom(tx, viewer.id, details.size);
+    await tx.db
+      .insertInto('uploads')
+      .values({ ...details, id: newId, ownerId: viewer.id, createdAt: tx.now })
+      .execute();
+    return newId;
+  }, content).catch(async (error) => {
+    // After any other error the row may have been committed, and a retry would be given it. The sweep decides.
+    if (error instanceof Refusal) await takeBack();
+    throw error;
+  });
+  if (id !== newId) await takeBack();
 
   return found(await read.db.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst());
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { getApplicationDocument } from '@coulisses/contract/applications';
-import { dailyLimitReached } from '@coulisses/contract/core/problem';
+import { dailyLimitReached, unavailable } from '@coulisses/contract/core/problem';
 import { updateProfile } from '@coulisses/contract/profiles';
 import { createUpload, documentTooLarge, imagePath, missingFile, notPdf } from '@coulisses/contract/uploads';
 import { parse as parseDisposition } from 'content-disposition';
@@ -13,6 +13,7 @@ import { readFiles } from '../../../test/personal-data/storage.ts';
 import { test } from '../../../test/world.ts';
 import { day } from '../../platform/clock.ts';
 import { spend } from '../../platform/limits.ts';
+import { Outage } from '../../platform/outage.ts';
 import { uploadsPerAccount } from './store-upload.ts';
 
 const send = (person, file, { name, headers } = {}) =>
@@ -102,6 +103,24 @@ test('an upload repeated under its key is stored once, and other bytes are anoth
   expect(repeat.body).toEqual(first.body);
   expect(other.body.id).not.toBe(first.body.id);
   expect(await storedFiles(world)).toHaveLength(2);
+});
+
+test('an upload keeps its file when the database commits it and then fails to say so', async ({ world }) => {
+  const person = await world.account();
+  const headers = { 'idempotency-key': 'one' };
+  const { database } = world.services;
+  const { write } = database;
+  database.write = async (work) => {
+    const result = await write(work);
+    if (!(await database.read().db.selectFrom('uploads').select('id').executeTakeFirst())) return result;
+    database.write = write;
+    throw new Outage('The database', new Error('Connection terminated'));
+  };
+
+  expect(await send(person, pdfFile(), { headers })).toMatchObject(refusal(unavailable));
+  const { body } = await send(person, pdfFile(), { headers });
+
+  expect(await storedFiles(world)).toEqual([expect.stringContaining(body.id)]);
 });
 
 test('after a week, unattached uploads are swept and attached ones stay', async ({ world }) => {

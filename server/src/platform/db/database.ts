@@ -32,6 +32,8 @@ export interface Transaction extends Reading {
 export interface Database {
   /** Once, at start. The key may itself be stored in the database. */
   keyWith(keys: Keys): void;
+  /** From now on, a query that waits too long is an `Outage`. Migrations and the operator's commands take their time. */
+  limitWaits(): void;
   read(language?: Language): Reading;
   /** Resolves once the work is durable. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, language?: Language): Promise<Result>;
@@ -49,6 +51,7 @@ export interface Connection {
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Only an engine that several processes can share has one. */
   openBus?(receive: Receive): Bus;
+  limitWaits?(): void;
   scrub(): Promise<void>;
   close(): Promise<void>;
 }

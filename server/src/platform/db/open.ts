@@ -30,6 +30,7 @@ export function openDatabase(config: Config, clock: Clock): Database {
     keyWith(given) {
       keys = given;
     },
+    limitWaits: () => connection.limitWaits?.(),
     read: (language = 'en') => ({ db: connection.reader, engine, now: clock(), language }),
     async write(work, language = 'en') {
       const { result, published } = await connection.transact(async (db) => {

@@ -1,18 +1,10 @@
-import {
-  type BinaryOperationNode,
-  Kysely,
-  PostgresDialect,
-  type PostgresPool,
-  type PostgresPoolClient,
-  PostgresQueryCompiler,
-  type QueryCompiler,
-} from 'kysely';
+import { type BinaryOperationNode, Kysely, PostgresDialect, PostgresQueryCompiler, type QueryCompiler } from 'kysely';
 import pg from 'pg';
 import type { Connection, Db } from './database.ts';
 import { listTest } from './list-test.ts';
 import { postgresBus } from './postgres-bus.ts';
+import { openPool } from './postgres-pool.ts';
 
-const maxPreparedStatements = 1000;
 const deadlockDetected = '40P01';
 const triesPerTransaction = 3;
 
@@ -36,36 +28,9 @@ class Dialect extends PostgresDialect {
   }
 }
 
-/** Names each statement, which makes the driver prepare it once per connection. */
-function preparing(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  function nameOf(text: string): string | undefined {
-    if (!names.has(text) && names.size < maxPreparedStatements) names.set(text, `s${names.size}`);
-    return names.get(text);
-  }
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
-      return { query, release: client.release } as unknown as PostgresPoolClient;
-    },
-  };
-}
-
-/** Otherwise the driver gives these as strings. */
-export const numericTypes: pg.TypeOverrides = new pg.TypeOverrides();
-numericTypes.setTypeParser(pg.types.builtins.INT8, Number);
-numericTypes.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
 export function connectPostgres(connectionString: string): Connection {
-  const pool = new pg.Pool({ connectionString, types: numericTypes, max: 16, connectionTimeoutMillis: 8000 });
-  // A lost connection fails its query and leaves the pool; unheard, its event would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const db: Db = new Kysely({ dialect: new Dialect({ pool: preparing(pool) }) });
+  const pool = openPool({ connectionString });
+  const db: Db = new Kysely({ dialect: new Dialect({ pool }) });
 
   async function transact<Result>(work: (db: Db) => Promise<Result>, tries: number): Promise<Result> {
     try {
@@ -82,7 +47,8 @@ export function connectPostgres(connectionString: string): Connection {
     engine: 'postgres',
     reader: db,
     transact: (work) => transact(work, triesPerTransaction),
-    openBus: (receive) => postgresBus(pool, receive),
+    openBus: (receive) => postgresBus(db, pool.options, receive),
+    limitWaits: pool.limitWaits,
     scrub: async () => undefined,
     close: () => db.destroy(),
   };

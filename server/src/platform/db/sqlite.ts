@@ -1,8 +1,16 @@
 import { DatabaseSync } from 'node:sqlite';
+import { Outage } from '../outage.ts';
 import type { Connection } from './database.ts';
 import { groupCommit } from './group-commit.ts';
 import { kyselyOver } from './sqlite-dialect.ts';
 import { createScrubber } from './sqlite-scrub.ts';
+
+/** SQLite's primary result codes for a file that another program has locked, a failing disk and a full one. */
+const outageCodes = [5, 10, 13];
+
+function explain(error: Error & { errcode?: number }): never {
+  throw outageCodes.includes((error?.errcode ?? 0) & 0xff) ? new Outage('The database', error) : error;
+}
 
 /** One writer, and a reader beside it that sees only what is committed. */
 export function connectSqlite(path: string): Connection {
@@ -24,7 +32,7 @@ export function connectSqlite(path: string): Connection {
   return {
     engine: 'sqlite',
     reader: kyselyOver(reader),
-    transact: (work) => queue.add(() => work(writerDb)),
+    transact: (work) => queue.add(() => work(writerDb)).catch(explain),
     scrub: scrubber.scrub,
     async close() {
       await queue.idle();

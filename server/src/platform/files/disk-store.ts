@@ -9,7 +9,11 @@ export function diskStore(folder: string): FileStore {
     async put(key, bytes) {
       const path = pathOf(key);
       const created = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path, bytes, { mode: 0o600, flush: true });
+      await writeFile(path, bytes, { mode: 0o600, flush: true }).catch(async (error) => {
+        // Half a file would keep a full disk full.
+        await rm(path, { force: true });
+        throw error;
+      });
       await syncFolder(dirname(path));
       if (created) await syncFolder(folder);
     },

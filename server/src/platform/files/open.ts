@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Config } from '../config.ts';
+import { Outage } from '../outage.ts';
 import { diskStore } from './disk-store.ts';
 import type { FileStore } from './file-store.ts';
 
@@ -9,5 +10,14 @@ export function filesFolder({ dataDir }: Config): string {
 
 export async function openFiles(config: Config): Promise<FileStore> {
   // The SDK is slow to load, and most servers never need it.
-  return config.bucket ? (await import('./s3-store.ts')).s3Store(config.bucket) : diskStore(filesFolder(config));
+  const store = config.bucket ? (await import('./s3-store.ts')).s3Store(config.bucket) : diskStore(filesFolder(config));
+  return {
+    put: (key, bytes) => store.put(key, bytes).catch(explain),
+    open: (key) => store.open(key).catch(explain),
+    remove: (key) => store.remove(key).catch(explain),
+  };
+}
+
+function explain(error: Error): never {
+  throw new Outage('File storage', error);
 }

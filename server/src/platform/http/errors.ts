@@ -1,11 +1,10 @@
-import { invalidInput, requestTooLarge, serverError } from '@coulisses/contract/core/problem';
+import { invalidInput, requestTooLarge } from '@coulisses/contract/core/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../refusal.ts';
+import { Refusal, refusalOf } from '../refusal.ts';
 import { languageOf } from './mount.ts';
 
 export function answerError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = error instanceof Refusal ? error : refusalFor(error.statusCode ?? 500);
-  if (refusal.problem === serverError) request.log.error({ err: error }, 'request failed');
+  const refusal = refusalFor(error, request);
   reply
     .code(refusal.problem.status)
     .removeHeader('content-length')
@@ -14,8 +13,9 @@ export function answerError(error: FastifyError | Refusal, request: FastifyReque
     .send(refusal.toReply(languageOf(request)));
 }
 
-/** Fastify's own 4xx errors: malformed JSON, an unknown media type, an oversized body. */
-function refusalFor(status: number): Refusal {
-  if (status >= 500) return new Refusal(serverError);
+/** Also words Fastify's own 4xx errors: malformed JSON, an unknown media type, an oversized body. */
+export function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  const { statusCode: status = 500 } = error as FastifyError;
+  if (status >= 500) return refusalOf(error, request.log);
   return new Refusal(status === 413 ? requestTooLarge : { ...invalidInput, status });
 }

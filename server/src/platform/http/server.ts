@@ -23,6 +23,8 @@ export async function createHttpServer(services: Services, gate: Gate, features:
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: 512 * 1024,
     requestTimeout: 10 * minute,
+    // A request that arrives on an open connection during a stop is served, and its connection then closed.
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   server.setErrorHandler(answerError);

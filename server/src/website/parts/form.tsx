@@ -1,12 +1,11 @@
-import { type ProblemReply, serverError } from '@coulisses/contract/core/problem';
+import type { ProblemReply } from '@coulisses/contract/core/problem';
 import type { VNode } from 'preact';
-import { Refusal } from '../../platform/refusal.ts';
+import { refusalOf } from '../../platform/refusal.ts';
 import type { Visit } from '../visit.ts';
 
 /** What a form that could not be accepted says, so that it can be shown again with all that was typed. */
 export function problemOf({ reply, request, language }: Visit, error: unknown): ProblemReply {
-  if (!(error instanceof Refusal)) request.log.error({ err: error }, 'request failed');
-  const refusal = error instanceof Refusal ? error : new Refusal(serverError);
+  const refusal = refusalOf(error, request.log);
   reply.code(refusal.problem.status);
   return refusal.toReply(language);
 }

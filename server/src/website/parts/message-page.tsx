@@ -1,6 +1,6 @@
-import { invalidInput, serverError } from '@coulisses/contract/core/problem';
 import type { FastifyError, FastifyReply } from 'fastify';
-import { Refusal } from '../../platform/refusal.ts';
+import { refusalFor } from '../../platform/http/errors.ts';
+import type { Refusal } from '../../platform/refusal.ts';
 import type { Visit } from '../visit.ts';
 import { show, sitePhrases } from './layout.tsx';
 
@@ -30,9 +30,8 @@ const phrases = {
 };
 
 export function showError(visit: Visit, error: FastifyError | Refusal): FastifyReply {
-  const status = error instanceof Refusal ? error.problem.status : (error.statusCode ?? 500);
-  if (status >= 500) visit.request.log.error({ err: error }, 'request failed');
-  const refusal = error instanceof Refusal ? error : new Refusal(status >= 500 ? serverError : invalidInput);
+  const refusal = refusalFor(error, visit.request);
+  const { status } = refusal.problem;
   visit.reply.code(status);
   return showMessage(visit, {
     title: visit.say(status === 404 ? phrases.missing : phrases.failed),
