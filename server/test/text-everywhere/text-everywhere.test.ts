@@ -1,5 +1,6 @@
 import { glob, readFile as readBytes } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setPortfolio } from '@coulisses/contract/portfolios';
 import { updateProfile } from '@coulisses/contract/profiles';
 import PostalMime from 'postal-mime';
 import { expect } from 'vitest';
@@ -31,6 +32,8 @@ async function playEveryWriter(world, cast) {
 /** What no single row does: things made public, with a picture, buyers and applicants. */
 async function openToThePublic(world, { admin, owner }) {
   await owner.call(updateProfile, { body: { photoId: (await uploadImage(owner)).id } });
+  await owner.call(setPortfolio, { params: owner, body: { name: 'anouk', isPublic: true } });
+  await admin.call(setPortfolio, { params: { id: admin.orgId }, body: { name: 'passage', isPublic: true } });
   await applyTo(owner, await publishOpportunity(admin, { isPublic: true }));
   await publishEvent(admin, soldOutside);
   const event = await publishEvent(admin, { imageId: (await uploadImage(admin)).id });
@@ -98,6 +101,8 @@ test('markup, quotes, line breaks and formulas in every text field stay text whe
   const showing = readings.filter(({ text }) => text?.includes('XQ:'));
   // Wherever its last word shows, all of it does: nothing was dropped, run, or escaped twice.
   expect(showing.filter(({ text }) => count(text, awkward) !== count(text, 'XQ:'))).toEqual([]);
+  for (const page of ['/e/', '/tickets/', '/jobs/', '/@'])
+    expect(showing.map(({ place }) => place).join(' ')).toContain(` ${page}`);
   expect(new Set(showing.map(({ kind }) => kind))).toEqual(
     new Set(['page', 'structured data', 'feed', 'mail header', 'mail text', 'mail HTML', 'calendar', 'CSV']),
   );

@@ -20,7 +20,12 @@ export async function serveApiDocs(server: FastifyInstance): Promise<void> {
       schema: route.config?.endpoint ? describe(route.config.endpoint) : { hide: true },
     }),
   });
-  await server.register(swaggerUi, { routePrefix: '/api/docs', theme: { title: 'Coulisses API' } });
+  // The base layout has no top bar, whose logo carries an inline style that our policy refuses.
+  await server.register(swaggerUi, {
+    routePrefix: '/api/docs',
+    theme: { title: 'Coulisses API' },
+    uiConfig: { layout: 'BaseLayout' },
+  });
 }
 
 function describe({
