@@ -2,7 +2,6 @@ import { type Blocked, listBlocked, unblock } from '@coulisses/contract/blocks';
 import { mdiCancel, mdiChatOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
-import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -46,14 +45,14 @@ export function BlockedScreen(): ReactNode {
 function BlockedRow({ person }: { person: Blocked }): ReactNode {
   const t = useTranslate();
   const undo = useAction(unblock);
-  const { id, displayName: name, tradeId, tradeForm, conversationId } = person;
+  const { id, displayName: name, city, conversationId } = person;
   const question = { title: t(phrases.question, { name }), text: t(phrases.effects), action: t(phrases.unblock) };
   const history = { icon: mdiChatOutline, label: t(phrases.history), href: `/messages/${conversationId}` };
   return (
     <ListRow
       inset
       title={name}
-      detail={useFormat().trade(tradeId, tradeForm)}
+      detail={city.name}
       start={<Avatar of={person} />}
       end={
         <Row gap={10} style={{ marginRight: -10 }}>

@@ -90,7 +90,7 @@ async function logStep(
   return id;
 }
 
-/** Something is down for as long as any case holds it down, so restoring one case does not undo another. */
+/** Something is down while some case holds it down, so restoring one case does not undo another. */
 async function enforce(tx: Transaction, { kind, subjectId, ownerId }: CaseRow): Promise<void> {
   if (kind === 'message') await setMessageRemoved(tx, messageAt(subjectId), await isHeldDown(tx, subjectId));
   else await setRemoved(tx, subjectId, await isHeldDown(tx, subjectId));
