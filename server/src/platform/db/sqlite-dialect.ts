@@ -1,4 +1,4 @@
-import type { DatabaseSync, SQLInputValue, StatementSync } from 'node:sqlite';
+import type { DatabaseSync, SQLInputValue } from 'node:sqlite';
 import {
   type BinaryOperationNode,
   type CompiledQuery,
@@ -41,18 +41,29 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+type Statement = (values: SQLInputValue[]) => QueryResult<object>;
+
+function prepare(database: DatabaseSync, sql: string): Statement {
+  const statement = database.prepare(sql, { returnArrays: true });
+  const names = statement.columns().map(({ name }) => name);
+  if (names.length === 0) return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(...values).changes) });
+
+  // The rows that `node:sqlite` makes are hash tables, several times slower to read and copy than objects of one shape.
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(cells: Record<number, unknown>): object {
+    const row = { ...blank };
+    for (const [column, name] of names.entries()) row[name] = cells[column];
+    return row;
+  }
+  return (values) => ({ rows: statement.all(...values).map(toRow) });
+}
+
 class Driver extends DummyDriver implements DatabaseConnection {
-  readonly #statements: LRUCache<string, { statement: StatementSync; returnsRows: boolean }>;
+  readonly #statements: LRUCache<string, Statement>;
 
   constructor(database: DatabaseSync) {
     super();
-    this.#statements = new LRUCache({
-      max: 1000,
-      memoMethod(sql) {
-        const statement = database.prepare(sql);
-        return { statement, returnsRows: statement.columns().length > 0 };
-      },
-    });
+    this.#statements = new LRUCache({ max: 1000, memoMethod: (sql) => prepare(database, sql) });
   }
 
   override async acquireConnection(): Promise<DatabaseConnection> {
@@ -60,10 +71,7 @@ class Driver extends DummyDriver implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const { statement, returnsRows } = this.#statements.memo(sql);
-    const values = parameters as SQLInputValue[];
-    if (returnsRows) return { rows: statement.all(...values) as Row[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(...values).changes) };
+    return this.#statements.memo(sql)(parameters as SQLInputValue[]) as QueryResult<Row>;
   }
 
   streamQuery(): never {

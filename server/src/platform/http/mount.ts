@@ -4,7 +4,8 @@ import { invalidInput, issueMessages, messagesByField, notFound } from '@couliss
 import { id } from '@coulisses/contract/core/values';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type * as z from 'zod';
+import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
 import type { Transaction } from '../db/database.ts';
 import { spendDaily } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
@@ -103,6 +104,9 @@ export function parse<Output>(schema: z.ZodType<Output>, input: unknown, languag
   return result.data;
 }
 
+/** At a route's first use, which keeps the start quick. */
+const compiled = new LRUCache<z.ZodType, z.ZodType>({ max: 1000, memoMethod: (schema) => z.compile(schema) });
+
 function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): FastifyReply {
   if (!endpoint.reply) return reply.code(204).send();
   if (typeof endpoint.reply === 'string') {
@@ -111,5 +115,5 @@ function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): Fastify
     return reply.type(endpoint.reply).header('content-disposition', contentDisposition(name)).send(stream);
   }
   // Parsing drops whatever the contract does not list, so a stray column cannot leak.
-  return reply.code(endpoint.creates ? 201 : 200).send(endpoint.reply.parse(answer));
+  return reply.code(endpoint.creates ? 201 : 200).send(compiled.memo(endpoint.reply).parse(answer));
 }
