@@ -2,8 +2,9 @@ import type { EventCard, EventDate } from '@coulisses/contract/events';
 import { priceRange } from '@coulisses/contract/rules/ticket-price';
 import type { SqlBool } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
-import type { Reading } from '../../platform/db/database.ts';
+import type { Db, Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { organisationsById } from '../summaries/queries.ts';
 import { standingDate, standingRun } from './access.ts';
@@ -33,11 +34,15 @@ type Standing = { standing: SqlBool };
 type CardRun = Pick<RunRow, (typeof cardColumns)[number]> & Standing;
 type CardDate = EventRow & Standing;
 
-const cardRuns = ({ db }: Reading) => db.selectFrom('runs').select(cardColumns).select(standingRun.as('standing'));
+const cardRuns = (db: Db) => db.selectFrom('runs').select(cardColumns).select(standingRun.as('standing'));
+
+const standingRuns = prepared((db, { runIds }: { runIds: string[] }) =>
+  cardRuns(db).where('id', 'in', runIds).where(standingRun),
+);
 
 /** One card for each run, by the run's id. Ids of other things, and runs with every date cancelled, are left out. */
 export async function cardsByRun(read: Reading, origin: string, runIds: string[]): Promise<Map<string, EventCard>> {
-  const runs = await cardRuns(read).where('id', 'in', runIds).where(standingRun).execute();
+  const runs = await standingRuns(read, { runIds });
   const cards = await shapeCards(read, origin, runs, (dates) => leadingDate(dates, read.now));
   return new Map(cards.map((card) => [card.runId, card]));
 }
@@ -45,22 +50,25 @@ export async function cardsByRun(read: Reading, origin: string, runIds: string[]
 /** One card for each of these dates, by the date's id. The caller has checked that they may be shown. */
 export async function cardsByDate(read: Reading, origin: string, ids: string[]): Promise<Map<string, EventCard>> {
   const runIds = read.db.selectFrom('events').select('runId').where('id', 'in', ids);
-  const runs = await cardRuns(read).where('id', 'in', runIds).execute();
+  const runs = await cardRuns(read.db).where('id', 'in', runIds).execute();
   const cards = await shapeCards(read, origin, runs, (dates) => dates.filter(({ id }) => ids.includes(id)), ids);
   return new Map(cards.map((card) => [card.id, card]));
 }
 
-/** In order. A removed date is left out, unless it is among `kept`. */
-export function datesOf({ db }: Reading, runIds: string[], kept: string[] = []): Promise<CardDate[]> {
-  return db
+const datesOfRuns = prepared((db, { runIds, kept }: Record<'runIds' | 'kept', string[]>) =>
+  db
     .selectFrom('events')
     .selectAll()
     .select(standingDate.as('standing'))
     .where('runId', 'in', runIds)
     .where((eb) => eb.or([standingDate, eb('id', 'in', kept)]))
     .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+/** In order. A removed date is left out, unless it is among `kept`. */
+export function datesOf(read: Reading, runIds: string[], kept: string[] = []): Promise<CardDate[]> {
+  return datesOfRuns(read, { runIds, kept });
 }
 
 /** The next date with places; or else the next, one under way, or the last. */

@@ -7,11 +7,15 @@ import type { Viewer } from '../../platform/http/route.ts';
 import { cardsByRun } from '../events/cards.ts';
 import { postsWithIds } from '../posts/queries.ts';
 import { inOrder } from '../summaries/queries.ts';
-import { newestItems } from '../timelines/newest-items.ts';
+import { type NewestItems, newestItems } from '../timelines/newest-items.ts';
 
 /** One more than a page, which tells whether another follows. */
-const usualBatch = pageSize + 1;
-const batchAfterHiddenItems = 10 * pageSize;
+const usualBatch = batchOf(pageSize + 1);
+const batchAfterHiddenItems = batchOf(10 * pageSize);
+
+function batchOf(size: number): { size: number; idsFor: NewestItems } {
+  return { size, idsFor: newestItems(sourcesOf, size) };
+}
 
 export async function readFeed(
   read: Reading,
@@ -23,10 +27,10 @@ export async function readFeed(
   const visible: FeedItem[] = [];
   let before = cursor;
   // A block ends follows, so hidden items are rare, and the first batch is nearly always the only one.
-  for (let size = usualBatch; visible.length <= pageSize; size = batchAfterHiddenItems) {
-    const ids = await newestItems(read, sourcesOf(viewer), size, before);
+  for (let batch = usualBatch; visible.length <= pageSize; batch = batchAfterHiddenItems) {
+    const ids = await batch.idsFor(read, viewer.id, before);
     visible.push(...(await visibleItems(read, origin, viewer, ids)));
-    if (ids.length < size) break;
+    if (ids.length < batch.size) break;
     before = ids.at(-1);
   }
   const items = visible.slice(0, pageSize);
@@ -35,7 +39,7 @@ export async function readFeed(
 }
 
 /** What the viewer follows, and what they publish as. */
-function sourcesOf({ id }: Viewer): Expression<{ id: string }> {
+function sourcesOf(id: string): Expression<{ id: string }> {
   return sql`(
     select "targetId" as id from follows where "followerId" = ${id}
     union all select "orgId" from memberships where "userId" = ${id} and role = 'admin'

@@ -3,9 +3,9 @@ import type { listOpportunities } from '@coulisses/contract/opportunities';
 import type { Reason } from '@coulisses/contract/search-query';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Reading, Tables } from '../../platform/db/database.ts';
-import { newestFirst } from '../../platform/db/paging.ts';
+import { preparedNewestFirst } from '../../platform/db/paging.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
-import { isInArea } from '../search-index/area.ts';
+import { type Cap, capOf, isInArea } from '../search-index/area.ts';
 import { findEntries, type Search } from '../search-index/find.ts';
 import { explain } from '../search-index/reasons.ts';
 import { inOrder } from '../summaries/queries.ts';
@@ -13,39 +13,46 @@ import { visibleTo } from '../visibility/visible-to.ts';
 import { cardColumns, cardsById, shapeCards } from './queries.ts';
 
 type Filters = Query<typeof listOpportunities>;
+/** The filters that a column must equal. */
+type Columns = Omit<Filters, 'q' | 'cursor' | 'radiusKm'>;
 type Listed = Reply<typeof listOpportunities>;
 
 const nothingRead = { trade: null, place: null, ignored: [] };
 const nothingSought = { words: [], tradeIds: [] };
 
 export function stillOpen(
-  { db, now }: Reading,
-  { q, cursor, cityId, radiusKm, ...equal }: Filters,
+  { db, now }: Pick<Reading, 'db' | 'now'>,
+  equal: Columns,
 ): SelectQueryBuilder<Tables, 'opportunities', object> {
-  const open = db
+  return db
     .selectFrom('opportunities')
     .where((eb) => eb.and({ ...equal, status: 'open' }))
     .where('closesAt', '>', now)
     .where(visibleTo(undefined, 'opportunities.id', 'opportunities.orgId'));
-  if (!cityId) return open;
-  return radiusKm
-    ? open.where(isInArea('opportunities.id', { ...chosenCity(cityId), radiusKm }))
-    : open.where('cityId', '=', cityId);
 }
 
 export function opportunitySearch(read: Reading, viewer: { id: string }, query: Filters): Search {
-  const open = stillOpen(read, { ...query, cityId: undefined }).select('id');
+  const { q, cursor, cityId, radiusKm, ...equal } = query;
+  const open = stillOpen(read, equal).select('id');
   const where = [sql<boolean>`exists ${open.where('id', '=', sql.ref<string>('matches.id'))}`];
   return { viewer, kind: 'opportunity', query, facets: { field: query.field, contract: query.contractType }, where };
 }
 
+const newestOpen = preparedNewestFirst(
+  (db, { now, x, y, z, rim, ...equal }: Columns & Partial<Cap> & { now: number }) =>
+    stillOpen({ db, now }, equal)
+      .select(cardColumns)
+      .$if(rim !== undefined, (open) => open.where(isInArea('opportunities.id', { x, y, z, rim } as Cap))),
+  'publicationId',
+);
+
 export async function openOpportunities(read: Reading, viewerId: string, query: Filters): Promise<Listed> {
-  if (query.q.trim() !== '') return bestFirst(read, viewerId, query);
-  const page = await newestFirst(stillOpen(read, query).select(cardColumns), 'publicationId', query.cursor);
-  const around = {
-    sought: nothingSought,
-    centre: query.cityId && query.radiusKm ? chosenCity(query.cityId) : undefined,
-  };
+  const { q, cursor, cityId, radiusKm = 0, ...equal } = query;
+  if (q.trim() !== '') return bestFirst(read, viewerId, query);
+  const centre = cityId && radiusKm > 0 ? chosenCity(cityId) : undefined;
+  const place = centre ? capOf({ ...centre, radiusKm }) : { cityId };
+  const page = await newestOpen(read, { ...equal, ...place, now: read.now }, cursor);
+  const around = { sought: nothingSought, centre };
   const cards = await shapeCards(read, viewerId, page.items);
   const items = cards.map((card) => Object.assign(card, explain(around, card.city.id, [])));
   return { items, nextCursor: page.nextCursor, understood: nothingRead };

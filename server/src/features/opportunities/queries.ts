@@ -5,6 +5,7 @@ import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { answerRatesById } from '../organisations/queries.ts';
@@ -90,21 +91,20 @@ export async function cardsById(read: Reading, viewerId: string, ids: string[]):
   return new Map((await shapeCards(read, viewerId, rows)).map((card) => [card.id, card]));
 }
 
+const applicationsAmong = prepared((db, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
+  db
+    .selectFrom('applications')
+    .select(['id', 'opportunityId', 'status', 'createdAt'])
+    .where('applicantId', '=', viewerId)
+    .where('opportunityId', 'in', ids),
+);
+
 export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
   const orgIds = rows.flatMap(({ orgId }) => orgId ?? []);
   const [organisations, answerRates, applications] = await Promise.all([
     organisationsById(read, orgIds),
     answerRatesById(read, orgIds),
-    read.db
-      .selectFrom('applications')
-      .select(['id', 'opportunityId', 'status', 'createdAt'])
-      .where('applicantId', '=', viewerId)
-      .where(
-        'opportunityId',
-        'in',
-        rows.map(({ id }) => id),
-      )
-      .execute(),
+    applicationsAmong(read, { viewerId, ids: rows.map(({ id }) => id) }),
   ]);
   return rows.flatMap((row) => {
     const organisation = row.orgId === null ? null : (organisations.get(row.orgId) ?? formerOrganisation(read, row));

@@ -2,6 +2,7 @@ import type { Me } from '@coulisses/contract/account';
 import type { Organisation } from '@coulisses/contract/organisations';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { organisationsById, visiblePeopleById } from '../summaries/queries.ts';
@@ -18,8 +19,12 @@ export async function loadOrganisation(read: Reading, viewer: Viewer, row: Organ
   };
 }
 
-export async function answerRatesById({ db }: Reading, orgIds: string[]): Promise<Map<string, number | null>> {
-  const rows = await db.selectFrom('answerRates').selectAll().where('id', 'in', orgIds).execute();
+const answerRates = prepared((db, { orgIds }: { orgIds: string[] }) =>
+  db.selectFrom('answerRates').selectAll().where('id', 'in', orgIds),
+);
+
+export async function answerRatesById(read: Reading, orgIds: string[]): Promise<Map<string, number | null>> {
+  const rows = await answerRates(read, { orgIds });
   return new Map(rows.map(({ id, percent }) => [id, percent]));
 }
 

@@ -1,6 +1,6 @@
 import { notAllowed } from '@coulisses/contract/core/problem';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import type { Reading, Tables, Transaction } from '../../platform/db/database.ts';
+import type { Db, Reading, Tables, Transaction } from '../../platform/db/database.ts';
 import { found, Refusal } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import type { PostRow } from './tables.ts';
@@ -13,7 +13,7 @@ export interface SeenPost extends PostRow {
 type PostQuery = SelectQueryBuilder<Tables, 'posts', SeenPost>;
 
 /** Every post, with what it is to the viewer. */
-export function postsSeenBy({ db }: Reading, viewer: { id: string }): PostQuery {
+export function postsSeenBy(db: Db, viewer: { id: string }): PostQuery {
   return db
     .selectFrom('posts')
     .selectAll()
@@ -28,12 +28,12 @@ export function postsSeenBy({ db }: Reading, viewer: { id: string }): PostQuery 
     ]);
 }
 
-export function visiblePosts(read: Reading, viewer: { id: string }): PostQuery {
-  return postsSeenBy(read, viewer).where(visibleTo(viewer, 'posts.id', 'posts.authorId'));
+export function visiblePosts(db: Db, viewer: { id: string }): PostQuery {
+  return postsSeenBy(db, viewer).where(visibleTo(viewer, 'posts.id', 'posts.authorId'));
 }
 
 export async function visiblePost(read: Reading, viewer: { id: string }, id: string): Promise<SeenPost> {
-  return found(await visiblePosts(read, viewer).where('id', '=', id).executeTakeFirst());
+  return found(await visiblePosts(read.db, viewer).where('id', '=', id).executeTakeFirst());
 }
 
 /** Every change to a post or to its Bravos takes this lock first. */

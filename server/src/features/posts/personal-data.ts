@@ -21,7 +21,7 @@ export const postsData: PersonalData = {
 
   async export(read, userId) {
     const person = { id: userId };
-    const written = postsSeenBy(read, person).where('writerId', '=', userId);
+    const written = postsSeenBy(read.db, person).where('writerId', '=', userId);
     const bravos = read.db.selectFrom('bravos').select('postId').where('userId', '=', userId);
     return {
       written: inBatches(written, 'id', (rows) => shapePosts(read, person, rows)),

@@ -5,15 +5,20 @@ import type { PersonSummary } from '@coulisses/contract/summaries';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { inOrder, organisationsById, peopleById, projectsById } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { type SeenPost, visiblePosts } from './access.ts';
 
+const visibleAmong = prepared((db, { ids, viewerId }: { ids: string[]; viewerId: string }) =>
+  visiblePosts(db, { id: viewerId }).where('id', 'in', ids),
+);
+
 /** Only those that the viewer may see, in no order. */
 export async function postsWithIds(read: Reading, viewer: Viewer, ids: string[]): Promise<Post[]> {
-  return shapePosts(read, viewer, await visiblePosts(read, viewer).where('id', 'in', ids).execute());
+  return shapePosts(read, viewer, await visibleAmong(read, { ids, viewerId: viewer.id }));
 }
 
 export async function postsOf(
@@ -22,7 +27,7 @@ export async function postsOf(
   source: Source,
   cursor: string | undefined,
 ): Promise<Page<Post>> {
-  const carried = visiblePosts(read, viewer).where(
+  const carried = visiblePosts(read.db, viewer).where(
     source.kind === 'project' ? 'projectId' : 'authorId',
     '=',
     source.id,

@@ -8,7 +8,7 @@ import { chosenCity } from '../cities/gazetteer.ts';
 import { stillOpen } from '../opportunities/open-opportunities.ts';
 import { cardColumns, shapeCards } from '../opportunities/queries.ts';
 import type { UserRow } from '../profiles/tables.ts';
-import { isInArea } from '../search-index/area.ts';
+import { capOf, isInArea } from '../search-index/area.ts';
 import { explain } from '../search-index/reasons.ts';
 
 export async function forYou(read: Reading, user: UserRow, cursor: string = ''): Promise<Reply<typeof listForYou>> {
@@ -16,13 +16,13 @@ export async function forYou(read: Reading, user: UserRow, cursor: string = ''):
   const [startZone, before] = cursor.split('_');
   const tradeIds = [user.tradeId, ...fromJson(user.furtherTradeIds)];
   const centre = chosenCity(user.cityId);
-  const near = isInArea('opportunities.id', { ...centre, radiusKm: nearbyKm });
+  const near = isInArea('opportunities.id', capOf({ ...centre, radiusKm: nearbyKm }));
   const managed = read.db
     .selectFrom('memberships')
     .select('role')
     .where('userId', '=', user.id)
     .where('role', '=', 'admin');
-  const inTheirTrades = stillOpen(read, { q: '' })
+  const inTheirTrades = stillOpen(read, {})
     .select([...cardColumns, 'publicationId'])
     .where('tradeId', 'in', tradeIds)
     .where((eb) => eb.not(eb.exists(managed.where('orgId', '=', sql.ref<string>('opportunities.orgId')))))

@@ -53,13 +53,19 @@ export function cellsCovering({ latitude, longitude, radiusKm }: Area): string[]
   return fine.length <= mostFineCells ? fine : coarse;
 }
 
+/** An area as SQL measures it: the points of the unit sphere whose product with its centre reaches `rim`. */
+export type Cap = Record<'x' | 'y' | 'z' | 'rim', number>;
+
+export function capOf(area: Area): Cap {
+  return { ...onSphere(area), rim: Math.cos(area.radiusKm / earthRadiusKm) };
+}
+
 /** A condition on a row of `searchEntries`. */
-export function liesIn(area: Area): RawBuilder<SqlBool> {
-  const { x, y, z } = onSphere(area);
-  return sql`x * ${x} + y * ${y} + z * ${z} >= ${Math.cos(area.radiusKm / earthRadiusKm)}`;
+export function liesIn({ x, y, z, rim }: Cap): RawBuilder<SqlBool> {
+  return sql`x * ${x} + y * ${y} + z * ${z} >= ${rim}`;
 }
 
 /** For a list with an order of its own: the thing whose id is in this column is in the area. */
-export function isInArea(column: string, area: Area): RawBuilder<SqlBool> {
-  return sql`exists (select 1 from "searchEntries" entry where entry.id = ${sql.ref(column)} and ${liesIn(area)})`;
+export function isInArea(column: string, cap: Cap): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from "searchEntries" entry where entry.id = ${sql.ref(column)} and ${liesIn(cap)})`;
 }

@@ -1,7 +1,7 @@
 import type { City } from '@coulisses/contract/cities';
 import { tradeNames } from '@coulisses/contract/trades/catalogue';
 import type { Expression, SqlBool } from 'kysely';
-import { cellsCovering, liesIn } from './area.ts';
+import { capOf, cellsCovering, liesIn } from './area.ts';
 import type { Match } from './matching.ts';
 import type { ReadQuery } from './read-query.ts';
 import { type QueryWord, type TradeRead, tellingWords } from './read-trade.ts';
@@ -38,7 +38,7 @@ export interface PlanOptions {
 export function around(city: City, radiusKm: number): Tier {
   if (radiusKm === 0) return { all: [facetToken('city', city.id)] };
   const area = { ...city, radiusKm };
-  return { all: [{ any: cellsCovering(area) }], where: [liesIn(area)] };
+  return { all: [{ any: cellsCovering(area) }], where: [liesIn(capOf(area))] };
 }
 
 export function both(...tiers: Tier[]): Tier {

@@ -1,23 +1,31 @@
 import { profileIncomplete, signedOut, suspended, tokenExpired } from '@coulisses/contract/core/problem';
 import type { SqlBool } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Gate } from '../../platform/http/mount.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
-/** Read on every request, so that signing out, suspension and deletion act at once. */
-export function viewerOfSession(
-  { db }: Reading,
-  sessionId: string,
-): Promise<(Viewer & { profileId: string | null; standing: SqlBool }) | undefined> {
-  return db
+const sessionById = prepared((db, { id }: { id: string }) =>
+  db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.accountId')
     .select(['sessions.accountId as id', 'sessions.id as sessionId', 'users.id as profileId'])
     .select(visibleTo(undefined, 'sessions.accountId').as('standing'))
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', id),
+);
+
+const holdAccountById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('accounts').select('id').where('id', '=', id).forKeyShare(),
+);
+
+/** Read on every request, so that signing out, suspension and deletion act at once. */
+export async function viewerOfSession(
+  read: Reading,
+  sessionId: string,
+): Promise<(Viewer & { profileId: string | null; standing: SqlBool }) | undefined> {
+  return (await sessionById(read, { id: sessionId }))[0];
 }
 
 export const gate: Gate = {
@@ -32,13 +40,8 @@ export const gate: Gate = {
     return viewer;
   },
 
-  async holdAccount({ db }, viewer) {
-    const account = await db
-      .selectFrom('accounts')
-      .select('id')
-      .where('id', '=', viewer.id)
-      .forKeyShare()
-      .executeTakeFirst();
+  async holdAccount(tx, { id }) {
+    const [account] = await holdAccountById(tx, { id });
     if (!account) throw new Refusal(signedOut);
   },
 };

@@ -1,18 +1,36 @@
 import type { OrganisationSummary, PersonSummary, ProjectSummary } from '@coulisses/contract/summaries';
 import type { Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { found } from '../../platform/refusal.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
-/** Bylines for a whole page, in one query. Someone who has left is missing from the map. */
-export async function peopleById({ db, language }: Reading, ids: string[]): Promise<Map<string, PersonSummary>> {
-  if (ids.length === 0) return new Map();
-  const rows = await db
+type ByIds = { ids: string[] };
+
+const people = prepared((db, { ids }: ByIds) =>
+  db
     .selectFrom('users')
     .select(['id', 'displayName', 'photoId', 'tradeId', 'tradeForm', 'cityId'])
+    .where('id', 'in', ids),
+);
+
+const organisations = prepared((db, { ids }: ByIds) =>
+  db.selectFrom('organisations').select(['id', 'name', 'type', 'logoId', 'cityId']).where('id', 'in', ids),
+);
+
+const visibleProjects = prepared((db, { ids, viewerId }: ByIds & { viewerId?: string }) =>
+  db
+    .selectFrom('projects')
+    .select(['id', 'title', 'status', 'field', 'coverId', 'startsOn', 'endsOn', 'createdAt'])
     .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, language) }]));
+    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'projects.id', 'projects.ownerId')),
+);
+
+/** Bylines for a whole page, in one query. Someone who has left is missing from the map. */
+export async function peopleById(read: Reading, ids: string[]): Promise<Map<string, PersonSummary>> {
+  if (ids.length === 0) return new Map();
+  const rows = await people(read, { ids });
+  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, read.language) }]));
 }
 
 export async function personById(read: Reading, id: string): Promise<PersonSummary> {
@@ -38,32 +56,20 @@ export async function visiblePeopleById(
   );
 }
 
-export async function organisationsById(
-  { db, language }: Reading,
-  ids: string[],
-): Promise<Map<string, OrganisationSummary>> {
+export async function organisationsById(read: Reading, ids: string[]): Promise<Map<string, OrganisationSummary>> {
   if (ids.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('organisations')
-    .select(['id', 'name', 'type', 'logoId', 'cityId'])
-    .where('id', 'in', ids)
-    .execute();
-  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, language) }]));
+  const rows = await organisations(read, { ids });
+  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, read.language) }]));
 }
 
 /** Only those that the viewer may see. The website passes no viewer. */
 export async function projectsById(
-  { db }: Reading,
+  read: Reading,
   viewer: { id: string } | undefined,
   ids: string[],
 ): Promise<Map<string, ProjectSummary>> {
   if (ids.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('projects')
-    .select(['id', 'title', 'status', 'field', 'coverId', 'startsOn', 'endsOn', 'createdAt'])
-    .where('id', 'in', ids)
-    .where(visibleTo(viewer, 'projects.id', 'projects.ownerId'))
-    .execute();
+  const rows = await visibleProjects(read, { ids, viewerId: viewer?.id });
   return new Map(
     rows.map(({ startsOn, endsOn, createdAt, ...row }) => [
       row.id,

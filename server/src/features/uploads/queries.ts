@@ -1,5 +1,6 @@
 import type { Image } from '@coulisses/contract/uploads';
 import type { Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { FileStore } from '../../platform/files/file-store.ts';
 import type { Download } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
@@ -10,17 +11,19 @@ export interface Attached extends Image {
   size: number;
 }
 
-/** The uploads of many holders in one query, each holder's in order. */
-export async function attachmentsByHolder({ db }: Reading, holderIds: string[]): Promise<Map<string, Attached[]>> {
-  if (holderIds.length === 0) return new Map();
-  const rows = await db
+const attachedTo = prepared((db, { holderIds }: { holderIds: string[] }) =>
+  db
     .selectFrom('attachments')
     .innerJoin('uploads', 'uploads.id', 'attachments.uploadId')
     .select(['holderId', 'id', 'width', 'height', 'description', 'name', 'size'])
     .where('holderId', 'in', holderIds)
-    .orderBy('position')
-    .execute();
-  return Map.groupBy(rows, ({ holderId }) => holderId);
+    .orderBy('position'),
+);
+
+/** The uploads of many holders in one query, each holder's in order. */
+export async function attachmentsByHolder(read: Reading, holderIds: string[]): Promise<Map<string, Attached[]>> {
+  if (holderIds.length === 0) return new Map();
+  return Map.groupBy(await attachedTo(read, { holderIds }), ({ holderId }) => holderId);
 }
 
 /** The caller must already have checked that the viewer may read the holder's document. */

@@ -3,6 +3,8 @@ import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
 import { invalidInput } from '@coulisses/contract/core/problem';
 import { type ReferenceExpression, type SelectQueryBuilder, sql } from 'kysely';
 import { Refusal } from '../refusal.ts';
+import type { Reading, Tables } from './database.ts';
+import { prepared } from './prepared.ts';
 
 export function badCursor(): Refusal {
   return new Refusal(invalidInput, { field: 'cursor' });
@@ -13,6 +15,8 @@ export function checkIdCursor(cursor: string | undefined): void {
   if (cursor && !/^\w+$/.test(cursor)) throw badCursor();
 }
 
+type Direction = 'asc' | 'desc';
+type Keyed<Row> = Row & { pageKey: string };
 type Key<Db, Table extends keyof Db> = Extract<ReferenceExpression<Db, Table>, string>;
 
 /**
@@ -28,24 +32,46 @@ type Pager = <Db, Table extends keyof Db, Row>(
 export const newestFirst: Pager = byId('desc');
 export const oldestFirst: Pager = byId('asc');
 
-function byId(direction: 'asc' | 'desc'): Pager {
-  return async <Db, Table extends keyof Db, Row>(
-    query: SelectQueryBuilder<Db, Table, Row>,
-    key: Key<Db, Table>,
-    cursor: string | undefined,
-  ) => {
+function byId(direction: Direction): Pager {
+  return async (query, key, cursor) => {
     checkIdCursor(cursor);
-    const rows = (await query
-      .select((eb) => eb.ref(key).as('pageKey'))
-      .$if(Boolean(cursor), (rest) =>
-        rest.where((eb) => eb(eb.ref(key), direction === 'desc' ? '<' : '>', cursor as never)),
-      )
-      .orderBy((eb) => eb.ref(key), direction)
-      .limit(pageSize + 1)
-      .execute()) as (Row & { pageKey: string })[];
-    const items = rows.slice(0, pageSize);
-    return { items, nextCursor: rows.length > pageSize ? (items.at(-1)?.pageKey ?? null) : null };
+    return asPage(await limitToPage(query, key, direction, cursor).execute());
   };
+}
+
+/** `newestFirst`, for a query that is `prepared`. */
+export function preparedNewestFirst<Values extends object, Table extends keyof Tables, Row>(
+  build: (db: Reading['db'], values: Values) => SelectQueryBuilder<Tables, Table, Row>,
+  key: Key<Tables, NoInfer<Table>>,
+): (read: Reading, values: Values, cursor: string | undefined) => Promise<Page<Row>> {
+  const rows = prepared((db, { cursor, ...values }: Values & { cursor?: string }) =>
+    limitToPage(build(db, values as Values), key, 'desc', cursor),
+  );
+  return async (read, values, cursor) => {
+    checkIdCursor(cursor);
+    return asPage(await rows(read, { ...values, cursor: cursor || undefined }));
+  };
+}
+
+function limitToPage<Db, Table extends keyof Db, Row>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  key: Key<Db, Table>,
+  direction: Direction,
+  cursor: string | undefined,
+): SelectQueryBuilder<Db, Table, Keyed<Row>> {
+  return query
+    .select((eb) => eb.ref(key).as('pageKey'))
+    .$if(Boolean(cursor), (rest) =>
+      rest.where((eb) => eb(eb.ref(key), direction === 'desc' ? '<' : '>', cursor as never)),
+    )
+    .orderBy((eb) => eb.ref(key), direction)
+    .limit(sql.lit(pageSize + 1))
+    .$castTo<Keyed<Row>>();
+}
+
+function asPage<Row>(rows: Keyed<Row>[]): Page<Row> {
+  const items = rows.slice(0, pageSize);
+  return { items, nextCursor: rows.length > pageSize ? (items.at(-1)?.pageKey ?? null) : null };
 }
 
 export async function mapPage<Row, Item>(

@@ -1,27 +1,49 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Db, Engine, Reading } from './database.ts';
+import type { Db, Reading } from './database.ts';
 
 /** No stored text begins with NUL, so this cannot be mistaken for a constant of the query. */
-const marker = '\0';
+const markerOf = (name: string): string => `\0${name}`;
+
+export type Prepared<Values, Row> = (read: Reading, values: Values) => Promise<Row[]>;
+
+interface Compiled<Values, Row> {
+  query: CompiledQuery<Row>;
+  parameters: ((values: Values) => unknown)[];
+}
 
 /**
  * A query that is built once, for paths where building it would cost more than running it.
- * `build` is given a marker for each value: it may place them, but not look at them, and none may be a list.
+ *
+ * `build` is given a marker for each value, which it may place but not look at; a list may only follow `in`.
+ * A value that is undefined stays so, and the query is built once for each set of those that are given.
  */
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
-): (read: Reading, values: Values) => Promise<Row[]> {
-  const compiled: Partial<Record<Engine, CompiledQuery<Row>>> = {};
+): Prepared<Values, Row> {
+  const variants = new Map<string, Compiled<Values, Row>>();
+
+  function compile(db: Db, values: Values, names: (keyof Values & string)[]): Compiled<Values, Row> {
+    const markers = names.map((name) => [name, Array.isArray(values[name]) ? [markerOf(name)] : markerOf(name)]);
+    const query = build(db, Object.fromEntries(markers)).compile();
+    return { query, parameters: query.parameters.map((parameter) => sourceOf(parameter, names)) };
+  }
+
   return async ({ db, engine }, values) => {
-    compiled[engine] ??= build(
-      db,
-      Object.fromEntries(Object.keys(values).map((name) => [name, marker + name])) as Values,
-    ).compile();
-    const parameters = compiled[engine].parameters.map((parameter) =>
-      typeof parameter === 'string' && parameter.startsWith(marker)
-        ? values[parameter.slice(1) as keyof Values]
-        : parameter,
-    );
-    return (await db.executeQuery<Row>({ ...compiled[engine], parameters })).rows;
+    const names = (Object.keys(values) as (keyof Values & string)[]).filter((name) => values[name] !== undefined);
+    const key = engine + names;
+    const variant = variants.get(key) ?? compile(db, values, names);
+    variants.set(key, variant);
+    const parameters = variant.parameters.map((source) => source(values));
+    return (await db.executeQuery<Row>({ ...variant.query, parameters })).rows;
   };
+}
+
+/** PostgreSQL is given a list as an array, and SQLite as JSON. */
+function sourceOf<Values>(parameter: unknown, names: (keyof Values & string)[]): (values: Values) => unknown {
+  for (const name of names) {
+    const marker = markerOf(name);
+    if ((Array.isArray(parameter) ? parameter[0] : parameter) === marker) return (values) => values[name];
+    if (parameter === JSON.stringify([marker])) return (values) => JSON.stringify(values[name]);
+  }
+  return () => parameter;
 }
