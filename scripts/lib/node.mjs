@@ -5,6 +5,9 @@ import { fail } from './terminal.mjs';
 
 const oldestNode = 24;
 
+/** Left to itself, V8 sizes its space for new objects by the machine's memory, which costs a busy server 120 MB more. */
+export const serverFlags = ['--enable-source-maps', '--max-semi-space-size=16'];
+
 export function findNode() {
   if (Number.parseInt(process.versions.node, 10) >= oldestNode) return process.execPath;
   const programs = condaPrograms('node', `nodejs=${oldestNode}`);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensureBuilt } from '../build/targets.ts';
+import { serverFlags } from '../lib/node.mjs';
 import { run } from '../lib/run.ts';
 import { root, say } from '../lib/terminal.mjs';
 
@@ -18,6 +19,6 @@ if (args.includes('--demo')) {
 }
 
 const mode = env.PUBLIC_URL ? [] : ['--local'];
-const serve = ['--enable-source-maps', program('cli.js'), 'serve', ...mode, ...args.filter((arg) => arg !== '--demo')];
+const serve = [...serverFlags, program('cli.js'), 'serve', ...mode, ...args.filter((arg) => arg !== '--demo')];
 // The server takes this process's place, so signals reach it directly.
 process.execve?.(process.execPath, [process.execPath, ...serve], env);
