@@ -32,9 +32,11 @@ export function opportunities(schema: Schema): void {
     },
     {
       indexes: [
-        ['status', 'publicationId'],
-        ['tradeId', 'status', 'publicationId'],
-        ['cityId', 'status', 'publicationId'],
+        // The columns after the order let a list's other filters pass over a row without reading it.
+        ['status', 'publicationId', 'field', 'contractType'],
+        ['tradeId', 'status', 'publicationId', 'field', 'contractType', 'cityId'],
+        ['cityId', 'status', 'publicationId', 'field', 'contractType', 'tradeId'],
+        ['orgId', 'status', 'publicationId'],
         ['orgId', 'id'],
         ['isPublic', 'status', 'publicationId'],
       ],

@@ -56,9 +56,8 @@ export function projects(schema: Schema): void {
     { unique: [['projectId', 'userId', 'role']], indexes: [['userId', 'status'], ['vouchedById']] },
   );
 
-  for (const table of ['works', 'opportunities']) {
-    schema.addColumn(table, 'projectId', optional(reference('projects')));
-    schema.index(table, ['projectId']);
-  }
+  for (const table of ['works', 'opportunities']) schema.addColumn(table, 'projectId', optional(reference('projects')));
+  schema.index('works', ['projectId']);
+  schema.index('opportunities', ['projectId', 'status', 'publicationId']);
   schema.addColumn('opportunities', 'formerOrganisation', optional(text));
 }
