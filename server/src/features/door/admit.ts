@@ -1,5 +1,6 @@
 import type { ScanResult } from '@coulisses/contract/door';
 import { judgeTicket, ticketCodeIn } from '@coulisses/contract/rules/door';
+import { sql } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { found } from '../../platform/refusal.ts';
@@ -58,5 +59,9 @@ export async function admitOrder(tx: Transaction, event: EventWithRun, orderId: 
 export async function takeBackAdmission({ db }: Transaction, event: EventWithRun, ticketId: string): Promise<void> {
   const ticket = db.selectFrom('tickets').select('id').where('id', '=', ticketId).where('eventId', '=', event.id);
   found(await ticket.executeTakeFirst());
-  await db.deleteFrom('admissions').where('ticketId', '=', ticketId).where('outcome', '=', 'admitted').execute();
+  await db
+    .deleteFrom('admissions')
+    .where('ticketId', '=', ticketId)
+    .where('outcome', '=', sql.lit('admitted' as const))
+    .execute();
 }

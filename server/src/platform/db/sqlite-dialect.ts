@@ -16,6 +16,11 @@ import type { Db } from './database.ts';
 import { listTest } from './list-test.ts';
 
 class Compiler extends SqliteQueryCompiler {
+  /** SQLite plans a statement again at each run if its planner has looked at a bare `?`, as it does for most. */
+  protected override getCurrentParameterPlaceholder(): string {
+    return '+?';
+  }
+
   /** With one writer, a row lock has nothing to do. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
     if (!node.modifier || node.modifier === 'Distinct') super.visitSelectModifier(node);
