@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { availabilityOf, freeBetween } from '../availability/queries.ts';
-import { agreedCredits, confirmedProjectIds } from '../projects/index-credits.ts';
+import { type AgreedCredit, agreedCredits, confirmedProjectIds } from '../projects/index-credits.ts';
 import { findEntries, type Search } from '../search-index/find.ts';
 import { explain } from '../search-index/reasons.ts';
 import { inOrder, peopleById } from '../summaries/queries.ts';
@@ -50,7 +50,7 @@ export async function findPeople(
       ...explain(found, person.city.id, [
         { kind: 'name', text: person.displayName },
         ...(passages.get(person.id) ?? []),
-        ...held.map(({ role, title }): Reason => ({ kind: 'credit', text: title ? `${title}, ${role}` : role })),
+        ...held.map(creditPassage),
       ]),
       confirmedCredits: projectIds.length,
       workedWithViewer: met.has(viewer.id),
@@ -61,7 +61,11 @@ export async function findPeople(
   return { ...found, items };
 }
 
-async function passagesOf({ db }: Reading, ids: string[]): Promise<Map<string, Reason[]>> {
+export function creditPassage({ role, title }: AgreedCredit): Reason {
+  return { kind: 'credit', text: title ? `${title}, ${role}` : role };
+}
+
+export async function passagesOf({ db }: Reading, ids: string[]): Promise<Map<string, Reason[]>> {
   const [users, sections] = await Promise.all([
     db
       .selectFrom('users')
