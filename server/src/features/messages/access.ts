@@ -1,5 +1,6 @@
 import { notAMember } from '@coulisses/contract/messages';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
@@ -22,23 +23,22 @@ export interface LockedConversation extends Pick<ConversationRow, 'id' | 'lastSe
   recipientId: string | null;
 }
 
-/** The lock gives each message the next sequence number, and waits for a deletion of either account. */
-export async function lockOwnConversation(
-  { db }: Transaction,
-  viewer: Viewer,
-  id: string,
-): Promise<LockedConversation> {
-  const row = await db
+const lockRow = prepared((db, { id, viewerId }: Record<'id' | 'viewerId', string>) =>
+  db
     .selectFrom('conversations')
-    .selectAll()
+    .select(['firstId', 'secondId', 'firstReadSeq', 'secondReadSeq', 'lastSeq'])
     .select((eb) => [
-      eb.selectFrom('users').select('displayName').where('users.id', '=', viewer.id).as('viewerName'),
-      visibleTo(viewer, 'conversations.firstId', 'conversations.secondId').as('visible'),
+      eb.selectFrom('users').select('displayName').where('users.id', '=', viewerId).as('viewerName'),
+      visibleTo({ id: viewerId }, 'conversations.firstId', 'conversations.secondId').as('visible'),
     ])
     .where('id', '=', id)
-    .where((eb) => eb('firstId', '=', viewer.id).or('secondId', '=', viewer.id))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+    .where((eb) => eb('firstId', '=', viewerId).or('secondId', '=', viewerId))
+    .forNoKeyUpdate(),
+);
+
+/** The lock gives each message the next sequence number, and waits for a deletion of either account. */
+export async function lockOwnConversation(tx: Transaction, viewer: Viewer, id: string): Promise<LockedConversation> {
+  const [row] = await lockRow(tx, { id, viewerId: viewer.id });
   if (!row) throw new Refusal(notAMember);
   const [marker, otherId] =
     row.firstId === viewer.id ? (['firstReadSeq', row.secondId] as const) : (['secondReadSeq', row.firstId] as const);

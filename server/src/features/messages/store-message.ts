@@ -2,6 +2,7 @@ import type { Body } from '@coulisses/contract/core/endpoint';
 import { conversationClosed, type Message, type sendMessage } from '@coulisses/contract/messages';
 import { roomOf } from '@coulisses/contract/sockets';
 import type { Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -9,6 +10,19 @@ import { type Notice, notifyInPassing } from '../notifications/notify.ts';
 import { sendFrame } from '../sockets/send-frame.ts';
 import { lockOwnConversation } from './access.ts';
 import { shapeMessage } from './queries.ts';
+import type { ConversationRow, MessageRow } from './tables.ts';
+
+const insertUnlessRepeat = prepared((db, row: MessageRow) =>
+  db
+    .insertInto('messages')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['senderId', 'id']).doNothing())
+    .returning('seq'),
+);
+
+const advance = prepared((db, { id, ...change }: Partial<ConversationRow> & { id: string }) =>
+  db.updateTable('conversations').set(change).where('id', '=', id),
+);
 
 /** The one action behind the socket's `send` and its HTTP fallback. */
 export async function storeMessage(
@@ -17,20 +31,16 @@ export async function storeMessage(
   conversationId: string,
   { id, text }: Body<typeof sendMessage>,
 ): Promise<Message> {
-  const { db, now } = tx;
+  const { now } = tx;
   const { lastSeq, marker, readSeq, recipientId, viewerName } = await lockOwnConversation(tx, viewer, conversationId);
   if (!recipientId) return storedEarlier(tx, viewer, id);
   const row = { conversationId, seq: lastSeq + 1, senderId: viewer.id, id, sentAt: now, text };
-  const { numInsertedOrUpdatedRows: inserted } = await db
-    .insertInto('messages')
-    .values(row)
-    .onConflict((conflict) => conflict.columns(['senderId', 'id']).doNothing())
-    .executeTakeFirstOrThrow();
+  const [inserted] = await insertUnlessRepeat(tx, row);
   if (!inserted) return storedEarlier(tx, viewer, id);
 
   // Sending is not reading: a message from the offline queue must leave what arrived meanwhile unread.
   const change = { lastSeq: row.seq, activityId: newId(now), [marker]: readSeq === lastSeq ? row.seq : readSeq };
-  await db.updateTable('conversations').set(change).where('id', '=', conversationId).execute();
+  await advance(tx, { id: conversationId, ...change });
 
   const message = shapeMessage(row);
   const inRoom = { room: roomOf(conversationId), frame: { type: 'message', message } } as const;

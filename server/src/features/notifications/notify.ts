@@ -1,8 +1,9 @@
 import { type Phrase, type PhraseValues, translate } from '@coulisses/contract/core/language';
-import type { NotificationType } from '@coulisses/contract/notifications';
+import { type NotificationType, notificationTypes } from '@coulisses/contract/notifications';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Tables, Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { newId } from '../../platform/ids.ts';
 import { sendFrame } from '../sockets/send-frame.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
@@ -56,18 +57,28 @@ export async function dropNotificationsAbout({ db }: Transaction, targetIds: str
   await db.deleteFrom('pushes').where('targetId', 'in', targetIds).execute();
 }
 
+function has(table: keyof Tables, test: RawBuilder<unknown> = sql`true`): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from ${sql.table(table)} where "userId" = accounts.id and ${test})`;
+}
+
+const willing = prepared((db, { userIds, type, actorId }: Pick<Notice, 'type' | 'actorId'> & { userIds: string[] }) => {
+  const settings = notificationTypes.map((each) => sql`when ${sql.lit(each)} then ${sql.ref(each)}`);
+  return (
+    db
+      .selectFrom('accounts')
+      .select(['id', has('devices').as('hasDevice'), has('reminders', sql`"dueAt" is not null`).as('hasReminder')])
+      .where('id', 'in', userIds)
+      .where((eb) => eb.not(has('notificationSettings', sql`case ${type} ${sql.join(settings, sql` `)} end = 0`)))
+      .where(visibleTo(actorId ? { id: actorId } : undefined, 'accounts.id'))
+      .orderBy('id')
+      // The lock skips an account that is being deleted, where an insert would fail.
+      .forKeyShare()
+  );
+});
+
 /** One statement, and often the only one that a chat message costs here. */
-function willingAmong({ db }: Transaction, userIds: string[], { type, actorId }: Notice): Promise<Recipient[]> {
-  const has = (table: keyof Tables, test: RawBuilder<unknown> = sql`true`): RawBuilder<SqlBool> =>
-    sql`exists (select 1 from ${sql.table(table)} where "userId" = accounts.id and ${test})`;
-  const willing = db
-    .selectFrom('accounts')
-    .select(['id', has('devices').as('hasDevice'), has('reminders', sql`"dueAt" is not null`).as('hasReminder')])
-    .where('id', 'in', userIds)
-    .where((eb) => eb.not(has('notificationSettings', sql`${sql.ref(type)} = 0`)));
-  const reachable = willing.where(visibleTo(actorId ? { id: actorId } : undefined, 'accounts.id'));
-  // The lock skips an account that is being deleted, where an insert would fail.
-  return reachable.orderBy('id').forKeyShare().execute();
+function willingAmong(tx: Transaction, userIds: string[], { type, actorId }: Notice): Promise<Recipient[]> {
+  return willing(tx, { userIds, type, actorId });
 }
 
 function worded({ type, targetId, path, actorId, title, body, values }: Notice): News {

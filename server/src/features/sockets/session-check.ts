@@ -1,5 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
+
+const sessionsAmong = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('sessions').select('id').where('id', 'in', ids),
+);
 
 /**
  * Says whether a session still exists. Every frame asks, in both directions, so the questions of one turn of the
@@ -13,8 +18,8 @@ export function sessionCheck(database: Database): (sessionId: string) => Promise
     await previous;
     await setImmediate();
     gathering = undefined;
-    const sessions = database.read().db.selectFrom('sessions').select('id');
-    return new Set((await sessions.where('id', 'in', [...ids]).execute()).map(({ id }) => id));
+    const live = await sessionsAmong(database.read(), { ids: [...ids] });
+    return new Set(live.map(({ id }) => id));
   }
 
   return async (sessionId) => {
