@@ -46,6 +46,8 @@ function onSqlite(schema: Schema): void {
   )`);
   // Otherwise a deleted person's words would stay in the index until it is next merged.
   schema.raw("insert into searchText (searchText, rank) values ('secure-delete', 1)");
+  // A search reads a whole page of a word's matches, in each segment: so pages are small, and segments few.
+  schema.raw("insert into searchText (searchText, rank) values ('pgsz', 256), ('automerge', 2)");
   const add = 'insert into searchText (rowid, tokens, borrowed) values (new.position, new.tokens, new.borrowed);';
   const remove = `insert into searchText (searchText, rowid, tokens, borrowed)
     values ('delete', old.position, old.tokens, old.borrowed);`;

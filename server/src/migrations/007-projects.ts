@@ -53,7 +53,10 @@ export function projects(schema: Schema): void {
       vouchedById: optional(reference('users')),
       formerProject: optional(text),
     },
-    { unique: [['projectId', 'userId', 'role']], indexes: [['userId', 'status'], ['vouchedById']] },
+    {
+      unique: [['projectId', 'userId', 'role']],
+      indexes: [['userId', 'status', 'projectId', 'role', 'id'], ['vouchedById']],
+    },
   );
 
   for (const table of ['works', 'opportunities']) schema.addColumn(table, 'projectId', optional(reference('projects')));

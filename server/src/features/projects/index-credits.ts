@@ -1,6 +1,7 @@
 import { agreedStatuses } from '@coulisses/contract/rules/credit-status';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { supplementEntries } from '../search-index/entries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { holderRunsProject } from './credit-queries.ts';
@@ -21,21 +22,24 @@ export interface AgreedCredit {
   confirmed: SqlBool;
 }
 
-/** By person. With a viewer, only what they may see. */
-export async function agreedCredits(
-  { db }: Reading,
-  userIds: string[],
-  viewer?: { id: string },
-): Promise<Map<string, AgreedCredit[]>> {
-  const rows = await db
+const agreedOf = prepared((db, { userIds, viewerId }: { userIds: string[]; viewerId?: string }) => {
+  const all = db
     .selectFrom('credits')
     .leftJoin('projects', 'projects.id', 'credits.projectId')
     .select(['userId', 'role', 'projectId', 'title', sql<SqlBool>`${isConfirmed('credits')}`.as('confirmed')])
     .where('userId', 'in', userIds)
     .where('credits.status', 'in', agreedStatuses)
-    .$if(viewer !== undefined, (all) => all.where(visibleTo(viewer, 'projects.id', 'projects.ownerId')))
-    .orderBy('credits.id', 'desc')
-    .execute();
+    .orderBy('credits.id', 'desc');
+  return viewerId ? all.where(visibleTo({ id: viewerId }, 'projects.id', 'projects.ownerId')) : all;
+});
+
+/** By person. With a viewer, only what they may see. */
+export async function agreedCredits(
+  read: Reading,
+  userIds: string[],
+  viewer?: { id: string },
+): Promise<Map<string, AgreedCredit[]>> {
+  const rows = await agreedOf(read, { userIds, viewerId: viewer?.id });
   return Map.groupBy(rows, ({ userId }) => userId);
 }
 

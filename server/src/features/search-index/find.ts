@@ -1,13 +1,12 @@
 import type { City } from '@coulisses/contract/cities';
-import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
+import type { Page } from '@coulisses/contract/core/endpoint';
 import type { Understood } from '@coulisses/contract/search-query';
-import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
-import { badCursor } from '../../platform/db/paging.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
-import { visibleTo } from '../visibility/visible-to.ts';
-import { type Match, matching } from './matching.ts';
+import { type Hit, readHits } from './matching.ts';
 import { around, both, type Plan, type PlanOptions, plansFor, type Tier } from './plans.ts';
+import { type ReadTier, readCursor, readPage } from './read-page.ts';
 import { type ReadQuery, readQuery, textWithout } from './read-query.ts';
 import { type Sought, soughtIn } from './reasons.ts';
 import { type Facets, facetTokens } from './tokens.ts';
@@ -33,13 +32,6 @@ export interface Found extends Page<string> {
   centre: City | undefined;
 }
 
-interface Hit {
-  id: string;
-  position: number;
-}
-
-type ReadTier = (tier: Tier, limit: number, but?: Match[], before?: number) => Promise<Hit[]>;
-
 const everything: Plan = { tiers: [{ all: [] }], proof: [] };
 const noMatch: Plan = { tiers: [], proof: [] };
 
@@ -52,19 +44,19 @@ export async function findEntries(read: Reading, search: Search): Promise<Found>
   // No text matches everything, and text without a word, nothing.
   const plans = query.words.length > 0 ? plansFor(query, { ...search, radiusKm }) : [q.trim() ? noMatch : everything];
 
-  const start = cursor
-    ? readCursor(cursor)
-    : { plan: await firstFruitful(plans, tierReader(read, { ...search, listed: undefined })), step: 0 };
+  const readTier = tierReader(read, search);
+  const readUnbounded = search.listed ? tierReader(read, { ...search, listed: undefined }) : readTier;
+  const start = cursor ? readCursor(cursor) : { plan: await firstFruitful(plans, readUnbounded), step: 0 };
   const plan = plans[start.plan] ?? noMatch;
   return {
-    ...(await readPage(plan.tiers, facetTokens(search.favoured ?? {}), start, tierReader(read, search))),
+    ...(await readPage(plan.tiers, facetTokens(search.favoured ?? {}), start, readTier)),
     understood: understoodBy(plan, query),
     sought: soughtIn(query.words, plan.trade?.tradeIds ?? (tradeId ? [tradeId] : [])),
     centre: cityId ? chosenCity(cityId) : plan.place?.city,
   };
 }
 
-function tierReader({ db, engine }: Reading, search: Search): ReadTier {
+function tierReader(read: Reading, search: Search): ReadTier {
   const { viewer, kind, facets, where = [], worksIn, listed } = search;
   const { tradeId, cityId, radiusKm = 0 } = search.query;
   const filters: Tier[] = [{ all: facetTokens({ ...facets, kind }), where }];
@@ -72,81 +64,30 @@ function tierReader({ db, engine }: Reading, search: Search): ReadTier {
   if (tradeId)
     filters.push(worksIn ? { all: [], where: [worksIn([tradeId])] } : { all: facetTokens({ trade: tradeId }) });
   if (listed) {
-    const positions = db
+    const positions = read.db
       .selectFrom('searchEntries')
       .select('position')
       .where('listedAt', '>=', listed.from)
       .where('listedAt', '<', listed.before);
     filters.push({ all: [], where: [sql`matches.position in ${positions}`] });
   }
-  return (tier, limit, but, before = Number.MAX_SAFE_INTEGER) => {
+  // The tier that proves a plan is also one of those that its page reads.
+  const starts = new Map<Tier, Promise<Hit[]>>();
+  return (tier, but = [], before) => {
     const { all, where = [] } = both(tier, ...filters);
-    return db
-      .selectFrom(matching(engine, { all, but }))
-      .select(['position', 'id'])
-      .where('position', '<', before)
-      .where((eb) => eb.and([...where, visibleTo(viewer, 'matches.id')]))
-      .orderBy('position', 'desc')
-      .limit(limit)
-      .execute();
+    if (but.length > 0 || before !== undefined) return readHits(read, viewer, { all, but }, where, before);
+    const hits = starts.get(tier) ?? readHits(read, viewer, { all }, where);
+    starts.set(tier, hits);
+    return hits;
   };
 }
 
 async function firstFruitful(plans: Plan[], readTier: ReadTier): Promise<number> {
   if (plans.length === 1) return 0;
   for (const [at, { proof }] of plans.entries()) {
-    for (const tier of proof) if ((await readTier(tier, 1)).length > 0) return at;
+    for (const tier of proof) if ((await readTier(tier)).length > 0) return at;
   }
   return 0;
-}
-
-/** Each tier is read in two steps: the favoured, then the others. */
-interface Place {
-  plan: number;
-  step: number;
-  before?: number;
-}
-
-async function readPage(tiers: Tier[], favoured: string[], start: Place, readTier: ReadTier): Promise<Page<string>> {
-  const hits: (Hit & { step: number })[] = [];
-  const firstTier = Math.floor(start.step / 2);
-  const better: Match[] = tiers.slice(0, firstTier).map(({ all }) => ({ all }));
-
-  async function take(step: number, tier: Tier, but: Match[]): Promise<void> {
-    if (step < start.step || hits.length > pageSize) return;
-    const rows = await readTier(tier, pageSize + 1 - hits.length, but, step === start.step ? start.before : undefined);
-    hits.push(...rows.map((row) => ({ ...row, step })));
-  }
-
-  for (const [at, tier] of tiers.entries()) {
-    if (at < firstTier || hits.length > pageSize) continue;
-    const count = hits.length;
-    if (favoured.length === 0) await take(2 * at + 1, tier, better);
-    else if ((await readTier(tier, 1, better)).length > 0) {
-      await take(2 * at, both(tier, { all: [{ any: favoured }] }), better);
-      // Each facet costs a look-up in the index, which is spared when all the favoured have just been read.
-      const taken = expressionBuilder()(
-        sql.ref('matches.id'),
-        'not in',
-        hits.map(({ id }) => id),
-      );
-      if (at === firstTier && start.before !== undefined) await take(2 * at + 1, tier, [...better, ...favoured]);
-      else await take(2 * at + 1, both(tier, { all: [], where: [taken] }), better);
-    }
-    // A tier that added nothing has nothing to leave out of the next ones.
-    if (hits.length > count || (at === firstTier && start.before !== undefined)) better.push({ all: tier.all });
-  }
-  const last = hits.length > pageSize ? hits[pageSize - 1] : undefined;
-  return {
-    items: hits.slice(0, pageSize).map(({ id }) => id),
-    nextCursor: last ? `${start.plan}_${last.step}_${last.position}` : null,
-  };
-}
-
-function readCursor(cursor: string): Place {
-  const match = /^(\d)_(\d{1,2})_(\d{1,15})$/.exec(cursor);
-  if (!match) throw badCursor();
-  return { plan: Number(match[1]), step: Number(match[2]), before: Number(match[3]) };
 }
 
 function understoodBy({ trade, place, radiusKm = 0, ignored = [] }: Plan, query: ReadQuery): Understood {

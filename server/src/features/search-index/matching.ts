@@ -1,5 +1,8 @@
-import { type AliasedRawBuilder, sql } from 'kysely';
-import type { Engine } from '../../platform/db/database.ts';
+import { pageSize } from '@coulisses/contract/core/endpoint';
+import { type AliasedRawBuilder, type Expression, type SqlBool, sql } from 'kysely';
+import type { Db, Engine, Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 
 /** A condition on an entry's tokens. No list is empty. */
 export type Match = string | { prefix: string } | { all: Match[]; but?: Match[] } | { any: Match[] };
@@ -18,8 +21,12 @@ function written(engine: Engine, match: Match): string {
   return match.but?.length ? `(${list(match.all, and)}${andNot}${list(match.but, or)})` : list(match.all, and);
 }
 
-export function matching(engine: Engine, match: Match): AliasedRawBuilder<{ position: number; id: string }, 'matches'> {
-  const query = written(engine, match);
+export interface Hit {
+  id: string;
+  position: number;
+}
+
+function entriesMatching(engine: Engine, query: string): AliasedRawBuilder<Hit, 'matches'> {
   const rows =
     engine === 'postgres'
       ? sql<never>`(select position, id, x, y, z from "searchEntries" where vector @@ ${query}::tsquery)`
@@ -29,4 +36,41 @@ export function matching(engine: Engine, match: Match): AliasedRawBuilder<{ posi
           where searchText match ${query}
         )`;
   return rows.as('matches');
+}
+
+export function matching(engine: Engine, match: Match): AliasedRawBuilder<Hit, 'matches'> {
+  return entriesMatching(engine, written(engine, match));
+}
+
+interface Wanted {
+  query: string;
+  viewerId: string;
+  before: number;
+}
+
+function hitsOn(engine: Engine, where: Expression<SqlBool>[] = []) {
+  return (db: Db, { query, viewerId, before }: Wanted) =>
+    db
+      .selectFrom(entriesMatching(engine, query))
+      .select(['position', 'id'])
+      // The driver binds a number as a float, to which FTS5 would not skip.
+      .where('position', '<', sql<number>`cast(${before} as bigint)`)
+      .where((eb) => eb.and([...where, visibleTo({ id: viewerId }, 'matches.id')]))
+      .orderBy('position', 'desc')
+      .limit(sql.lit(pageSize + 1));
+}
+
+const hitsByTokens = { sqlite: prepared(hitsOn('sqlite')), postgres: prepared(hitsOn('postgres')) };
+
+/** A page and one more of the visible matches, down from a position. `where` holds further conditions on `matches`. */
+export function readHits(
+  read: Reading,
+  viewer: { id: string },
+  match: Match,
+  where: Expression<SqlBool>[],
+  before: number = Number.MAX_SAFE_INTEGER,
+): Promise<Hit[]> {
+  const { db, engine } = read;
+  const wanted = { query: written(engine, match), viewerId: viewer.id, before };
+  return where.length > 0 ? hitsOn(engine, where)(db, wanted).execute() : hitsByTokens[engine](read, wanted);
 }

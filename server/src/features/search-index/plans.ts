@@ -1,10 +1,9 @@
 import type { City } from '@coulisses/contract/cities';
-import { tradeNames } from '@coulisses/contract/trades/catalogue';
 import type { Expression, SqlBool } from 'kysely';
 import { capOf, cellsCovering, liesIn } from './area.ts';
 import type { Match } from './matching.ts';
 import type { ReadQuery } from './read-query.ts';
-import { type QueryWord, type TradeRead, tellingWords } from './read-trade.ts';
+import { labelsOf, type QueryWord, type TradeRead } from './read-trade.ts';
 import { smallWords } from './small-words.ts';
 import { facetToken, nameStartToken, nameWordToken, shortestPrefix, wholeNameToken } from './tokens.ts';
 
@@ -86,23 +85,15 @@ function literal({ words }: ReadQuery, forgives: Forgives): Plan {
   const { whole, byWords, byStarts, misspelt } = nameTiers(words);
   const telling = words.filter(({ text }) => !smallWords.has(text));
   const sought = telling.length > 0 ? telling : words;
-  const loose = anywhere(sought, forgives);
-  return {
-    tiers: [
-      whole,
-      byWords,
-      byStarts,
-      anywhere(sought, nothing),
-      misspelt,
-      ...(corrects(sought, forgives) ? [loose] : []),
-    ],
-    proof: [loose, misspelt],
-  };
+  const asTyped = anywhere(sought, nothing);
+  const corrected = corrects(sought, forgives) ? [anywhere(sought, forgives)] : [];
+  const tiers = [whole, byWords, byStarts, asTyped, misspelt, ...corrected];
+  return { tiers, proof: tiers };
 }
 
 /** Its labels in either language and gender, or the words typed, anywhere: a skill, a credit, a neighbouring trade. */
 function mentions({ tradeIds, words }: TradeRead): Tier {
-  const labels = tradeIds.flatMap((id) => tradeNames(id).slice(0, 3).map(tellingWords));
+  const labels = tradeIds.flatMap(labelsOf);
   const typed = words.map(({ text }) => text);
   return { all: [{ any: [typed, ...labels].map((all) => ({ all })) }] };
 }

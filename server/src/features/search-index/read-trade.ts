@@ -31,7 +31,7 @@ function stemOf(word: string): string {
 }
 
 /** The words by which a name is recognised. "Stand-in" needs its small one. */
-export function tellingWords(name: string): string[] {
+function tellingWords(name: string): string[] {
   const words = wordsIn(name);
   const telling = words.filter((word) => !smallWords.has(word));
   return telling.length > 1 ? telling : words;
@@ -51,6 +51,14 @@ const stemsByWord = new Map(
   trades.flatMap(({ id }) => tradeNames(id).flatMap(wordsIn)).map((word) => [word, stemOf(word)]),
 );
 const namesByLetters = Map.groupBy(names, ({ letters }) => letters);
+
+const wordsByTrade = new Map(trades.map(({ id }) => [id, wordsIn(tradeNames(id).join(' '))]));
+const labelsByTrade = new Map(trades.map(({ id }) => [id, tradeNames(id).slice(0, labelsPerTrade).map(tellingWords)]));
+
+/** Every word of its labels and its slang. */
+export const tradeWords = (id: string): string[] => wordsByTrade.get(id) ?? [];
+/** The telling words of each of its labels. */
+export const labelsOf = (id: string): string[][] => labelsByTrade.get(id) ?? [];
 
 interface Reading {
   id: string;

@@ -1,9 +1,8 @@
 import type { City } from '@coulisses/contract/cities';
 import { type Explained, type Reason, reasonKinds } from '@coulisses/contract/search-query';
-import { tradeNames } from '@coulisses/contract/trades/catalogue';
 import { cityById, placeNames } from '../cities/gazetteer.ts';
 import { distanceKm } from './area.ts';
-import { type QueryWord, tellingWords } from './read-trade.ts';
+import { labelsOf, type QueryWord, tradeWords } from './read-trade.ts';
 import { smallWords } from './small-words.ts';
 import { nameWords, wordsIn } from './tokens.ts';
 
@@ -28,7 +27,7 @@ function answers({ text, corrections }: QueryWord, words: string[], forgiving: b
 /** The first passages that hold what was sought. A trade's passage has its id as its text. */
 function reasonsFor({ words, tradeIds }: Sought, passages: Reason[]): Reason[] {
   const open = new Set(words);
-  const labels = tradeIds.flatMap((id) => tradeNames(id).slice(0, 3).map(tellingWords));
+  const labels = tradeIds.flatMap(labelsOf);
   const practised = passages.filter(({ kind, text }) => kind === 'trade' && tradeIds.includes(text));
   const reasons = new Map(practised.map((passage) => [passage, passage]));
 
@@ -50,7 +49,7 @@ function reasonsFor({ words, tradeIds }: Sought, passages: Reason[]): Reason[] {
 }
 
 function wordsOf({ kind, text }: Reason): string[] {
-  if (kind === 'trade') return wordsIn(tradeNames(text).join(' '));
+  if (kind === 'trade') return tradeWords(text);
   return kind === 'name' ? nameWords(text) : wordsIn(text);
 }
 

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type SqlBool, sql } from 'kysely';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { type Prepared, prepared } from '../../platform/db/prepared.ts';
 
 const shares = 16;
 const alphabet = 'abcdefghijklmnopqrstuvwxyz';
@@ -19,11 +20,23 @@ export function slipsOf(word: string): string[] {
   return [...slips];
 }
 
+/** One probe for each word, where `in` would first sort the several hundred of them. */
+function usedAmong(elementsOf: string): Prepared<{ json: string }, { value: string }> {
+  return prepared((db, { json }) =>
+    db
+      .selectFrom(sql<{ value: string }>`${sql.raw(elementsOf)}(${json})`.as('typed'))
+      .select('value')
+      .where(sql<SqlBool>`exists (select 1 from "searchWords" where word = typed.value)`),
+  );
+}
+
+const used = { sqlite: usedAmong('json_each'), postgres: usedAmong('json_array_elements_text') };
+
 /** Those of these words and city tokens that some entry holds. */
-export async function inUse({ db }: Reading, words: string[]): Promise<Set<string>> {
+export async function inUse(read: Reading, words: string[]): Promise<Set<string>> {
   if (words.length === 0) return new Set();
-  const rows = await db.selectFrom('searchWords').select('word').distinct().where('word', 'in', words).execute();
-  return new Set(rows.map(({ word }) => word));
+  const rows = await used[read.engine](read, { json: JSON.stringify(words) });
+  return new Set(rows.map(({ value }) => value));
 }
 
 /** Follows one entry's change of tokens. A word leaves the table with its last use. */

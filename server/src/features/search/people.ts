@@ -4,6 +4,7 @@ import type { Reason } from '@coulisses/contract/search-query';
 import { sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { availabilityOf, freeBetween } from '../availability/queries.ts';
 import { type AgreedCredit, agreedCredits, confirmedProjectIds } from '../projects/index-credits.ts';
 import { findEntries, type Search } from '../search-index/find.ts';
@@ -65,25 +66,25 @@ export function creditPassage({ role, title }: AgreedCredit): Reason {
   return { kind: 'credit', text: title ? `${title}, ${role}` : role };
 }
 
-export async function passagesOf({ db }: Reading, ids: string[]): Promise<Map<string, Reason[]>> {
-  const [users, sections] = await Promise.all([
-    db
-      .selectFrom('users')
-      .select(['id', 'tradeId', 'furtherTradeIds', 'skills', 'bio'])
-      .where('id', 'in', ids)
-      .execute(),
-    db
-      .selectFrom('works')
-      .select(['userId', sql<Reason['kind']>`'work'`.as('kind'), 'title', 'role as detail'])
-      .where('userId', 'in', ids)
-      .unionAll(
-        db
-          .selectFrom('careerEntries')
-          .select(['userId', sql<Reason['kind']>`'career'`.as('kind'), 'title', 'employer as detail'])
-          .where('userId', 'in', ids),
-      )
-      .execute(),
-  ]);
+const profilesOf = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('users').select(['id', 'tradeId', 'furtherTradeIds', 'skills', 'bio']).where('id', 'in', ids),
+);
+
+const sectionsOf = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('works')
+    .select(['userId', sql<Reason['kind']>`'work'`.as('kind'), 'title', 'role as detail'])
+    .where('userId', 'in', ids)
+    .unionAll(
+      db
+        .selectFrom('careerEntries')
+        .select(['userId', sql<Reason['kind']>`'career'`.as('kind'), 'title', 'employer as detail'])
+        .where('userId', 'in', ids),
+    ),
+);
+
+export async function passagesOf(read: Reading, ids: string[]): Promise<Map<string, Reason[]>> {
+  const [users, sections] = await Promise.all([profilesOf(read, { ids }), sectionsOf(read, { ids })]);
   const byPerson = Map.groupBy(sections, ({ userId }) => userId);
   return new Map(
     users.map(({ id, tradeId, furtherTradeIds, skills, bio }) => [
