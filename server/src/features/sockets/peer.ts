@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { limitReached } from '@coulisses/contract/core/problem';
 import type { Message } from '@coulisses/contract/messages';
 import {
@@ -40,6 +41,8 @@ export interface Venue {
 export class Peer implements Listener {
   readonly rooms: Set<string> = new Set();
   readonly #socket: WebSocket;
+  /** What the socket writes to. */
+  readonly #stream: Writable;
   readonly #venue: Venue;
   #holder: TicketHolder | undefined;
   #turn: Promise<void> = Promise.resolve();
@@ -48,8 +51,9 @@ export class Peer implements Listener {
   #beats = 0;
   #heard = true;
 
-  constructor(socket: WebSocket, venue: Venue) {
+  constructor(socket: WebSocket, stream: Writable, venue: Venue) {
     this.#socket = socket;
+    this.#stream = stream;
     this.#venue = venue;
     socket.on('message', (data, isBinary) => this.#receive(isBinary ? undefined : parseJson(String(data))));
     socket.on('ping', () => this.#keepsPace());
@@ -60,10 +64,7 @@ export class Peer implements Listener {
   }
 
   tell(frame: EventFrame): void {
-    this.#sessionStands().then(
-      (stands) => stands && this.#write(frame),
-      (error) => this.#fail(error),
-    );
+    this.#write(frame).catch((error) => this.#fail(error));
   }
 
   close(reason: CloseReason): void {
@@ -104,7 +105,7 @@ export class Peer implements Listener {
     if (!this.#holder) return this.#greet(json);
     const frame = requestFrame.safeParse(json).data;
     if (!frame) return this.close('malformed_frame');
-    if (await this.#sessionStands()) this.#write(await this.#answer(this.#holder, frame));
+    if (await this.#sessionStands()) await this.#write(await this.#answer(this.#holder, frame));
   }
 
   async #greet(json: unknown): Promise<void> {
@@ -141,10 +142,15 @@ export class Peer implements Listener {
     return stands;
   }
 
-  #write(frame: ServerFrame): void {
-    if (!this.#isOpen) return;
-    if (this.#socket.bufferedAmount > maxUnreadBytes) this.close('too_slow');
-    else this.#socket.send(JSON.stringify(frame));
+  async #write(frame: ServerFrame): Promise<void> {
+    if (!(await this.#sessionStands()) || !this.#isOpen) return;
+    // Frames that passed one check, as a message and the answer to its sender do, leave in one system call.
+    if (!this.#stream.writableCorked) {
+      if (this.#socket.bufferedAmount > maxUnreadBytes) return this.close('too_slow');
+      this.#stream.cork();
+      process.nextTick(() => this.#stream.uncork());
+    }
+    this.#socket.send(JSON.stringify(frame));
   }
 
   /** Closing makes the app catch up, where a skipped frame would go unnoticed. */

@@ -45,16 +45,14 @@ export async function serveSockets(server: FastifyInstance, services: Services, 
   Object.assign(server.server, { shouldUpgradeCallback: ({ url }: IncomingMessage) => url === socketPath });
 
   // React Native sees every refused handshake alike, so the socket is accepted and then closed with a reason.
-  function accept(socket: WebSocket, fromOwnOrigin: boolean): void {
+  function accept(socket: WebSocket, request: FastifyRequest): void {
     giveReasons(socket);
-    const peer = new Peer(socket, venue);
+    const peer = new Peer(socket, request.raw.socket, venue);
     peers.set(socket, peer);
     socket.on('close', () => peers.delete(socket));
-    if (!fromOwnOrigin) peer.close('wrong_origin');
+    if (!isOwnOrigin(request, config.publicUrl)) peer.close('wrong_origin');
   }
-  server.get(socketPath, { websocket: true }, (socket, request) =>
-    accept(socket, isOwnOrigin(request, config.publicUrl)),
-  );
+  server.get(socketPath, { websocket: true }, accept);
 }
 
 /** The library itself closes on a frame that is too large or breaks the protocol, with a code and no reason. */
