@@ -1,3 +1,4 @@
+import { listMyApplications } from '@coulisses/contract/applications';
 import { expect } from '@playwright/test';
 import { applyTo, cities, publishOpportunity } from '../server/test/cast.ts';
 import {
@@ -81,11 +82,25 @@ test('an admin edits a draft, opens it, closes it and deletes it', async ({ worl
 
   await tap(page, 'Publish');
   await expect(control(page, 'No applicants yet')).toBeVisible();
-  await applyTo(await world.member(), draft);
+  const applicant = await world.member();
+  await applyTo(applicant, draft);
   await tap(page, 'More actions');
   await tapInSheet(page, 'Close to applications');
+  await tapInSheet(page, 'Later');
+  await expect(shown(page, 'Closed')).toBeVisible();
+
+  await tap(page, 'More actions');
+  await tapInSheet(page, 'Open again');
+  await expect(shown(page, 'Closed')).toBeHidden();
+  await tap(page, 'Edit');
+  await tap(page, 'Closed');
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('1 applicant still waits for an answer');
+  await tapInSheet(page, 'Answer everyone left');
+  await tap(page, 'Send the answer');
   await expect(shown(page, 'Closed')).toBeVisible();
   await expect(control(page, '1 applicant')).toBeVisible();
+  expect((await applicant.call(listMyApplications)).items).toMatchObject([{ status: 'declined' }]);
 
   await tap(page, 'More actions');
   await tapInSheet(page, 'Delete');

@@ -21,7 +21,7 @@ const application = z.object({
   status,
   /** What the organisation wrote with its last decision. */
   answer: z.string(),
-  /** The reply-by date has passed without an answer. */
+  /** The reply-by date has passed without a final answer. */
   overdue: z.boolean(),
   /** The offer that waits for the applicant, or the one that hired them. */
   offerId: z.string().nullable(),

@@ -29,6 +29,7 @@ const looks: Record<StatusName, { icon: string; tone: Tone }> = {
 const phrases = {
   offerMade: { en: 'Offer made', fr: 'Proposition envoyée' },
   offerReceived: { en: 'Offer received', fr: 'Proposition reçue' },
+  undecided: { en: 'Shortlisted, no decision in time', fr: 'Présélection restée sans suite' },
   overdue: { en: 'No answer in time', fr: 'Restée sans réponse' },
 };
 
@@ -48,6 +49,9 @@ export function ApplicationStatus({ status, admin, overdue, offerId }: Props): R
   if (admin && status === 'sent') {
     return <Status icon={mdiInboxArrowDownOutline} tone="accent" label={t(statusLabelsForAdmin.sent)} />;
   }
-  if (overdue) return <Status icon={mdiClockAlertOutline} tone="muted" label={t(phrases.overdue)} />;
+  if (overdue) {
+    const label = t(status === 'sent' ? phrases.overdue : phrases.undecided);
+    return <Status icon={mdiClockAlertOutline} tone={admin ? 'accent' : 'muted'} label={label} />;
+  }
   return <Status {...looks[status]} label={t(statusLabels[status])} />;
 }

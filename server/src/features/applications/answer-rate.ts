@@ -16,7 +16,7 @@ export async function updateAnswerRate({ db }: Transaction, orgId: string): Prom
     .execute();
   const judged = await db
     .selectFrom('applications')
-    .select('answeredAt')
+    .select('overdueAt')
     .where('opportunityId', 'in', db.selectFrom('opportunities').select('id').where('orgId', '=', orgId))
     .where((eb) => eb('answeredAt', 'is not', null).or('overdueAt', 'is not', null))
     .orderBy('id', 'desc')
@@ -24,6 +24,6 @@ export async function updateAnswerRate({ db }: Transaction, orgId: string): Prom
     .execute();
   if (judged.length < fewestToJudge) return;
   // Rounded down, so that 100% means everyone.
-  const percent = Math.floor((100 * judged.filter(({ answeredAt }) => answeredAt !== null).length) / judged.length);
+  const percent = Math.floor((100 * judged.filter(({ overdueAt }) => overdueAt === null).length) / judged.length);
   await db.updateTable('answerRates').set({ percent }).where('id', '=', orgId).execute();
 }

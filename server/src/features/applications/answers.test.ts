@@ -102,3 +102,38 @@ test('admins are reminded, the unanswered are told once, and the answer rate sho
   await answer('left', 'declined');
   expect([await rate(), (await seenBy(9)).overdue]).toEqual([100, false]);
 });
+
+test('a shortlist is no final answer: those left on it are told, a week after joining it at the soonest', async ({
+  world,
+}) => {
+  const dates = { deadline: '2027-02-01', replyBy: '2027-02-10' };
+  const { admin, people, params, applications, answer, seenBy } = await applied(world, 10, dates);
+  const [early, late, offered] = [0, 1, 2];
+  const rate = async () => (await admin.call(getOpportunity, { params })).answerRate;
+  const reminders = async () => (await newsFor(admin)).filter((title) => title === 'Answers are due').length;
+  const told = async (n) => (await newsFor(people[n])).filter((title) => title.startsWith('No '));
+  async function reach(instant) {
+    world.travel(instant);
+    await world.runJobs();
+  }
+  await answer(idsOf(applications.slice(3)), 'declined');
+  await answer([applications[early].id], 'shortlisted');
+  await offer(admin, applications[offered], { expiresAt: '2027-03-01T12:00:00Z', from: null, to: null });
+  world.travel('2027-02-08T08:00:00Z');
+  await answer([applications[late].id], 'shortlisted');
+
+  await reach('2027-02-08T10:00:00Z');
+  expect([await reminders(), await told(early)]).toEqual([1, []]);
+  await reach('2027-02-11T00:00:00Z');
+  expect(await times(3, told)).toEqual([['No decision in time'], [], []]);
+  expect([await seenBy(early), await rate()]).toMatchObject([{ status: 'shortlisted', overdue: true }, 90]);
+
+  await reach('2027-02-13T00:00:00Z');
+  expect([await reminders(), await told(late)]).toEqual([2, []]);
+  await reach('2027-02-16T00:00:00Z');
+  expect(await times(3, told)).toEqual([['No decision in time'], ['No decision in time'], []]);
+
+  await offer(admin, applications[early], { expiresAt: '2027-03-01T12:00:00Z', from: null, to: null });
+  await answer('left', 'declined');
+  expect([(await seenBy(early)).overdue, await rate()]).toEqual([false, 100]);
+});

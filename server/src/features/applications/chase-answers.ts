@@ -1,3 +1,4 @@
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { day, hour } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
@@ -5,10 +6,20 @@ import { notify } from '../notifications/notify.ts';
 import type { OwnedOpportunity } from '../opportunities/tables.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
 import { updateAnswerRate } from './answer-rate.ts';
-import { answersDue, noAnswer } from './notices.ts';
+import { answersDue, noAnswer, noDecision } from './notices.ts';
 import { applicationsTo } from './queries.ts';
+import type { ApplicationRow } from './tables.ts';
 
 const reminderLead = 3 * day;
+/** So that someone shortlisted late is not told the next day to give up. */
+const shortlistGrace = 7 * day;
+
+/** Still without a final answer or an offer, should the reply-by date have passed by this instant. */
+function owedBy(instant: number): RawBuilder<SqlBool> {
+  return sql`(applications.status = 'sent' or (applications.status = 'shortlisted'
+    and applications."updatedAt" <= ${instant - shortlistGrace}
+    and not exists (select 1 from options where "applicationId" = applications.id and options.status = 'requested')))`;
+}
 
 /** Reminds the admins before the reply-by date, and tells those left unanswered after it. Each happens once. */
 export const chaseAnswers: Job<null> = {
@@ -21,8 +32,9 @@ export const chaseAnswers: Job<null> = {
       .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
       .select('opportunityId')
       .distinct()
-      .where('applications.status', '=', 'sent')
+      .where('applications.status', 'in', ['sent', 'shortlisted'])
       .where('overdueAt', 'is', null)
+      .where(owedBy(now + reminderLead))
       .where('opportunities.status', '!=', 'archived')
       .where('replyDueAt', '<=', now + reminderLead)
       .where((eb) => eb('remindedAt', 'is', null).or('replyDueAt', '<=', now))
@@ -37,41 +49,48 @@ async function chase(tx: Transaction, id: string): Promise<void> {
   if (!row?.orgId || row.replyDueAt === null || row.status === 'archived') return;
   const opportunity = { ...row, orgId: row.orgId };
   if (row.replyDueAt <= tx.now) await tellUnanswered(tx, opportunity);
-  else if (row.replyDueAt <= tx.now + reminderLead) await remindAdmins(tx, opportunity);
+  if (row.replyDueAt <= tx.now + reminderLead) await remindAdmins(tx, opportunity);
 }
 
-async function markUnanswered(
+function markUnanswered(
   { db, now }: Transaction,
   opportunityId: string,
   mark: 'remindedAt' | 'overdueAt',
-): Promise<string[]> {
-  const marked = await db
+  dueBy: number,
+): Promise<Pick<ApplicationRow, 'applicantId' | 'status'>[]> {
+  return db
     .updateTable('applications')
     .set(mark, now)
-    .where((eb) => eb.and({ opportunityId, status: 'sent' }))
+    .where('opportunityId', '=', opportunityId)
+    .where(owedBy(dueBy))
+    .where('overdueAt', 'is', null)
     .where(mark, 'is', null)
-    .returning('applicantId')
+    .returning(['applicantId', 'status'])
     .execute();
-  return marked.flatMap(({ applicantId }) => applicantId ?? []);
 }
 
 async function remindAdmins(tx: Transaction, opportunity: OwnedOpportunity): Promise<void> {
-  if ((await markUnanswered(tx, opportunity.id, 'remindedAt')).length === 0) return;
+  const dueBy = tx.now + reminderLead;
+  if ((await markUnanswered(tx, opportunity.id, 'remindedAt', dueBy)).length === 0) return;
   for (const id of await adminIdsOf(tx, opportunity.orgId)) {
     // Each admin's own count, which a block can lower.
-    const seen = applicationsTo(tx, { id }, opportunity.id).where('status', '=', 'sent');
+    const seen = applicationsTo(tx, { id }, opportunity.id).where(owedBy(dueBy)).where('overdueAt', 'is', null);
     const { length } = await seen.clearSelect().select('id').execute();
     if (length > 0) await notify(tx, [id], answersDue(opportunity, length));
   }
 }
 
 async function tellUnanswered(tx: Transaction, opportunity: OwnedOpportunity): Promise<void> {
-  const applicantIds = await markUnanswered(tx, opportunity.id, 'overdueAt');
+  const overdue = await markUnanswered(tx, opportunity.id, 'overdueAt', tx.now);
+  if (overdue.length === 0) return;
+  const who = (wanted: ApplicationRow['status']): string[] =>
+    overdue.flatMap(({ applicantId, status }) => (status === wanted && applicantId) || []);
   const { name } = await tx.db
     .selectFrom('organisations')
     .select('name')
     .where('id', '=', opportunity.orgId)
     .executeTakeFirstOrThrow();
   await updateAnswerRate(tx, opportunity.orgId);
-  await notify(tx, applicantIds, noAnswer(opportunity, name));
+  await notify(tx, who('sent'), noAnswer(opportunity, name));
+  await notify(tx, who('shortlisted'), noDecision(opportunity, name));
 }

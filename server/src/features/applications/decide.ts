@@ -26,6 +26,7 @@ export async function recordDecision(
   const answered = await tx.db
     .updateTable('applications')
     .set({ status, answer: message, answeredAt: sql`coalesce("answeredAt", ${tx.now})`, updatedAt: tx.now })
+    .set({ remindedAt: null, overdueAt: null })
     .where('id', 'in', ids)
     .returning('applicantId')
     .execute();

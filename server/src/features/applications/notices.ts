@@ -75,6 +75,17 @@ export function noAnswer({ id, title }: OpportunityRow, organisation: string): N
   };
 }
 
+export function noDecision(opportunity: OpportunityRow, organisation: string): Notice {
+  return {
+    ...noAnswer(opportunity, organisation),
+    title: { en: 'No decision in time', fr: 'Pas de décision à la date prévue' },
+    body: {
+      en: '{organisation} shortlisted you for “{title}”, but gave no final answer by its date. Do not keep your dates for it.',
+      fr: '{organisation} a présélectionné votre candidature pour « {title} », sans trancher à la date annoncée. Ne gardez pas vos dates.',
+    },
+  };
+}
+
 export function opportunityRemoved({ id, title }: OpportunityRow, organisation: string): Notice {
   return {
     type: 'application',

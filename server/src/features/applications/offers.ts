@@ -33,15 +33,16 @@ export async function liveOffers(
 
 /** An offer is an answer, and shortlists. Until it ends, nothing else moves the application. */
 export async function prepareOffer(tx: Transaction, id: string, orgId: string): Promise<void> {
-  const { status } = await tx.db
+  const { status, overdueAt } = await tx.db
     .selectFrom('applications')
-    .select('status')
+    .select(['status', 'overdueAt'])
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
   if (status === 'withdrawn' || status === 'hired') throw new Refusal(statusMoved);
   if ((await liveOffers(tx, [id])).has(id)) throw new Refusal(offerPending);
-  if (status !== 'shortlisted') await recordDecision(tx, orgId, [id], { status: 'shortlisted', message: '' });
+  if (status !== 'shortlisted' || overdueAt !== null)
+    await recordDecision(tx, orgId, [id], { status: 'shortlisted', message: '' });
 }
 
 export async function concludeOffer(

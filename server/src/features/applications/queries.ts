@@ -96,7 +96,7 @@ export async function shapeApplications(
       note: readable ? row.note : '',
       document: (readable && documents.get(row.id)?.[0]) || null,
       answer: row.answer,
-      overdue: row.status === 'sent' && row.overdueAt !== null,
+      overdue: (row.status === 'sent' || row.status === 'shortlisted') && row.overdueAt !== null,
       offerId: offers.get(row.id) ?? null,
       privateNote: row.applicantId === viewerId ? null : row.privateNote,
       createdAt: toInstant(row.createdAt),

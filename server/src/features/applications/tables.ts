@@ -12,7 +12,7 @@ export interface ApplicationRow {
   answeredAt: number | null;
   /** When the admins were reminded of it. */
   remindedAt: number | null;
-  /** When the applicant was told that the reply-by date had passed. */
+  /** When the applicant was told that the reply-by date had passed. An answer clears it. */
   overdueAt: number | null;
   /** When its notes and document were erased, long after the opportunity closed. */
   erasedAt: number | null;
