@@ -53,12 +53,12 @@ export async function understandDocument(input: DocumentInput): Promise<Listings
 }
 
 function rowOf(entry: Entry, { defaults, url: base, orgId }: DocumentInput): Row {
-  const draft = draftOf(entry, defaults);
+  const draft = draftOf(entry, defaults, orgId !== null);
   const { title, cityId, description } = draft.content;
   const employer = excerpt(entry.says.employer?.text ?? '', 120) || null;
   const own = addressOf(entry.says.url?.text, base);
-  // Two theatres of one city may well seek the same trade.
-  const whose = orgId ?? fold(employer ?? description);
+  // Two theatres of one city may well seek the same trade, and one school may list them both.
+  const whose = orgId ? orgId + fold(employer ?? '') : fold(employer ?? description);
   const where = draft.unknownPlace ?? cityId;
   const fingerprint = digest([fold(title), where, draft.dates.startsOn?.readings, whose || own]);
   return {

@@ -82,7 +82,7 @@ class Reader {
   }
 }
 
-export function draftOf(entry: Entry, defaults: Defaults): Draft {
+export function draftOf(entry: Entry, defaults: Defaults, hasOwner: boolean): Draft {
   if (entry.exact && cityById(entry.exact.cityId, 'en')) return exactDraft(entry.exact);
   const reader = new Reader(entry);
   const home = cityById(defaults.cityId ?? '', 'en');
@@ -90,6 +90,8 @@ export function draftOf(entry: Entry, defaults: Defaults): Draft {
   const { guessed, ...work } = readWork(reader, entry.categories ?? [], defaults.fields);
   const money = readMoney(reader, (city ?? home)?.countryCode ?? '');
   const dates = readDates(reader, (city ?? home)?.timeZone ?? 'UTC');
+  // The listing is shown under its owner's name, so a column of employers has nowhere else to go.
+  if (hasOwner && entry.says.employer?.label && reader.fact('employer')) reader.leftOver.add('employer');
   const texts = readTexts(reader);
   return {
     content: { ...texts, ...work, ...money, cityId: city?.id ?? null },

@@ -112,6 +112,42 @@ test('each row is published or named with its problem, followers are told once, 
   expect(Math.floor((Date.parse(closesAt) - world.now()) / day)).toBe(60);
 });
 
+test('a school’s list keeps each employer, and one employer’s listing never replaces another’s', async ({ world }) => {
+  const admin = await world.admin();
+  const table = (employer) =>
+    `Intitulé du stage;Structure d’accueil;Lieu du stage;Date de fin du stage;Date de fin des candidatures\nAssistant caméra;${employer};Paris;30/06/2027;15/03/2027`;
+
+  for (const employer of ['Les Films du Quai', 'Studio Nord', 'STUDIO NORD']) {
+    await confirm(admin, await preview(admin, table(employer)));
+  }
+
+  const details = await Promise.all((await listed(admin)).map((params) => admin.call(getOpportunity, { params })));
+  const facts = { title: 'Assistant caméra', city: { id: cities.paris }, deadline: '2027-03-15', endsOn: '2027-06-30' };
+  expect(details).toMatchObject([
+    { ...facts, description: 'Structure d’accueil · STUDIO NORD' },
+    { ...facts, description: 'Structure d’accueil · Les Films du Quai' },
+  ]);
+});
+
+test('a deadline is found under the headings that people give it, and no other limit is taken for one', async ({
+  world,
+}) => {
+  const admin = await world.admin();
+  const cases = {
+    'Date limite de dépôt des candidatures': '2027-03-15',
+    'Date limite d’envoi': '2027-03-15',
+    'Date de clôture de l’appel': '2027-03-15',
+    'Deadline for applications': '2027-03-15',
+    'Limite d’âge': null,
+    'Date de l’offre': null,
+  };
+  for (const [heading, deadline] of Object.entries(cases)) {
+    expect
+      .soft((await preview(admin, `Titre;${heading}\nDanseur;15/03/2027`)).rows, heading)
+      .toMatchObject([{ deadline }]);
+  }
+});
+
 test('an ambiguous date gets a question, unless another date settles it', async ({ world }) => {
   const admin = await world.admin();
   const table = 'Titre;Date limite\nMachiniste;03/04/2027';

@@ -31,11 +31,27 @@ const headings = {
 };
 export type Topic = keyof typeof headings;
 
+interface Meaning {
+  topic: Topic;
+  rank: number;
+}
+
+/** After every listed heading. */
+const looseRank = 100;
+
 const filler = new Set('de du des d l la le les a au of the en in'.split(' '));
 
 /** Words that qualify pay, and which `readPay` finds in the heading itself. */
 const aboutPay =
   /\b(brute?|nette|net|gross|ht|ttc|min|minimum|eur|euros?|gbp|chf|cad|usd|proposee?|mensuel(le)?|annuel(le)?|horaire|journalier|journaliere|hourly|daily|weekly|monthly|annual|(par |per )?(heure|jour|semaine|mois|an|hour|day|week|month|year))\b/g;
+
+/** Words that only say what the file is about: “Intitulé du stage”, “Lieu d’exercice”. */
+const aboutFile =
+  /\b(poste|offre|annonce|stage|mission|emploi|exercice|accueil|job|internship|role|indicatif|indicative)\b/g;
+
+/** A deadline is named in endless ways, and one that is missed leaves its listing open too long. */
+const aboutDeadline =
+  /^(date (limite|cloture|butoir)|(date )?(fin|limite|cloture) (depot|candidatures?)|deadline|closing date)\b/;
 
 const meanings = new Map(
   Object.entries(headings).flatMap(([topic, names]) =>
@@ -44,12 +60,20 @@ const meanings = new Map(
 );
 
 /** What a column or a labelled line is about. Of two headings for one topic, the lower rank is the better. */
-export function meaningOf(heading: string): { topic: Topic; rank: number } | undefined {
+export function meaningOf(heading: string): Meaning | undefined {
   if (heading.length > 80) return undefined;
   const key = foldWords(heading.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2').replace(/\([^)]*\)|\[[^\]]*\]/g, ''))
     .filter((word) => !filler.has(word))
     .join(' ')
     .replace('maximum', 'max');
-  const asPay = meanings.get(key.replace(aboutPay, '').replace(/ +/g, ' ').trim());
+  const exact = meaningOfKey(key);
+  const topic = exact?.topic ?? (aboutDeadline.test(key) ? 'deadline' : meaningOfKey(without(aboutFile, key))?.topic);
+  return exact ?? (topic && { topic, rank: looseRank });
+}
+
+const without = (words: RegExp, key: string): string => key.replace(words, '').replace(/ +/g, ' ').trim();
+
+function meaningOfKey(key: string): Meaning | undefined {
+  const asPay = meanings.get(without(aboutPay, key));
   return meanings.get(key) ?? (asPay?.topic.startsWith('pay') ? asPay : undefined);
 }
