@@ -38,6 +38,11 @@ export const nameTaken = problem(409, 'name_taken', {
   fr: 'Cette adresse est déjà prise. Ajoutez-y votre métier ou votre ville.',
 });
 
+export const nameUnprintable = problem(422, 'name_unprintable', {
+  en: 'The CV cannot print the script of this name. It needs a Latin spelling beside it, in the profile.',
+  fr: 'Le CV ne sait pas imprimer l’écriture de ce nom. Il faut y joindre, dans le profil, sa transcription en alphabet latin.',
+});
+
 export const getPortfolio = endpoint({
   method: 'GET',
   path: '/portfolios/:id',

@@ -1,17 +1,31 @@
 import { buffer } from 'node:stream/consumers';
-import type { Language } from '@coulisses/contract/core/language';
+import { type Language, translate } from '@coulisses/contract/core/language';
 import { palettes } from '@coulisses/contract/core/look';
+import { nameUnprintable } from '@coulisses/contract/portfolios';
 import PDFDocument from 'pdfkit';
-import { layOut, type Style } from '../../platform/pdf/typesetter.ts';
+import { layOut, type Style, unprintableLetters } from '../../platform/pdf/typesetter.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { type Chapter, type Dossier, filled, type Line, pieceLine } from './dossier.ts';
 
 export interface CvSheet {
   dossier: Dossier;
+  isAbridged: boolean;
   language: Language;
   addresses: { text: string; url: string }[];
   /** JPEGs by image id: the portrait, and the covers of the works that get a picture. */
   pictures: Record<string, Uint8Array>;
 }
+
+const phrases = {
+  abridged: {
+    en: 'This CV is shortened. The profile on Coulisses has every entry in full.',
+    fr: 'Ce CV est abrégé. Le profil sur Coulisses en donne tout le détail.',
+  },
+  lettersMissing: {
+    en: 'Words in a script that this CV cannot print are left out. The profile on Coulisses has them.',
+    fr: 'Les mots d’une écriture que ce CV ne sait pas imprimer sont omis. Ils figurent sur le profil Coulisses.',
+  },
+};
 
 const { ink, muted, hairline, accent, confirmed } = palettes.light;
 
@@ -45,10 +59,14 @@ interface Flow {
 
 export function cvPdf(sheet: CvSheet): Promise<Buffer> {
   const { dossier, language } = sheet;
+  const lost = unprintableLetters(dossier.name);
+  if (lost.length > 0 && lost.length === new Set(dossier.name.match(/\p{L}/gu)).size)
+    throw new Refusal(nameUnprintable);
   const info = { Title: `${dossier.name}, CV`, Author: dossier.name, Creator: 'Coulisses' };
   const pdf = new PDFDocument({ size: 'A4', margin: 0, font: '', bufferPages: true, lang: language, info });
   const flow = { pdf, y: margin };
   drawHeading(flow, sheet);
+  drawOmissions(flow, sheet);
   drawStrip(flow, sheet);
   const works = { title: dossier.piecesTitle, lines: dossier.pieces.map(pieceLine) };
   for (const chapter of filled([works, ...dossier.chapters])) drawChapter(flow, chapter);
@@ -104,6 +122,13 @@ function drawHeading(flow: Flow, { dossier, addresses, pictures }: CvSheet): voi
   drawAddresses(flow, addresses, box.width);
   flow.y = Math.max(flow.y, portrait ? margin + portraitSide : 0) + 12;
   write(flow, dossier.about, styles.about, { x: margin, width });
+}
+
+function drawOmissions(flow: Flow, { dossier, isAbridged, language }: CvSheet): void {
+  const lacksLetters = unprintableLetters(JSON.stringify(dossier)).length > 0;
+  for (const phrase of [isAbridged && phrases.abridged, lacksLetters && phrases.lettersMissing]) {
+    if (phrase) write(flow, translate(phrase, language), styles.note, { x: margin, width });
+  }
 }
 
 /** Side by side, as many to a line as fit. */

@@ -1,8 +1,9 @@
 import { getApplicationDocument } from '@coulisses/contract/applications';
-import { getCv, setPortfolio, storeCv } from '@coulisses/contract/portfolios';
+import { getCv, nameUnprintable, setPortfolio, storeCv } from '@coulisses/contract/portfolios';
 import { addCareerEntry, addWork, updateProfile } from '@coulisses/contract/profiles';
 import { importResume } from '@coulisses/contract/resumes';
 import { expect } from 'vitest';
+import { refusal } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity, uploadImage } from '../../../test/cast.ts';
 import { careerInput, workInput } from '../../../test/inputs.ts';
 import { creditOn, startProject } from '../../../test/teams.ts';
@@ -49,6 +50,31 @@ test('a long career runs over numbered pages, and loses no line', async ({ world
   for (const { title } of career) expect(text).toContain(title);
   expect(text.match(/Line/g)).toHaveLength(100);
   expect(text).toContain('The end.');
+  expect(text).not.toMatch(/shortened|left out/);
+});
+
+test('a profile at its limits gives a visitor a CV of bounded length, which says so', async ({ world }) => {
+  const person = await world.member();
+  const entries = (length, entry, description) =>
+    Array.from({ length }, (_, n) => ({ ...entry, title: `Entry ${n}.`, description }));
+  await person.call(importResume, { body: { career: entries(100, careerInput, 'a\n'.repeat(60)) } });
+  await person.call(importResume, { body: { works: entries(200, workInput, 'Focus and rigging. '.repeat(20)) } });
+  await person.call(setPortfolio, { params: person, body: { name: 'anouk', isPublic: true } });
+
+  const pages = await pagesOf(Buffer.from(await (await fetch(`${world.url}/@anouk/cv.pdf`)).arrayBuffer()));
+
+  expect(pages.length).toBeLessThan(16);
+  expect(pages[0]).toContain('This CV is shortened');
+  expect(pages.join().match(/Entry \d+/g)).toHaveLength(200);
+});
+
+test('a script that the CV cannot print is never dropped without a word', async ({ world }) => {
+  const person = await world.member({ displayName: '李 伟' });
+  for (const endpoint of [getCv, storeCv]) expect(await person.send(endpoint)).toMatchObject(refusal(nameUnprintable));
+
+  await person.call(updateProfile, { body: { displayName: 'Li Wei 李伟' } });
+
+  expect((await pagesOf(person.call(getCv)))[0]).toMatch(/^Li Wei.+cannot print are left out/);
 });
 
 test('an application keeps the CV as it was sent', async ({ world }) => {

@@ -2,13 +2,14 @@ import { hash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { cvFileName, portfolioPath } from '@coulisses/contract/portfolios';
 import { LRUCache } from 'lru-cache';
-import { minute } from '../../platform/clock.ts';
+import { minute, second } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import type { FileStore } from '../../platform/files/file-store.ts';
 import { found } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 import { onThread } from '../../platform/thread.ts';
 import { fileKey } from '../uploads/stored-files.ts';
+import { abridge } from './abridge.ts';
 import type { CvSheet } from './cv-pdf.ts';
 import { plainAddress } from './dossier.ts';
 import { personDossier } from './person-dossier.ts';
@@ -16,7 +17,11 @@ import { portfolioOf } from './settings.ts';
 
 const picturedWorks = 4;
 
-const print = onThread<CvSheet, Uint8Array>('cv-thread', import.meta.url, { waiting: 50 });
+const print = onThread<CvSheet, Uint8Array>('cv-thread', import.meta.url, {
+  waiting: 50,
+  timeMs: 30 * second,
+  heapMegabytes: 192,
+});
 
 /** Anyone can ask for a public CV, again and again. The key is all that it says, so a copy is never out of date. */
 const printed = new LRUCache<string, Buffer, () => Promise<Uint8Array>>({
@@ -43,7 +48,7 @@ export async function cvOf(
   userId: string,
 ): Promise<{ name: string; bytes: Buffer }> {
   const [loaded, portfolio] = await Promise.all([personDossier(read, userId), portfolioOf(read, userId)]);
-  const dossier = found(loaded);
+  const { dossier, isAbridged } = abridge(found(loaded));
   const page = portfolio?.isPublic ? [{ label: '', url: config.publicUrl + portfolioPath(portfolio.name) }] : [];
   const addresses = [
     ...(portfolio?.contactEmail ? [{ text: portfolio.contactEmail, url: `mailto:${portfolio.contactEmail}` }] : []),
@@ -51,7 +56,7 @@ export async function cvOf(
   ];
   const covers = dossier.pieces.flatMap(({ images }) => images[0]?.id ?? []).slice(0, picturedWorks);
   const pictureIds = dossier.pictureId ? [dossier.pictureId, ...covers] : covers;
-  const sheet = { dossier, addresses, language: read.language };
+  const sheet = { dossier, isAbridged, addresses, language: read.language };
   const bytes = await printed.forceFetch(hash('sha256', JSON.stringify(sheet)), {
     context: async () => print({ ...sheet, pictures: await thumbnails(files, pictureIds) }),
   });

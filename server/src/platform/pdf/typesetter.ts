@@ -56,6 +56,12 @@ function runsOf(word: string, typefaces: Typeface[]): Run[] {
   return [...word].length > 1 ? [...word].flatMap((character) => runsOf(character, typefaces)) : [];
 }
 
+/** The letters of a text that no typeface has, and that `layOut` leaves out. */
+export function unprintableLetters(text: string): string[] {
+  const letters = new Set(text.match(/\p{L}/gu));
+  return [...letters].filter((letter) => !families.regular.some((typeface) => hasGlyph(typeface, letter)));
+}
+
 interface Box {
   x: number;
   y: number;
@@ -83,14 +89,19 @@ export function layOut(
   let { x, y } = box;
 
   function place(run: Run): void {
-    const width = use(pdf, run.typeface, size).widthOfString(run.text.trimEnd(), options);
+    // Measured as it is drawn, with its space: shaping a word is the costly part, and PDFKit keeps each that it has shaped.
+    const advance = use(pdf, run.typeface, size).widthOfString(run.text, options);
+    const width = run.text.endsWith(' ') ? advance - pdf.widthOfString(' ', options) - spacing : advance;
     if (width > box.width && [...run.text].length > 1) {
       for (const character of run.text) place({ ...run, text: character });
       return;
     }
     if (x + width > box.x + box.width) [x, y] = [box.x, y + leading];
-    placed.push({ ...run, x, y });
-    x += pdf.widthOfString(run.text, options) + spacing;
+    // Each piece drawn costs far more than its letters do, so a line is drawn in as few as it can be.
+    const last = placed.at(-1);
+    if (last?.y === y && last.typeface === run.typeface) last.text += run.text;
+    else placed.push({ ...run, x, y });
+    x += advance + spacing;
   }
 
   for (const word of text.split(/(?<= )/)) runsOf(word, families[family]).forEach(place);
