@@ -71,6 +71,14 @@ export const listListedPeople = endpoint({
   reply: pageOf(listedPerson),
 });
 
+export const exportTalentList = endpoint({
+  method: 'GET',
+  path: '/lists/:id/people-list',
+  summary: 'Download a private list, with its notes',
+  audience: 'member',
+  reply: 'text/csv',
+});
+
 export const getListedPerson = endpoint({
   method: 'GET',
   path: '/lists/:id/people/:userId',

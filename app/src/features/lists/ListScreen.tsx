@@ -1,5 +1,6 @@
 import {
   deleteTalentList,
+  exportTalentList,
   getTalentList,
   type ListedPerson,
   listListedPeople,
@@ -13,6 +14,7 @@ import {
   mdiLockOutline,
   mdiNoteEditOutline,
   mdiPencilOutline,
+  mdiTableArrowDown,
   mdiTrashCanOutline,
 } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
@@ -29,6 +31,7 @@ import { goBack, Loaded, Screen } from '@/ui/Screen';
 import { Status } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
+import { useDownload } from '@/ui/use-download';
 import { words } from '@/ui/words';
 import { listPhrases } from './phrases';
 
@@ -44,6 +47,8 @@ const phrases = {
   takeOff: { en: 'Remove from the list', fr: 'Retirer de la liste' },
   takeOffQuestion: { en: 'Remove {name}?', fr: 'Retirer {name} ?' },
   takeOffText: { en: 'The note goes too.', fr: 'La note sera supprimée aussi.' },
+  export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
+  fileName: { en: 'list.csv', fr: 'liste.csv' },
   deleteQuestion: { en: 'Delete “{name}”?', fr: 'Supprimer « {name} » ?' },
   deleteText: {
     en: 'The list and its notes go, for the whole team.',
@@ -64,12 +69,14 @@ export function ListScreen(): ReactNode {
 function ListMenu({ list: { id, name } }: { list: TalentList }): ReactNode {
   const t = useTranslate();
   const remove = useAction(deleteTalentList, goBack);
+  const download = useDownload(exportTalentList);
   const question = { title: t(phrases.deleteQuestion, { name }), text: t(phrases.deleteText), action: t(words.delete) };
   return (
     <Menu
       title={name}
       items={[
         { icon: mdiPencilOutline, label: t(listPhrases.rename), href: `/lists/${id}/rename` },
+        { icon: mdiTableArrowDown, label: t(phrases.export), onPress: () => download.run({ id }, t(phrases.fileName)) },
         {
           icon: mdiTrashCanOutline,
           label: t(words.delete),

@@ -1,6 +1,7 @@
 import {
   createTalentList,
   deleteTalentList,
+  exportTalentList,
   getListedPerson,
   getTalentList,
   listListedPeople,
@@ -17,6 +18,7 @@ import { lockManagedOrganisation, visibleOrganisation } from '../organisations/a
 import { holdUser } from '../profiles/access.ts';
 import { keptList, lockKeptList } from './access.ts';
 import { addList, putEntry } from './change-list.ts';
+import { listFile } from './list-file.ts';
 import { keptLists, listedPeople, listedPerson, shapeLists } from './list-queries.ts';
 
 async function show(read: Reading, viewer: Viewer, id: string): Promise<TalentList> {
@@ -56,6 +58,10 @@ export const listRoutes: Route[] = [
 
   route(listListedPeople, async ({ params, query, viewer, read }) =>
     listedPeople(read, viewer, (await keptList(read, viewer, params.id)).id, query.cursor),
+  ),
+
+  route(exportTalentList, async ({ params, viewer, read, services }) =>
+    listFile(read, viewer, await keptList(read, viewer, params.id), services.config.publicUrl),
   ),
 
   route(getListedPerson, async ({ params, viewer, read }) =>

@@ -1,8 +1,10 @@
+import { exportMyData } from '@coulisses/contract/account';
 import { block } from '@coulisses/contract/blocks';
 import { listNotifications } from '@coulisses/contract/notifications';
 import { deleteOrganisation } from '@coulisses/contract/organisations';
 import {
   createTalentList,
+  exportTalentList,
   getTalentList,
   listListedPeople,
   listTalentLists,
@@ -62,4 +64,22 @@ test('a block hides a person from that admin alone, and the lists go with the or
 
   await admin.call(deleteOrganisation, { params: { id: admin.orgId } });
   expect(await world.services.database.read().db.selectFrom('talentListEntries').selectAll().execute()).toEqual([]);
+});
+
+test('admins download a whole list with its notes, which are in no one’s own export', async ({ world }) => {
+  const [admin, people] = await Promise.all([world.admin(), times(23, () => world.member())]);
+  const list = await start(admin);
+  for (const person of people) await admin.call(putOnList, { ...on(list, person), body: { note: '=Has a van.' } });
+  await people[0].call(block, { params: { id: admin.id } });
+
+  const lines = (await admin.send(exportTalentList, { params: list })).body.toString().trim().split('\r\n');
+
+  expect(lines).toHaveLength(1 + 22);
+  expect(lines.at(-1)).toMatch(new RegExp(`^Anouk Verdier,.+,Lyon,"'=Has a van.",http.+/${people[1].id}$`));
+  for (const person of [admin, people[1]]) {
+    const { body } = await person.send(exportMyData);
+    const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+    expect(text).toContain(person.id);
+    expect(text).not.toMatch(/Has a van|Spring tour/);
+  }
 });

@@ -1,6 +1,7 @@
 import {
   createTalentList,
   deleteTalentList,
+  exportTalentList,
   getListedPerson,
   getTalentList,
   listListedPeople,
@@ -29,7 +30,7 @@ export const rows = [
     gives: members(403, { admin: 201 }),
     request: ({ admin }) => ({ body: { orgId: admin.orgId, name } }),
   },
-  ...[getTalentList, listListedPeople, getListedPerson].map((endpoint) => ({
+  ...[getTalentList, listListedPeople, getListedPerson, exportTalentList].map((endpoint) => ({
     endpoint,
     gives: adminAlone(200),
     request: onList(),
