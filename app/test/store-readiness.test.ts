@@ -92,5 +92,9 @@ test('the privacy manifest gives every reason that a library declares', () => {
 });
 
 test('the icon is what Apple accepts: 1,024 pixels square, and opaque', async () => {
-  expect(await sharp(join(app, config.icon)).metadata()).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
+  expect(await sharp(readFileSync(join(app, config.icon))).metadata()).toMatchObject({
+    width: 1024,
+    height: 1024,
+    hasAlpha: false,
+  });
 });

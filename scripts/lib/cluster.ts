@@ -1,5 +1,5 @@
 import { startPostgres } from './postgres.ts';
-import { run } from './run.ts';
+import { everyCore, run } from './run.ts';
 import { startSeaweed } from './seaweed.ts';
 
 /** Runs Vitest beside a throwaway PostgreSQL and S3 store, which the tests find in their environment. */
@@ -10,5 +10,5 @@ export async function testOnCluster(args: string[]): Promise<void> {
   started.defer(postgres.stop);
   const seaweed = started.use(await startSeaweed());
   const env = { TEST_DATABASE_URL: postgres.url, TEST_S3: JSON.stringify(seaweed.settings) };
-  await run('vitest', ['run', ...args], { env });
+  await run('vitest', ['run', everyCore, ...args], { env });
 }

@@ -2,6 +2,9 @@ import { type SpawnOptions, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { root } from './terminal.mjs';
 
+/** Vitest and Jest leave one core idle by default, which is half of a small machine. */
+export const everyCore = '--maxWorkers=100%';
+
 /** Runs a program in the open, and fails if it does. */
 export async function run(program: string, args: string[], options: SpawnOptions = {}): Promise<void> {
   const child = spawn(program, args, {

@@ -44,7 +44,7 @@ export async function openServices(
       payments,
       mailer: createMailer(config, (text) => output.write(text)),
       fetcher: createFetcher(),
-      push: createPushGateway(config),
+      push: await createPushGateway(config),
       files: await openFiles(config),
     };
     return { services, standIn };

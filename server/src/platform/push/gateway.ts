@@ -1,5 +1,4 @@
 import type { Config } from '../config.ts';
-import { expoGateway } from './expo-gateway.ts';
 
 export interface Push {
   token: string;
@@ -42,6 +41,7 @@ const localGateway: PushGateway = {
   receipts: async () => new Map(),
 };
 
-export function createPushGateway({ expoAccessToken }: Config): PushGateway {
-  return expoAccessToken ? expoGateway(expoAccessToken) : localGateway;
+export async function createPushGateway({ expoAccessToken }: Config): Promise<PushGateway> {
+  // The SDK is slow to load.
+  return expoAccessToken ? (await import('./expo-gateway.ts')).expoGateway(expoAccessToken) : localGateway;
 }

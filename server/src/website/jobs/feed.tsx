@@ -1,4 +1,3 @@
-import { generateRssFeed } from 'feedsmith';
 import { render } from 'preact-render-to-string';
 import type { PublicOpportunity } from '../../features/opportunities/public.ts';
 import { publicPath } from '../../features/opportunities/queries.ts';
@@ -11,7 +10,9 @@ export const feedPath = '/jobs.rss';
 
 export const jobsTitle = { en: 'Opportunities in the arts', fr: 'Offres des arts et du spectacle' };
 
-export function jobsFeed({ origin, language, say }: Visit, opportunities: PublicOpportunity[]): string {
+export async function jobsFeed({ origin, language, say }: Visit, opportunities: PublicOpportunity[]): Promise<string> {
+  // Loaded at first use, which keeps the start quick.
+  const { generateRssFeed } = await import('feedsmith');
   return generateRssFeed({
     title: 'Coulisses',
     link: `${origin}/jobs`,

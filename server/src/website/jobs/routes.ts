@@ -40,7 +40,7 @@ export const jobPages: Page[] = [
     return sendXml(
       visit,
       'application/rss+xml',
-      jobsFeed(visit, await newestPublic(visit.read, feedLength, organisation)),
+      await jobsFeed(visit, await newestPublic(visit.read, feedLength, organisation)),
     );
   }),
 
