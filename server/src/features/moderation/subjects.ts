@@ -1,6 +1,8 @@
 import type { SubjectKind } from '@coulisses/contract/moderation';
+import { portfolioPath } from '@coulisses/contract/portfolios';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
+import { portfolioOf } from '../portfolios/settings.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
 import type { Snapshot } from './tables.ts';
 
@@ -31,13 +33,15 @@ export function messageAt(subjectId: string): { conversationId: string; seq: num
 }
 
 const readers: Record<SubjectKind, (read: Reading, id: string) => Promise<Contents | undefined>> = {
-  async profile({ db }, id) {
+  async profile(read, id) {
+    const { db } = read;
     const user = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
     if (!user) return undefined;
     const works = await db.selectFrom('works').selectAll().where('userId', '=', id).orderBy('id', 'desc').execute();
     const career = await db.selectFrom('careerEntries').selectAll().where('userId', '=', id).orderBy('id').execute();
     const texts = [
       user.bio,
+      await publicAddresses(read, id),
       fromJson(user.skills).join(', '),
       ...fromJson(user.links).map(({ label, url }) => lines([label, url])),
       ...works.map(({ title, role, description, link }) => lines([title, role, description, link])),
@@ -52,9 +56,11 @@ const readers: Record<SubjectKind, (read: Reading, id: string) => Promise<Conten
     };
   },
 
-  async organisation({ db }, id) {
-    const row = await db.selectFrom('organisations').selectAll().where('id', '=', id).executeTakeFirst();
-    return row && { ownerId: id, path: `/organisations/${id}`, title: row.name, texts: [row.description] };
+  async organisation(read, id) {
+    const row = await read.db.selectFrom('organisations').selectAll().where('id', '=', id).executeTakeFirst();
+    if (!row) return undefined;
+    const texts = [row.description, await publicAddresses(read, id)];
+    return { ownerId: id, path: `/organisations/${id}`, title: row.name, texts };
   },
 
   async project({ db }, id) {
@@ -100,6 +106,11 @@ const readers: Record<SubjectKind, (read: Reading, id: string) => Promise<Conten
     return row && { ownerId: row.senderId, path: null, title: '', texts: [row.text] };
   },
 };
+
+async function publicAddresses(read: Reading, ownerId: string): Promise<string> {
+  const page = await portfolioOf(read, ownerId);
+  return page?.isPublic ? lines([portfolioPath(page.name), page.contactEmail]) : '';
+}
 
 function lines(texts: Contents['texts'], separator: string = '\n'): string {
   return texts.filter(Boolean).join(separator);

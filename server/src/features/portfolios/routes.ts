@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { getCv, getPortfolio, setPortfolio, storeCv } from '@coulisses/contract/portfolios';
 import { type Route, route } from '../../platform/http/route.ts';
 import { prepareDocument, spendUpload, storeUpload } from '../uploads/store-upload.ts';
+import { screenWords } from '../word-filter/filter.ts';
 import { lockManagedOwner, managedOwner } from './access.ts';
 import { cvOf } from './cv.ts';
 import { loadPortfolio, savePortfolio } from './settings.ts';
@@ -12,7 +13,11 @@ export const routes: Route[] = [
   ),
 
   route(setPortfolio, async ({ params, body, viewer, services, read, write }) => {
-    await write(async (tx) => savePortfolio(tx, (await lockManagedOwner(tx, viewer, params.id)).id, body));
+    await write(async (tx) => {
+      const { id } = await lockManagedOwner(tx, viewer, params.id);
+      await savePortfolio(tx, id, body);
+      if (body.isPublic) await screenWords(tx, { kind: id === viewer.id ? 'profile' : 'organisation', id }, body);
+    });
     return loadPortfolio(read, services.config.publicUrl, await managedOwner(read, viewer, params.id));
   }),
 

@@ -1,5 +1,6 @@
 import { getCase } from '@coulisses/contract/moderation';
 import { setOpportunityStatus } from '@coulisses/contract/opportunities';
+import { setPortfolio } from '@coulisses/contract/portfolios';
 import { getPost, replacePost } from '@coulisses/contract/posts';
 import { updateProfile } from '@coulisses/contract/profiles';
 import { expect } from 'vitest';
@@ -64,4 +65,20 @@ test('words that were dismissed do not come back with an edit, and new ones do',
   expect(await waiting(world, moderator)).toEqual([]);
   await rewrite('Pay my casting fee by Western Union.');
   expect(await waiting(world, moderator)).toHaveLength(1);
+});
+
+test('the address of a portfolio is filtered once the page is public', async ({ world }) => {
+  const [moderator, admin] = await Promise.all([newModerator(world), world.admin()]);
+  async function setPages(isPublic) {
+    for (const [id, name] of [
+      [admin.id, 'casting-fee'],
+      [admin.orgId, 'frais-de-casting'],
+    ]) {
+      await admin.call(setPortfolio, { params: { id }, body: { name, isPublic } });
+    }
+    return (await waiting(world, moderator)).map(({ kind }) => kind).sort();
+  }
+
+  expect(await setPages(false)).toEqual([]);
+  expect(await setPages(true)).toEqual(['organisation', 'profile']);
 });
