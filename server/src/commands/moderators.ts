@@ -1,5 +1,6 @@
 import { fold } from '@coulisses/contract/rules/fold';
 import type { Command } from 'commander';
+import { appointCaretaker, strandedOrganisations } from '../features/moderation/caretaker.ts';
 import { addModerator, removeModerator } from '../features/moderation/moderators.ts';
 import { addFilteredWords, filteredWords, removeFilteredWords } from '../features/word-filter/filter.ts';
 import { SetupError } from '../platform/config.ts';
@@ -30,6 +31,22 @@ export function addModeratorsCommand(program: Command, open: typeof withServices
     .command('list')
     .description('show their addresses')
     .action(() => team());
+
+  const stranded = changing(strandedNames, 'Every organisation has an admin who can act.');
+  const caretakers = program.command('stranded').description('look after organisations whose admins are all suspended');
+  caretakers
+    .command('entrust <id> <email>')
+    .description('make a member its admin, to refund its buyers and answer its applicants')
+    .action((id, email) =>
+      stranded(async (tx) => {
+        if (await appointCaretaker(tx, id, await memberAt(tx, email))) return;
+        throw new SetupError(`${id} is not among the organisations that “stranded list” shows.`);
+      }),
+    );
+  caretakers
+    .command('list')
+    .description('show their ids and names')
+    .action(() => stranded());
 
   const filter = changing(filteredWords, 'The filter is empty.');
   const words = program.command('words').description('edit the words that send a text to the moderators');
@@ -62,6 +79,10 @@ async function memberAt({ db }: Reading, email: string): Promise<string> {
 async function moderatorAddresses({ db }: Reading): Promise<string[]> {
   const named = db.selectFrom('moderators').innerJoin('accounts', 'accounts.id', 'moderators.userId');
   return (await named.select('email').orderBy('email').execute()).map(({ email }) => email);
+}
+
+async function strandedNames(read: Reading): Promise<string[]> {
+  return (await strandedOrganisations(read)).map(({ id, name }) => `${id}  ${name}`);
 }
 
 function withLetters(phrases: string[]): string[] {

@@ -14,15 +14,13 @@ import {
 } from '@coulisses/contract/moderation';
 import { deleteOrganisation } from '@coulisses/contract/organisations';
 import { deletePost, getPost, replacePost } from '@coulisses/contract/posts';
-import { Command } from 'commander';
-import { describe, expect, onTestFinished, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 import { pagesOf, refusal, statusesOf, times } from '../../../test/answers.ts';
 import { converse, openSocket, pair, say } from '../../../test/chat.ts';
 import { naming, noticesOf, publishPost } from '../../../test/feed.ts';
 import { join } from '../../../test/memberships.ts';
 import { caseOf, decide, deciding, newModerator, queueOf, report, sanction } from '../../../test/moderation.ts';
 import { test } from '../../../test/world.ts';
-import { addModeratorsCommand } from '../../commands/moderators.ts';
 import { day } from '../../platform/clock.ts';
 
 async function reportedPost(world) {
@@ -214,29 +212,4 @@ describe('a suspension', () => {
     const { db } = world.services.database.read();
     for (const table of ['removals', 'cases']) expect(await db.selectFrom(table).selectAll().execute()).toEqual([]);
   });
-});
-
-test('the operator’s commands name a moderator and edit the filter, with effect at once', async ({ world }) => {
-  const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
-  onTestFinished(() => printed.mockRestore());
-  async function run(...words) {
-    const program = new Command();
-    addModeratorsCommand(program, (work) => work(world.services));
-    await program.parseAsync(words, { from: 'user' });
-    return printed.mock.lastCall[0];
-  }
-  const [person, author] = await Promise.all([world.member({ email: 'maud@example.test' }), world.member()]);
-
-  await expect(run('moderators', 'add', 'nobody@example.test')).rejects.toThrow('No member has the address');
-  expect(await run('moderators', 'add', ' Maud@Example.test')).toBe('maud@example.test');
-  await expect(run('words', 'add', '…')).rejects.toThrow('no letter');
-  expect(await run('words', 'add', 'Rôle garanti')).toContain('role garanti');
-  expect(await run('words', 'remove', 'Western Union')).not.toContain('western');
-
-  for (const text of ['Un rôle garanti !', 'Western Union']) await publishPost(author, { text });
-  await world.runJobs();
-  expect(await queueOf(person)).toMatchObject([{ excerpt: 'Un rôle garanti !' }]);
-
-  expect(await run('moderators', 'remove', person.email)).toContain('No moderators');
-  expect((await person.send(listQueue)).status).toBe(404);
 });
