@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { getMe } from '@coulisses/contract/account';
+import { exportMyData, getMe, listSoleCharges } from '@coulisses/contract/account';
 import { getApplicationDocument, listApplicants, listMyApplications } from '@coulisses/contract/applications';
 import { contractTypes, listManagedOpportunities, listOpportunities } from '@coulisses/contract/opportunities';
 import { getProfile } from '@coulisses/contract/profiles';
@@ -53,7 +53,7 @@ test('the printed addresses sign in to the seeded scene', { timeout: 180_000 }, 
   const signedIn = [];
   for (const email of addresses) signedIn.push(await world.account({ email }));
   for (const person of signedIn) expect((await person.call(getMe)).profile).not.toBeNull();
-  const [anouk, claire] = signedIn;
+  const [anouk, claire, yanis] = signedIn;
 
   const { works } = await anouk.call(getProfile, { params: { id: anouk.id } });
   expect(works.map(({ title }) => title)).toEqual(['Marée basse', 'Solstice', 'Les Seuils']);
@@ -73,5 +73,8 @@ test('the printed addresses sign in to the seeded scene', { timeout: 180_000 }, 
   expect(String(await claire.call(getApplicationDocument, { params: { id } }))).toMatch(/^%PDF-/);
 
   expect(await everyItem(anouk, searchPeople)).toHaveLength(60);
-  expect(await everyItem(anouk, searchOrganisations)).toHaveLength(10);
+  expect(await everyItem(anouk, searchOrganisations)).toHaveLength(11);
+
+  expect((await yanis.call(listSoleCharges)).items).toMatchObject([{ successors: [{}], obstacle: null }]);
+  expect(JSON.stringify(await anouk.call(exportMyData))).toContain('Marée basse');
 });
