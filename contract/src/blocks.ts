@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
-import { personSummary } from './summaries.ts';
+import { namedPerson } from './summaries.ts';
 
-const blocked = personSummary.extend({
+const blocked = namedPerson.extend({
   /** A block takes it off the list of conversations, and it may hold something to report. */
   conversationId: z.string().nullable(),
 });

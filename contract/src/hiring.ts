@@ -5,7 +5,7 @@ import { problem, required, saying } from './core/problem.ts';
 import { date, id, instant, line, paragraphs, setOf } from './core/values.ts';
 import { pay, statedPay } from './opportunities.ts';
 import { optionMoves, optionSides, optionStatuses } from './rules/option-status.ts';
-import { organisationSummary, personSummary, projectSummary } from './summaries.ts';
+import { knownPerson, organisationSummary, projectSummary } from './summaries.ts';
 
 const status = z.enum(optionStatuses);
 const side = z.enum(optionSides);
@@ -28,9 +28,9 @@ const option = z.object({
   status,
   /** The viewer's. */
   side,
-  person: personSummary,
+  person: knownPerson,
   /** An organisation, or the owner of a project. */
-  hirer: z.union([organisationSummary, personSummary]),
+  hirer: z.union([organisationSummary, knownPerson]),
   project: projectSummary.nullable(),
   applicationId: z.string().nullable(),
   role: z.string(),

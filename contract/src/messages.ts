@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
 import { problem, saying } from './core/problem.ts';
 import { id, instant, paragraphs } from './core/values.ts';
-import { organisationSummary, personSummary } from './summaries.ts';
+import { knownPerson, organisationSummary } from './summaries.ts';
 
 export const maxMessageLength = 4000;
 export const messagesPerPage = 50;
@@ -24,9 +24,11 @@ export type Message = z.infer<typeof message>;
 const conversation = z.object({
   id: z.string(),
   /** Null once they have deleted their account. */
-  other: personSummary.nullable(),
+  other: knownPerson.nullable(),
   /** False after a deletion or a block: it can be read, but takes no more messages. */
   open: z.boolean(),
+  /** Whether you have blocked them. Nothing says the reverse. */
+  blocked: z.boolean(),
   /** What it was last begun from. */
   organisation: organisationSummary.nullable(),
   opportunity: z.object({ id: z.string(), title: z.string() }).nullable(),

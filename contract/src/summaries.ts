@@ -15,6 +15,14 @@ export const personSummary = z.object({
 });
 export type PersonSummary = z.infer<typeof personSummary>;
 
+/** All that is shown of someone across a block: not where they live now, nor how they look. */
+export const namedPerson = personSummary.pick({ id: true, displayName: true }).extend({ photoId: z.null() });
+export type NamedPerson = z.infer<typeof namedPerson>;
+
+/** Someone in a history that outlasts a block. */
+export const knownPerson = z.union([personSummary, namedPerson]);
+export type KnownPerson = z.infer<typeof knownPerson>;
+
 export const organisationTypes = ['company', 'production', 'school', 'other'] as const;
 export type OrganisationType = (typeof organisationTypes)[number];
 

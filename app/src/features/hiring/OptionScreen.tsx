@@ -8,6 +8,7 @@ import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
+import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { ListRow, OrganisationRow, PersonRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';
@@ -52,7 +53,6 @@ function Detail({ option }: { option: Option }): ReactNode {
   const t = useTranslate();
   const { kind, other, dates, pay, expiry, standing } = useOptionWording(option);
   const { role, project, message, reason, endedBy, clashes, onBusyDays } = option;
-  const isPerson = 'displayName' in other;
   return (
     <>
       <Body>
@@ -66,7 +66,7 @@ function Detail({ option }: { option: Option }): ReactNode {
         </Column>
         <Column>
           <Hairline />
-          {isPerson ? <PersonRow person={other} /> : <OrganisationRow organisation={other} />}
+          <PartyRow party={other} />
           {project && <ProjectRow project={project} byline={expiry ? t(phrases.credit) : undefined} />}
           <Hairline />
         </Column>
@@ -89,7 +89,9 @@ function Detail({ option }: { option: Option }): ReactNode {
           </Section>
         )}
         <Column gap={8}>
-          <MessageButton to={isPerson ? { userId: other.id } : { orgId: other.id }} />
+          {'city' in other && (
+            <MessageButton to={'displayName' in other ? { userId: other.id } : { orgId: other.id }} />
+          )}
           <WayOut option={option} />
         </Column>
       </Body>
@@ -99,6 +101,15 @@ function Detail({ option }: { option: Option }): ReactNode {
         </PinnedBar>
       )}
     </>
+  );
+}
+
+function PartyRow({ party }: { party: Option['hirer'] }): ReactNode {
+  if (!('displayName' in party)) return <OrganisationRow organisation={party} />;
+  return 'city' in party ? (
+    <PersonRow person={party} />
+  ) : (
+    <ListRow title={party.displayName} start={<Avatar of={party} />} />
   );
 }
 

@@ -33,7 +33,7 @@ export function ConversationHeader({ conversation, alone }: Props): ReactNode {
           <SafetyMenu
             title={conversation.other?.displayName ?? t(words.deletedUser)}
             report={{ kind: 'message', id: conversation.id }}
-            person={conversation.open && conversation.other}
+            person={!conversation.blocked && conversation.other}
           />
         )}
       </Row>
@@ -60,7 +60,7 @@ function Correspondent({
         <Text kind="name" level={level} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {other?.displayName ?? t(words.deletedUser)}
         </Text>
-        {other && (
+        {other && 'city' in other && (
           <Text kind="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {dotted(format.trade(other.tradeId, other.tradeForm), other.city.name)}
           </Text>

@@ -45,14 +45,13 @@ export function BlockedScreen(): ReactNode {
 function BlockedRow({ person }: { person: Blocked }): ReactNode {
   const t = useTranslate();
   const undo = useAction(unblock);
-  const { id, displayName: name, city, conversationId } = person;
+  const { id, displayName: name, conversationId } = person;
   const question = { title: t(phrases.question, { name }), text: t(phrases.effects), action: t(phrases.unblock) };
   const history = { icon: mdiChatOutline, label: t(phrases.history), href: `/messages/${conversationId}` };
   return (
     <ListRow
       inset
       title={name}
-      detail={city.name}
       start={<Avatar of={person} />}
       end={
         <Row gap={10} style={{ marginRight: -10 }}>

@@ -3,19 +3,22 @@ import { block, listBlocked, unblock } from '@coulisses/contract/blocks';
 import { listCollaborators, listProjectCredits } from '@coulisses/contract/credits';
 import { getFeed, listSuggestions } from '@coulisses/contract/feed';
 import { listFollowers, listFollowing } from '@coulisses/contract/follows';
-import { askOption, makeOffer } from '@coulisses/contract/hiring';
+import { askOption, getOption, makeOffer } from '@coulisses/contract/hiring';
 import { inviteMember, listMembers } from '@coulisses/contract/memberships';
-import { listConversations, startConversation } from '@coulisses/contract/messages';
+import { getConversation, listConversations, startConversation } from '@coulisses/contract/messages';
 import { listNotifications } from '@coulisses/contract/notifications';
 import { listBravos, listPosts } from '@coulisses/contract/posts';
+import { updateProfile } from '@coulisses/contract/profiles';
 import { getRequests } from '@coulisses/contract/requests';
 import { searchPeople, searchProjects } from '@coulisses/contract/search';
 import { expect } from 'vitest';
 import { idsOf } from '../../../test/answers.ts';
-import { applyTo, publishOpportunity } from '../../../test/cast.ts';
+import { applyTo, cities, publishOpportunity, uploadImage } from '../../../test/cast.ts';
 import { converse, say } from '../../../test/chat.ts';
 import { applaud, naming, publishPost, startFollowing, takeDown } from '../../../test/feed.ts';
+import { book, move } from '../../../test/hiring.ts';
 import { join } from '../../../test/memberships.ts';
+import { report } from '../../../test/moderation.ts';
 import { creditOn, invite, startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 
@@ -74,11 +77,12 @@ const partings = {
   'is suspended': (world, _, other) => takeDown(world, other),
 };
 
-test.for(Object.entries(partings))('someone who %s leaves every list at once', async ([, part], { world }) => {
+test.for(Object.entries(partings))('someone who %s leaves every list at once', async ([how, part], { world }) => {
   const [reader, other] = await Promise.all([world.admin(), world.admin({ displayName: 'Zéphyrin Quill' })]);
   const showing = await entangle(world, reader, other);
   await part(world, reader, other);
-  expect(await showing({ suggestions: [listSuggestions] })).toEqual([]);
+  const keptToReport = how === 'blocks the reader' ? ['conversations'] : [];
+  expect(await showing({ suggestions: [listSuggestions] })).toEqual(keptToReport);
 });
 
 test('a block tells no one, is undone only by its maker, and does not bring follows back', async ({ world }) => {
@@ -125,3 +129,47 @@ test('someone blocked gets no further by acting for an organisation, whose other
   expect((await admin.call(listNotifications)).items).toEqual([]);
   expect(await statusesFor(deputy)).toEqual([200, 201, 201, 201, 201]);
 });
+
+test('someone whose harasser blocks them first finds the conversation, reports it and blocks back', async ({
+  world,
+}) => {
+  const [person, harasser] = await Promise.all([world.member(), world.member()]);
+  await say(harasser, await converse(harasser, person), 'I know where you live.');
+  await harasser.call(block, naming(person));
+
+  const [conversation] = (await person.call(listConversations)).items;
+  await report(person, 'message', conversation, { seq: conversation.lastMessage.seq, reason: 'harassment' });
+  await person.call(block, naming(conversation.other));
+  await harasser.call(unblock, naming(person));
+
+  expect(await harasser.call(getConversation, naming(conversation))).toMatchObject({ open: false });
+});
+
+test('nothing that outlasts a block shows where the other has moved, or their new photo', async ({ world }) => {
+  const [person, harasser] = await Promise.all([world.member(), world.admin()]);
+  const [conversation, booking] = [await converse(harasser, person), await book(harasser, person)];
+  await say(harasser, conversation);
+  await person.call(block, naming(harasser));
+  await harasser.call(block, naming(person));
+
+  await person.call(updateProfile, { body: { cityId: cities.montreal, photoId: (await uploadImage(person)).id } });
+
+  const name = { id: person.id, displayName: person.displayName, photoId: null };
+  expect((await harasser.call(getConversation, naming(conversation))).other).toEqual(name);
+  expect((await harasser.call(getOption, naming(booking))).person).toEqual(name);
+  expect((await harasser.call(listBlocked)).items).toEqual([{ ...name, conversationId: conversation.id }]);
+});
+
+test.for(['person', 'hirer'])(
+  'across a block, the %s cancels a booking without passing a reason',
+  async (side, { world }) => {
+    const [person, hirer] = await Promise.all([world.member(), world.admin()]);
+    const booking = await book(hirer, person);
+    const [harasser, other] = side === 'person' ? [person, hirer] : [hirer, person];
+    await other.call(block, naming(harasser));
+
+    await move(harasser, booking, 'cancelled', { reason: 'You will never work again.' });
+
+    expect(await other.call(getOption, naming(booking))).toMatchObject({ status: 'cancelled', reason: '' });
+  },
+);

@@ -6,7 +6,7 @@ import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { endFollowsBetween } from '../follows/set-follow.ts';
 import { sidesOf } from '../messages/queries.ts';
-import { inOrder, peopleById } from '../summaries/queries.ts';
+import { inOrder, nameOnly, peopleById } from '../summaries/queries.ts';
 
 export const routes: Route[] = [
   route(block, ({ params, viewer, write }) =>
@@ -36,7 +36,7 @@ export const routes: Route[] = [
       const ids = rows.map(({ blockedId }) => blockedId);
       const conversations = await sidesOf(read, viewer).where('otherId', 'in', ids).where('lastSeq', '>', 0).execute();
       return inOrder(ids, await peopleById(read, ids)).map((person) => ({
-        ...person,
+        ...nameOnly(person),
         conversationId: conversations.find(({ otherId }) => otherId === person.id)?.id ?? null,
       }));
     });

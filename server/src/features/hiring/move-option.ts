@@ -6,6 +6,7 @@ import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { concludeOffer } from '../applications/offers.ts';
+import { isVisibleTo } from '../visibility/visible-to.ts';
 import { visibleOption } from './access.ts';
 import { creditHire, uncreditHire } from './hire-credit.ts';
 import type { News } from './news.ts';
@@ -31,7 +32,7 @@ export async function moveOption(
 
   if (status === 'accepted') await accept(tx, option, fitsWith);
   else if (status === 'confirmed') await confirm(tx, option, viewer);
-  else await end(tx, option, side, status, reason);
+  else await end(tx, option, { viewer, side }, status, reason);
   await settleCalendar(tx, option.userId);
 }
 
@@ -81,13 +82,16 @@ async function replaceOwnOptions({ db, now }: Transaction, { userId, hirerId, fr
 async function end(
   tx: Transaction,
   option: OptionRow,
-  side: OptionSide,
+  { viewer, side }: { viewer: Viewer; side: OptionSide },
   status: 'refused' | 'cancelled',
   reason: string,
 ): Promise<void> {
   const booked = option.status === 'confirmed';
   if (booked && reason === '') throw new Refusal(reasonNeeded, { field: 'reason' });
-  const ended = await updateOption(tx, option.id, { status, rank: null, endedBy: side, reason });
+  // Across a block, a reason would be a message.
+  const readers = side === 'hirer' ? [option.userId] : [option.hirerId, option.authorId ?? option.hirerId];
+  const passes = (await Promise.all(readers.map((id) => isVisibleTo(tx, viewer, id)))).every(Boolean);
+  const ended = await updateOption(tx, option.id, { status, rank: null, endedBy: side, reason: passes ? reason : '' });
   await uncreditHire(tx, ended);
   if (ended.applicationId && (booked || side === 'person')) {
     await concludeOffer(tx, ended.applicationId, side === 'person' ? 'withdrawn' : 'declined');

@@ -6,7 +6,7 @@ import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { markedPeriods } from '../availability/queries.ts';
 import { projectsById } from '../summaries/queries.ts';
-import { nameOf, partiesById } from './parties.ts';
+import { nameOf, partiesById, partiesSeenBy } from './parties.ts';
 import { commitmentsOf, isDated, sharingDays } from './ranks.ts';
 import type { OptionRow } from './tables.ts';
 
@@ -17,8 +17,9 @@ export function statusAt({ status, expiresAt }: OptionRow, now: number): OptionS
 
 export async function shapeOptions(read: Reading, viewer: { id: string }, rows: OptionRow[]): Promise<Option[]> {
   const [parties, projects, warnings] = await Promise.all([
-    partiesById(
+    partiesSeenBy(
       read,
+      viewer,
       rows.flatMap(({ userId, hirerId }) => [userId, hirerId]),
     ),
     projectsById(

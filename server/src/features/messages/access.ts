@@ -7,7 +7,7 @@ import { visibleTo } from '../visibility/visible-to.ts';
 import { type SeenSide, sidesOf } from './queries.ts';
 import type { ConversationRow } from './tables.ts';
 
-/** A block closes a conversation and takes it off the list. Its history stays readable: it may be evidence. */
+/** A block closes a conversation. Its history stays readable: it may be evidence. */
 export async function ownConversation(read: Reading, viewer: Viewer, id: string): Promise<SeenSide> {
   const side = await sidesOf(read, viewer).where('id', '=', id).executeTakeFirst();
   if (!side) throw new Refusal(notAMember);

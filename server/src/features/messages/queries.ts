@@ -4,12 +4,13 @@ import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading, Tables } from '../../platform/db/database.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
-import { organisationsById, peopleById } from '../summaries/queries.ts';
-import { visibleTo } from '../visibility/visible-to.ts';
+import { nameOnly, organisationsById, peopleById } from '../summaries/queries.ts';
+import { blockedBy, visibleTo } from '../visibility/visible-to.ts';
 import type { MessageRow, SideRow } from './tables.ts';
 
 export interface SeenSide extends SideRow {
   visible: SqlBool;
+  blocked: SqlBool;
 }
 
 interface Person {
@@ -21,9 +22,11 @@ export function sidesOf({ db }: Reading, viewer: Person): SelectQueryBuilder<Tab
     .selectFrom('conversationSides')
     .selectAll()
     .select(visibleTo(viewer, 'conversationSides.otherId').as('visible'))
+    .select(blockedBy(viewer, 'conversationSides.otherId').as('blocked'))
     .where('userId', '=', viewer.id);
 }
 
+/** It stays listed for the person blocked, or blocking first would put one's messages beyond a report. */
 export async function conversationsOf(
   read: Reading,
   viewer: Person,
@@ -31,7 +34,8 @@ export async function conversationsOf(
 ): Promise<Page<Conversation>> {
   const listed = sidesOf(read, viewer)
     .where('activityId', 'is not', null)
-    .where(visibleTo(viewer, 'conversationSides.otherId'));
+    .where(visibleTo(undefined, 'conversationSides.otherId'))
+    .where((eb) => eb.not(blockedBy(viewer, 'conversationSides.otherId')));
   return mapPage(await newestFirst(listed, 'activityId', cursor), (sides) => shapeConversations(read, viewer, sides));
 }
 
@@ -109,10 +113,15 @@ export async function shapeConversations(read: Reading, viewer: Person, sides: S
     unreadConversations(read, [viewer.id], idsIn('id')),
     removedIn(read, idsIn('id')),
   ]);
-  return sides.map(({ id, otherId, visible, orgId, opportunityId, readSeq }) => ({
+  const shown = (id: string | null, visible: SqlBool): Conversation['other'] => {
+    const person = people.get(id ?? '') ?? null;
+    return person && !visible ? nameOnly(person) : person;
+  };
+  return sides.map(({ id, otherId, visible, blocked, orgId, opportunityId, readSeq }) => ({
     id,
-    other: people.get(otherId ?? '') ?? null,
+    other: shown(otherId, visible),
     open: Boolean(otherId && visible),
+    blocked: Boolean(blocked),
     organisation: organisations.get(orgId ?? '') ?? null,
     opportunity: opportunities.get(opportunityId ?? '') ?? null,
     lastMessage: lastMessages.get(id) ?? null,

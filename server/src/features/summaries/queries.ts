@@ -1,4 +1,4 @@
-import type { OrganisationSummary, PersonSummary, ProjectSummary } from '@coulisses/contract/summaries';
+import type { NamedPerson, OrganisationSummary, PersonSummary, ProjectSummary } from '@coulisses/contract/summaries';
 import type { Reading } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import { found } from '../../platform/refusal.ts';
@@ -54,6 +54,10 @@ export async function visiblePeopleById(
     read,
     seen.map(({ id }) => id),
   );
+}
+
+export function nameOnly({ id, displayName }: PersonSummary): NamedPerson {
+  return { id, displayName, photoId: null };
 }
 
 export async function organisationsById(read: Reading, ids: string[]): Promise<Map<string, OrganisationSummary>> {

@@ -12,11 +12,16 @@ export function visibleTo(viewer: { id: string } | undefined, ...columns: string
     if (!viewer) return [standing];
     return [
       standing,
-      sql`not exists (select 1 from blocks where "blockerId" = ${viewer.id} and "blockedId" = ${id})`,
+      sql`not ${blockedBy(viewer, column)}`,
       sql`not exists (select 1 from blocks where "blockedId" = ${viewer.id} and "blockerId" = ${id})`,
     ];
   });
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+/** The half of the rule that is the viewer's own doing, and so the only half that they may be shown. */
+export function blockedBy(viewer: { id: string }, column: string): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from blocks where "blockerId" = ${viewer.id} and "blockedId" = ${sql.ref(column)})`;
 }
 
 /** Whether a person, or a thing, is there for this viewer. */
