@@ -22,3 +22,8 @@ export const strayQuote = problem(415, 'stray_quote', {
   en: 'A quotation mark in row {row} is out of place or never closed. Mend it, and try again.',
   fr: 'Un guillemet de la ligne {row} est mal placé ou jamais refermé. Corrigez-le, puis réessayez.',
 });
+
+export const rowOverflows = {
+  en: 'This row has more cells than the header. Put quotation marks around any text that holds the separator.',
+  fr: 'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets tout texte qui contient le séparateur.',
+};

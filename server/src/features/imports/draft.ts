@@ -57,6 +57,9 @@ const longestFact = 300;
 /** How people fill a cell that has nothing to say. */
 const blank = /^(\p{Pd}+|\?|n\/?[ac]|#n\/a|null|none|aucune?|non précisée?|not stated)$/iu;
 
+/** A letter that was lost, or that Excel's “Macintosh” CSV leaves in place of é, è, ê and ç. */
+const garbledLetter = /[\ufffd\u008d\u008f\u0090]|\p{L}Ž\p{Ll}|\p{Ll}Ž/u;
+
 /** Reads an entry's statements, and keeps those that it cannot wholly understand for the description. */
 class Reader {
   readonly leftOver = new Set<Topic>();
@@ -194,7 +197,7 @@ function readDates(reader: Reader, timeZone: string): Dates {
 
 function readTexts(reader: Reader): Pick<ListingContent, keyof typeof textNames> {
   function read(name: keyof typeof textNames, text = ''): string {
-    if (text.includes('\ufffd')) reader.fault ??= worded(phrases.garbled);
+    if (garbledLetter.test(text)) reader.fault ??= worded(phrases.garbled);
     const check = (language: Language) =>
       listingContent.shape[name].safeParse(text, { error: issueMessages(language) });
     const { data } = check('en');

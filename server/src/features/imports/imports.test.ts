@@ -148,6 +148,16 @@ test('a deadline is found under the headings that people give it, and no other l
   }
 });
 
+test('accents that an encoding has spoilt are named as such, and not published', async ({ world }) => {
+  const { rows } = await preview(
+    await world.admin(),
+    Buffer.from('Titre\rR\x8egisseur\rLumi\x8fre\rDanse \xe0 \x8ei\x9ekov', 'latin1'),
+  );
+  const spoilt = { problem: expect.stringContaining('UTF-8') };
+  expect(rows).toMatchObject([spoilt, spoilt, { title: 'Danse à Žižkov' }]);
+  expect(rows[2].problem).toBeUndefined();
+});
+
 test('an ambiguous date gets a question, unless another date settles it', async ({ world }) => {
   const admin = await world.admin();
   const table = 'Titre;Date limite\nMachiniste;03/04/2027';

@@ -1,3 +1,4 @@
+import { rowOverflows } from '@coulisses/contract/core/unreadable';
 import { missingColumn } from '@coulisses/contract/resumes';
 import { fold } from '@coulisses/contract/rules/fold';
 import { readTables, type Table } from '../../platform/reading/tables.ts';
@@ -106,11 +107,17 @@ function headerScore(cells: string[]): number {
   return lackingColumn(cells) ? 0.5 : 0;
 }
 
-function draftsIn({ headings, rows }: Table): Draft[] | undefined {
+function draftsIn({ sheet, headings, rows }: Table): Draft[] | undefined {
   const worded = rows.map(({ cells }) => cells).filter((cells) => fold(cells.join()) !== '');
   if (isSkillList(headings)) return worded.map((cells) => skill(() => cells.filter(Boolean).join('; ')));
   const [kind, order] = [kindOf(headings), headings.map(columnOf)];
-  return kind && worded.flatMap((cells) => kind.read((column) => cells[order.indexOf(column)] ?? ''));
+  if (!kind) return undefined;
+  return worded.flatMap((cells): Draft | Draft[] =>
+    // Its dates would be read from the wrong cells.
+    sheet === '' && cells.slice(headings.length).some(Boolean)
+      ? { section: 'leftOut', what: cells.slice(0, 2).join(', '), why: rowOverflows }
+      : kind.read((column) => cells[order.indexOf(column)] ?? ''),
+  );
 }
 
 /** The files of an export that make a profile. Messages, contacts and the rest are never unpacked. */

@@ -50,6 +50,12 @@ test('a LinkedIn archive is previewed, with what cannot be taken and why, and no
   expect(await profileOf(person)).toMatchObject({ career: [], skills: [], bio: '' });
 });
 
+test('a row whose cells have shifted is left out, and not given the wrong years', async ({ world }) => {
+  const preview = await previewOf(await world.member(), `${positions}Le Quai,Cintrière,,Brest,,Jan 2012,Mar 2015`);
+  expect(lines(preview.career)).toEqual(jobs);
+  expect(preview.leftOut).toEqual([{ what: 'Le Quai, Cintrière', why: expect.stringContaining('more cells') }]);
+});
+
 test('importing twice adds nothing, even at the same instant, and the profile can be found', async ({ world }) => {
   const [person, recruiter] = await Promise.all([world.member(), world.member()]);
   const body = await previewOf(person, zipOf(linkedInFiles));

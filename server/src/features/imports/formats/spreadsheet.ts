@@ -1,4 +1,5 @@
 import type { Phrase } from '@coulisses/contract/core/language';
+import { rowOverflows } from '@coulisses/contract/core/unreadable';
 import { noHeader } from '@coulisses/contract/imports';
 import { fold } from '@coulisses/contract/rules/fold';
 import type { Table, TableRow } from '../../../platform/reading/tables.ts';
@@ -9,10 +10,6 @@ import { meaningOf, type Topic } from './headings.ts';
 const phrases = {
   row: { en: 'Row {number}', fr: 'Ligne {number}' },
   sheetRow: { en: '{sheet}, row {number}', fr: '{sheet}, ligne {number}' },
-  overflows: {
-    en: 'This row has more cells than the header. Put quotation marks around any text that holds the separator.',
-    fr: 'Cette ligne a plus de cellules que l’en-tête. Mettez entre guillemets tout texte qui contient le séparateur.',
-  },
   total: { en: 'This row is a total.', fr: 'Cette ligne est un total.' },
   lone: {
     en: 'This row has only one cell filled, so it looks like a heading or a note.',
@@ -66,7 +63,7 @@ export function spreadsheetEntries(tables: Table[]): Entries {
 }
 
 function faultOf({ cells }: TableRow, headings: string[], columnsRead: number, isCsv: boolean): Phrase | undefined {
-  if (isCsv && cells.slice(headings.length).some(Boolean)) return worded(phrases.overflows);
+  if (isCsv && cells.slice(headings.length).some(Boolean)) return worded(rowOverflows);
   if (/^(sous |sub ?|grand )?tota(l|ux)( general)?$/.test(fold(cells.find(Boolean) ?? '')))
     return worded(phrases.total);
   return columnsRead > 2 && cells.filter(Boolean).length === 1 ? worded(phrases.lone) : undefined;
