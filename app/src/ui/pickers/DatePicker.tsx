@@ -14,8 +14,10 @@ registerTranslation(locales.fr, fr);
 /** Values are `YYYY-MM-DD`. The calendar deals in the device's local time, and is only ever asked for a day. */
 export function DatePicker({ title, chosen, onPick, onClose }: PickerProps): ReactNode {
   const theme = useTheme();
-  // The calendar paints its header in `surface`, which would show as patches on the sheet.
-  const flat = { ...theme, colors: { ...theme.colors, surface: theme.colors.background } };
+  // The calendar paints its header and its years as raised, which would show as patches on the sheet.
+  const elevation = { ...theme.colors.elevation, level3: theme.colors.background };
+  // It also fades the month's name, which a muted colour would leave too faint.
+  const flat = { ...theme, colors: { ...theme.colors, elevation, onSurfaceVariant: theme.colors.onSurface } };
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={{ height: 420 }}>
