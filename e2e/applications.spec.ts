@@ -104,6 +104,13 @@ test('at a desk, an admin reads an applicant beside the list, downloads the CV a
   await tapInSheet(page, 'Decline');
   await expect(page.getByRole('link', { name: /^Anouk Verdier Declined/ })).toBeVisible();
   await expect(page.getByRole('link', { name: /^Yanis Kerbrat To review/ })).toBeVisible();
+
+  // A filter never leaves the buttons acting on someone whom it hides.
+  await page.getByRole('link', { name: /^Yanis Kerbrat To review/ }).click();
+  await expect(shown(page, 'Yanis Kerbrat')).toHaveCount(2);
+  await tap(page, 'With a CV');
+  await expect(page.getByRole('button', { name })).toBeVisible();
+  await expect(shown(page, 'Yanis Kerbrat')).toHaveCount(0);
 });
 
 test('withdrawing says first that it is final', async ({ world, open }) => {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { workbook } from '../server/test/workbook.ts';
-import { chooseFiles, control, expectAccessible, fill, heading, shown, tap } from './support/gestures.ts';
-import { addSectorFeed } from './support/sector-feed.ts';
+import { chooseFiles, control, expectAccessible, fill, heading, shown, tap, tapInSheet } from './support/gestures.ts';
+import { addSectorFeed, previewFeed } from './support/sector-feed.ts';
 import { test } from './support/test.ts';
 
 const season = workbook([
@@ -51,4 +51,30 @@ test('a sector feed’s listing names its source, invents nothing and leads to i
   await page.context().route(link, (route) => route.fulfill({ body: 'Machiniste' }));
   const [original] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'See the listing')]);
   await expect(original).toHaveURL(link);
+});
+
+test('an admin keeps a previewed address as a source, sees its error, and stops following it', async ({
+  world,
+  open,
+}) => {
+  const admin = await world.admin();
+  const item = (title, place) => `<item><title>${title}</title><description>Lieu : ${place}</description></item>`;
+  const feed = `<rss version="2.0"><channel><title>Scènes</title>${item('Machiniste', 'Nantes')}${item('Habilleuse', 'Xyzzy')}</channel></rss>`;
+  const page = await open(admin, `/imports/${await previewFeed(world, admin, feed)}`);
+  await page.getByRole('switch', { name: 'Keep this address as a source' }).click();
+  await tap(page, 'Publish 1 opportunity');
+  await tap(page, 'Import opportunities');
+  await expect(shown(page, '1 open', false)).toBeVisible();
+  await expect(control(page, '1 row skipped')).toBeVisible();
+
+  await tap(page, 'More actions');
+  await tapInSheet(page, 'Check now');
+  await expect(shown(page, 'This address is not on the public web.').first()).toBeVisible();
+  await expect(shown(page, '1 open', false)).toBeVisible();
+  await expectAccessible(page);
+
+  await tap(page, 'More actions');
+  await tapInSheet(page, 'Stop following');
+  await tapInSheet(page, 'Stop following');
+  await expect(shown(page, 'Read an address and keep it as a source', false)).toBeVisible();
 });

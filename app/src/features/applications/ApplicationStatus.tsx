@@ -29,7 +29,7 @@ const looks: Record<StatusName, { icon: string; tone: Tone }> = {
 const phrases = {
   offerMade: { en: 'Offer made', fr: 'Proposition envoyée' },
   offerReceived: { en: 'Offer received', fr: 'Proposition reçue' },
-  undecided: { en: 'Shortlisted, no decision in time', fr: 'Présélection restée sans suite' },
+  undecided: { en: 'No decision in time', fr: 'Restée sans décision' },
   overdue: { en: 'No answer in time', fr: 'Restée sans réponse' },
 };
 
