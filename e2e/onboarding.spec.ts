@@ -43,9 +43,9 @@ test('in French, with a photo and an organisation; faults show beside their fiel
   await expect(shown(page, 'Écrivez au moins 2 caractères.')).toBeVisible();
   await expect(shown(page, 'Acceptez les conditions pour continuer.')).toBeVisible();
 
-  await tap(page, 'Conditions d’utilisation');
-  await expect(heading(page, 'Des offres honnêtes')).toBeVisible();
-  await tap(page, 'Retour');
+  const [terms] = await Promise.all([page.context().waitForEvent('page'), tap(page, 'Conditions d’utilisation')]);
+  await expect(heading(terms, 'Des offres honnêtes')).toBeVisible();
+  await terms.close();
   await tap(page, 'Créer une structure');
   await tap(page, 'Créer une structure');
   await expect(field(page, 'Nom de la structure')).toHaveValue('Chœur d’Été');

@@ -1,5 +1,6 @@
 import { getUnreadNotifications } from '@coulisses/contract/notifications';
 import { useQueryClient } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useRead } from '@/platform/api/hooks';
 import { useFrames, useSocketIsOpen } from '@/platform/socket/SocketProvider';
@@ -12,13 +13,14 @@ export function useInAppAlerts(): void {
   const { data, refetch } = useRead(getUnreadNotifications, { refetchInterval, staleTime: 0 });
   useFrames(({ type }) => (type === 'notification' || type === 'ready') && refetch());
   const newest = data?.newest;
+  const listIsOpen = usePathname() === '/notifications';
   useEffect(() => {
     if (!newest) return;
     void claim('alertedUpTo', newest.id).then((unseen) => {
       if (!unseen) return;
-      showAlert(newest.body, newest.path);
+      if (!listIsOpen) showAlert(newest.body, newest.path);
       // What it announces has changed some screen.
       void cache.invalidateQueries();
     });
-  }, [newest, cache]);
+  }, [newest, cache, listIsOpen]);
 }
