@@ -50,7 +50,7 @@ export function ApplicantsScreen(): ReactNode {
   const pages = usePages(listApplicants, { params, query: filters });
   const loaded = itemsOf(pages.data);
   // Held once shown, so that a new applicant cannot slide under the admin's next click.
-  if (wide && !picked && loaded[0] && !pages.isPlaceholderData) setPicked(loaded[0].id);
+  if (wide && !picked && loaded[0]) setPicked(loaded[0].id);
 
   function press(id: string): void {
     if (!selection) setPicked(id);
