@@ -2,26 +2,22 @@ import { block } from '@coulisses/contract/blocks';
 import { naming, takeDown } from '../feed.ts';
 
 /** Who calls each route. To add a kind of caller, make it here and give it its usual status below. */
-export async function makeCallers(world) {
-  const [account, stranger, owner, admin, otherAdmin] = await Promise.all([
-    world.account(),
-    world.member(),
-    world.member(),
-    world.admin(),
-    world.admin(),
-  ]);
-  return {
-    visitor: world.visitor,
-    /** Signed in, with no profile. */
-    account,
-    stranger,
-    /** Whose profile, work or application it is. */
-    owner,
-    /** Runs the organisation concerned. */
-    admin,
-    /** Runs another organisation. */
-    otherAdmin,
-  };
+export const callerMakers = {
+  visitor: (world) => world.visitor,
+  /** Signed in, with no profile. */
+  account: (world) => world.account(),
+  stranger: (world) => world.member(),
+  /** Whose profile, work or application it is. */
+  owner: (world) => world.member(),
+  /** Runs the organisation concerned. */
+  admin: (world) => world.admin(),
+  /** Runs another organisation. */
+  otherAdmin: (world) => world.admin(),
+};
+
+export async function makeCallers(world, names = Object.keys(callerMakers)) {
+  const making = [...new Set(names)].map(async (name) => [name, await callerMakers[name](world)]);
+  return Object.fromEntries(await Promise.all(making));
 }
 
 /** Two more callers, whom the others have shut out. */

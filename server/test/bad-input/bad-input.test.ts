@@ -1,67 +1,59 @@
-import { inspect } from 'node:util';
-import { crc32 } from 'node:zlib';
 import { problemReply } from '@coulisses/contract/core/problem';
-import * as fc from 'fast-check';
 import { expect } from 'vitest';
-import { makeCallers } from '../access/callers.ts';
+import { callerMakers, makeCallers } from '../access/callers.ts';
 import { endpoints, nameOf } from '../endpoints.ts';
 import { test } from '../world.ts';
 import { badRequests } from './bad-requests.ts';
+import { inBrief, seededSample } from './sample.ts';
 import { sendAsIs } from './wire.ts';
 
-const seed = Number(process.env.BAD_INPUT_SEED ?? 1);
-/** Whatever passes an endpoint's schema is sent. What stops there all takes one path, so a sample of it is enough. */
-const sampleSize = Number(process.env.BAD_INPUT_SAMPLE ?? 15);
 const maxScenes = 3;
 
 const rows = Object.values(import.meta.glob('../access/rows/*.ts', { eager: true, import: 'rows' })).flat();
 
-/** The access table knows how to make a request that succeeds, and for whom. */
-async function setScene(world, endpoint) {
+/** The callers that a row's `request` takes from its argument. Without them, it fails before it can do anything. */
+async function callersNamedBy(request) {
+  const names = new Set();
+  const listener = new Proxy(callerMakers, { get: (_, name) => void names.add(name) });
+  await Promise.try(() => request?.(listener)).catch(() => undefined);
+  return [...names].filter((name) => name in callerMakers);
+}
+
+/** The access table knows how to make a request that succeeds, and for whom. `others` are real ids to misuse. */
+async function setScene(world, endpoint, others) {
   const ways = rows
     .filter((row) => row.endpoint === endpoint)
     .flatMap((row) => Object.entries(row.gives).map(([name, status]) => ({ ...row, name, status })));
   const { name, request } = ways.find(({ status }) => status < 400) ?? ways.at(-1);
-  const callers = await makeCallers(world);
-  const caller = callers[name];
-  const good = await request?.({ world, caller, ...callers });
+  async function among(callers) {
+    return [callers[name], await request?.({ world, caller: callers[name], ...callers })];
+  }
+  // Signing people up is most of a scene's cost. A row that names a caller only later gets them all.
+  const few = await makeCallers(world, [name, ...(await callersNamedBy(request))]);
+  const [caller, good] = await among(few).catch(async () => among(await makeCallers(world)));
   const token = await caller.accessToken?.();
   const headers = { ...(token && { authorization: `Bearer ${token}` }), ...good?.headers };
-  const otherIds = [caller.id ?? 'nobody', callers.account.id, callers.otherAdmin.orgId];
-  return badRequests(endpoint, { ...good, headers }, otherIds);
+  return badRequests(endpoint, { ...good, headers }, [caller.id ?? 'nobody', ...others]);
 }
 
 const isClearRefusal = ({ status, text }) => status < 500 && problemReply.safeParse(JSON.parse(text)).success;
-const inBrief = (change) => inspect(change, { depth: 4, maxStringLength: 40, maxArrayLength: 3, breakLength: 400 });
-
-async function seededSample(items, endpoint) {
-  const size = Math.min(sampleSize, items.length);
-  const [sample] = await fc.sample(fc.shuffledSubarray(items, { minLength: size, maxLength: size }), {
-    seed: seed + crc32(nameOf(endpoint)),
-    numRuns: 1,
-  });
-  return sample;
-}
 
 /** The bad requests that get neither a success nor a clear refusal. */
-async function faultsOf(world, endpoint) {
+async function faultsOf(world, endpoint, others) {
   const faults = [];
-  let scene = await setScene(world, endpoint);
-  const { stopped = [], passing = [] } = Object.groupBy(scene.keys(), (at) =>
-    scene[at].stopsAtSchema() ? 'stopped' : 'passing',
-  );
+  let scene = await setScene(world, endpoint, others);
+  let pending = await seededSample(nameOf(endpoint), scene.keys(), (at) => scene[at].stopsAtSchema());
 
-  // A write that succeeds can use up its scene, so what is refused after it is sent again in a new one.
-  let pending = [...(await seededSample(stopped, endpoint)), ...passing];
+  // A write that succeeds can use up its scene, so what is then refused as missing or in conflict is sent again in a new one.
   for (let scenes = 1; pending.length > 0 && scenes <= maxScenes; scenes += 1) {
-    if (scenes > 1) scene = await setScene(world, endpoint);
+    if (scenes > 1) scene = await setScene(world, endpoint, others);
     const again = [];
     let usedUp = false;
     for (const at of pending) {
       const answer = await sendAsIs(world.url, endpoint, scene[at].request);
       if (answer.status < 400) usedUp = endpoint.method !== 'GET';
       else if (!isClearRefusal(answer)) faults.push(`${answer.status} for ${inBrief(scene[at].change)}`);
-      else if (usedUp) again.push(at);
+      else if (usedUp && answer.status !== 400) again.push(at);
     }
     pending = again;
   }
@@ -69,16 +61,14 @@ async function faultsOf(world, endpoint) {
 }
 
 // Starting a server costs more than an endpoint's requests, so a few share each.
-const groups = Map.groupBy(
-  endpoints,
-  ({ path, method }) => `${method === 'GET' ? 'reading' : 'writing'} /${path.split('/')[1]}`,
-);
+const groups = Map.groupBy(endpoints, ({ path }) => `/${path.split('/')[1]}`);
 
 test.for([...groups])(
   '%s: bad input gets a success or a clear refusal',
-  { timeout: 180_000 },
+  { timeout: 600_000 },
   async ([, group], { world }) => {
-    for (const endpoint of group) expect.soft(await faultsOf(world, endpoint), nameOf(endpoint)).toEqual([]);
+    const others = [(await world.account()).id, (await world.admin()).orgId];
+    for (const endpoint of group) expect.soft(await faultsOf(world, endpoint, others), nameOf(endpoint)).toEqual([]);
     await world.runJobs();
     expect(world.output.filter((line) => /^{"level":[56]0/.test(line))).toEqual([]);
   },

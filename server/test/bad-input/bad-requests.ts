@@ -5,10 +5,14 @@ import { addressOf, asMultipart } from './wire.ts';
 /** Node refuses a longer request line itself, before the product sees it. */
 const maxAddressLength = 12_000;
 
+const fitsAnAddress = (endpoint, request) =>
+  !Object.values(request.query ?? {}).some((value) => value?.length > maxAddressLength) &&
+  addressOf(endpoint, request).length < maxAddressLength;
+
 const declared = (type, raw) => ({ raw, headers: { 'content-type': type } });
 const part = (rest) => declared('multipart/form-data; boundary=b', `--b\r\nContent-Disposition: form-data; ${rest}`);
 
-const badBodies = [
+export const badBodies = [
   { raw: '{"a":' },
   { raw: '{"__proto__":{"a":1}}' },
   { raw: '['.repeat(200_000) + ']'.repeat(200_000) },
@@ -65,7 +69,7 @@ export async function badRequests(endpoint, { file, ...given } = {}, otherIds = 
     changed({ headers: badToken }),
     ...badParams,
     ...spoilt('body', asBody),
-    ...spoilt('query', asQuery).filter(({ request }) => addressOf(endpoint, request).length < maxAddressLength),
+    ...spoilt('query', asQuery).filter(({ request }) => fitsAnAddress(endpoint, request)),
     changed({ headers: badHeaders }),
     ...(endpoint.method === 'GET' ? [] : badBodies.map((body) => changed(body, () => !endpoint.takesFile))),
   ];

@@ -77,10 +77,13 @@ function* spoilParts(schema, good, extras) {
   }
 }
 
+const described = new Map();
+
 /**
  * Copies of a good value, each with one part made bad: every part that the schema knows, at any depth.
  * They come in the same order for any good value of the same shape. `extras` are tried in each place too.
  */
-export const spoil = (schema, good, extras = []) => [
-  ...spoilValue(z.toJSONSchema(schema, { io: 'input' }), good, extras),
-];
+export function spoil(schema, good, extras = []) {
+  if (!described.has(schema)) described.set(schema, z.toJSONSchema(schema, { io: 'input' }));
+  return [...spoilValue(described.get(schema), good, extras)];
+}
