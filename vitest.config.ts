@@ -18,7 +18,15 @@ export default defineConfig({
         test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples, faults] },
       },
       { extends: true, test: { name: 'samples', include: [samples] } },
-      { extends: true, test: { name: 'faults', include: [faults], testTimeout: 900_000 } },
+      {
+        extends: true,
+        test: {
+          name: 'faults',
+          include: [faults],
+          globalSetup: 'server/test/faults/rig/build.ts',
+          testTimeout: 900_000,
+        },
+      },
     ],
   },
 });

@@ -35,7 +35,10 @@ export async function startSmtpReceiver(host = '127.0.0.1') {
     onMailFrom: ({ address }, _, done) => done(verdict('sender', address)),
     onRcptTo: ({ address }, _, done) => done(verdict('recipient', address)),
     async onData(stream, { envelope }, done) {
-      const mail = await PostalMime.parse(await buffer(stream));
+      // A sender that dies half way has sent nothing.
+      const bytes = await buffer(stream).catch(() => undefined);
+      if (!bytes) return;
+      const mail = await PostalMime.parse(bytes);
       const recipients = envelope.rcptTo.map(({ address }) => address);
       // As some filters do, the refusal quotes the subject.
       const refusal = verdict('content', mail.subject);
@@ -43,6 +46,7 @@ export async function startSmtpReceiver(host = '127.0.0.1') {
       done(refusal);
     },
   });
+  server.on('error', () => undefined);
   await once(server.listen(0, host), 'listening');
 
   return {
