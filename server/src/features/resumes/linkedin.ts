@@ -30,7 +30,9 @@ const columns = new Map(
     names.map((name) => [name.replaceAll(' ', ''), column as Column]),
   ),
 );
-const columnOf = (heading: string): Column | undefined => columns.get(fold(heading).replaceAll(' ', ''));
+const longestHeading = 100;
+const columnOf = (heading: string): Column | undefined =>
+  heading.length > longestHeading ? undefined : columns.get(fold(heading).replaceAll(' ', ''));
 
 type Cell = (column: Column) => string;
 
@@ -91,15 +93,17 @@ const kinds: { needs: Column[]; read(cell: Cell): Draft | Draft[] }[] = [
 /** Skills.csv has one column, so nothing in its header tells which separator it has. */
 const isSkillList = (cells: string[]): boolean => /^(name|nom)$/i.test(cells.filter(Boolean).join());
 
-const missingFrom = (cells: string[], needs: Column[]): Column[] =>
-  needs.filter((column) => !cells.some((heading) => columnOf(heading) === column));
+/** For each kind of file, the columns that it needs and these headings lack. */
+function gapsIn(cells: string[]): Column[][] {
+  const present = new Set(cells.map(columnOf));
+  return kinds.map(({ needs }) => needs.filter((column) => !present.has(column)));
+}
 
-const kindOf = (cells: string[]) => kinds.find(({ needs }) => missingFrom(cells, needs).length === 0);
+const kindOf = (cells: string[]) => kinds[gapsIn(cells).findIndex(({ length }) => length === 0)];
 
 /** The one column that a file of positions or of studies lacks. */
 function lackingColumn(cells: string[]): Column | undefined {
-  const gaps = kinds.filter(({ needs }) => needs.length > 2).map(({ needs }) => missingFrom(cells, needs));
-  return gaps.find(({ length }) => length === 1)?.[0];
+  return gapsIn(cells).find(({ length }, at) => length === 1 && (kinds[at]?.needs.length ?? 0) > 2)?.[0];
 }
 
 function headerScore(cells: string[]): number {
