@@ -62,6 +62,7 @@ test('huge, deep and broken bodies, eight at once, on every route and on sockets
 });
 
 test('heavy files, two at once, on every route that takes one', async ({ task }) => {
+  const files = await heavyFiles();
   const { admin, timed, check } = await startCappedSite();
   const ways = [
     [createUpload, { query: { kind: 'image' } }],
@@ -71,7 +72,7 @@ test('heavy files, two at once, on every route that takes one', async ({ task })
   ];
   expect(new Set(ways.map(([endpoint]) => endpoint))).toEqual(new Set(endpoints.filter(({ takesFile }) => takesFile)));
 
-  for (const [name, bytes] of Object.entries(await heavyFiles())) {
+  for (const [name, bytes] of Object.entries(files)) {
     for (const [endpoint, request] of ways) {
       const answers = await times(2, () =>
         timed(() => admin.send(endpoint, { ...request, file: new File([bytes], 'file') })),
