@@ -13,8 +13,9 @@ export const releaseHolds: Job<null> = {
   everyMs: 30 * second,
   async run({ database }) {
     const { db, now } = database.read();
-    const overdue = db.selectFrom('orders').select('eventId').where('releaseAt', '<=', now);
-    for (const { eventId } of await overdue.distinct().execute()) {
+    // Not `distinct`, for which SQLite would read every order by its event.
+    const overdue = await db.selectFrom('orders').select('eventId').where('releaseAt', '<=', now).execute();
+    for (const eventId of new Set(overdue.map((order) => order.eventId))) {
       while ((await database.write((tx) => releaseBatch(tx, eventId))) === batchSize);
     }
   },
