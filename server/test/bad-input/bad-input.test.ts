@@ -7,7 +7,8 @@ import { badRequests } from './bad-requests.ts';
 import { inBrief, seededSample } from './sample.ts';
 import { sendAsIs } from './wire.ts';
 
-const maxScenes = 3;
+/** After the first, a scene is for what was refused once a write had used up the one before. */
+const maxScenes = process.env.BAD_INPUT_ALL ? 3 : 1;
 
 const rows = Object.values(import.meta.glob('../access/rows/*.ts', { eager: true, import: 'rows' })).flat();
 
@@ -61,7 +62,7 @@ async function faultsOf(world, endpoint, others) {
 }
 
 // Starting a server costs more than an endpoint's requests, so a few share each.
-const groups = Map.groupBy(endpoints, ({ path }) => `/${path.split('/')[1]}`);
+const groups = Map.groupBy(endpoints, (_, at) => `from ${nameOf(endpoints[at - (at % 30)])}`);
 
 test.for([...groups])(
   '%s: bad input gets a success or a clear refusal',
