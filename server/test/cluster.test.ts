@@ -13,7 +13,7 @@ import { apiClient } from '../src/api-client.ts';
 import { refusal, statusesOf, times } from './answers.ts';
 import { emptyBucket, withS3 } from './bucket.ts';
 import { applyTo, publishOpportunity, uploadDocument, uploadImage } from './cast.ts';
-import { openSocket } from './chat.ts';
+import { openSocket, pair, say } from './chat.ts';
 import { startRelay } from './faults/rig/relay.ts';
 import { naming } from './feed.ts';
 import { askForCode } from './sign-in.ts';
@@ -70,6 +70,21 @@ describe.runIf(onPostgres)('across nodes', () => {
     expect((await (await fetch(other.url + imagePath(image.id, 'full'))).bytes()).length).toBe(image.size);
     expect(String(await at(other, admin).call(getApplicationDocument, naming(application)))).toContain('My tours');
   });
+});
+
+test.runIf(onPostgres)('when a node vanishes, the others have their clients catch up', async ({ world }) => {
+  const { DATABASE_URL } = world.settings;
+  const relay = await startRelay(DATABASE_URL);
+  const doomed = await startWorld({ ...world.settings, DATABASE_URL: relay.through(DATABASE_URL) });
+  const { a, b, conversation } = await pair(world);
+  const [near, far] = [await openSocket(world, a), await openSocket(doomed, b)];
+  await say(a, conversation);
+  await far.next('conversation');
+  await near.drain();
+
+  relay.cut();
+
+  expect(await near.next('ready')).toEqual({ type: 'ready' });
 });
 
 test.runIf(onPostgres)('a node without its database says so, then recovers and has its clients catch up', async () => {
