@@ -30,6 +30,8 @@ const lockRow = prepared((db, { id, viewerId }: Record<'id' | 'viewerId', string
     .select((eb) => [
       eb.selectFrom('users').select('displayName').where('users.id', '=', viewerId).as('viewerName'),
       visibleTo({ id: viewerId }, 'conversations.firstId', 'conversations.secondId').as('visible'),
+      // A socket that was open before a suspension has passed no gate since.
+      visibleTo(undefined, 'conversations.firstId', 'conversations.secondId').as('standing'),
     ])
     .where('id', '=', id)
     .where((eb) => eb('firstId', '=', viewerId).or('secondId', '=', viewerId))
@@ -48,6 +50,6 @@ export async function lockOwnConversation(tx: Transaction, viewer: Viewer, id: s
     viewerName: row.viewerName ?? '',
     marker,
     readSeq: row[marker],
-    recipientId: row.visible ? otherId : null,
+    recipientId: row.visible && row.standing ? otherId : null,
   };
 }

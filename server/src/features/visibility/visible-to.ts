@@ -8,10 +8,11 @@ import type { Reading } from '../../platform/db/database.ts';
 export function visibleTo(viewer: { id: string } | undefined, ...columns: string[]): RawBuilder<SqlBool> {
   const tests = columns.flatMap((column) => {
     const id = sql.ref(column);
-    const standing = sql`not exists (select 1 from removals where removals.id = ${id})`;
-    if (!viewer) return [standing];
+    const removal = sql`select 1 from removals where removals.id = ${id}`;
+    if (!viewer) return [sql`not exists (${removal})`];
     return [
-      standing,
+      // A suspension hides no one from themselves, or their archive would have holes.
+      sql`not exists (${removal} and removals.id != ${viewer.id})`,
       sql`not ${blockedBy(viewer, column)}`,
       sql`not exists (select 1 from blocks where "blockedId" = ${viewer.id} and "blockerId" = ${id})`,
     ];
