@@ -90,11 +90,12 @@ test('at a desk, an admin reads an applicant beside the list, downloads the CV a
   const { admin, person, opportunity } = await scene(world);
   const name = 'CV Maëlle d’Été, 2027.PDF';
   const cv = await uploadDocument(person, { name, text: 'ten years on tour' });
-  await applyTo(person, opportunity, { documentId: cv.id });
+  await applyTo(person, opportunity, { documentId: cv.id, note: 'My reel: https://example.org/reel' });
   await applyTo(await world.member({ displayName: 'Yanis Kerbrat' }), opportunity);
   const page = await open(admin, `/opportunities/${opportunity.id}/applicants`, desk);
 
   await page.getByRole('link', { name: /^Anouk Verdier To review/ }).click();
+  await expect(control(page, 'https://example.org/reel')).toHaveAttribute('href', 'https://example.org/reel');
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('ten years on tour');

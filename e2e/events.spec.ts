@@ -29,7 +29,11 @@ test('acceptance 7, few places left: the pinned bar counts them while scrolling,
   open,
 }) => {
   const admin = await world.admin();
-  const event = await publishEvent(admin, { ...soldOutside, description: 'The tide goes out.\n\n'.repeat(60) });
+  const event = await publishEvent(admin, {
+    ...soldOutside,
+    capacity: 40,
+    description: 'The tide goes out.\n\n'.repeat(60),
+  });
   const leave = (placesRemaining) =>
     admin.call(setPlacesRemaining, { params: { id: event.id }, body: { placesRemaining } });
   const page = await open(await world.member(), '/events');

@@ -18,6 +18,7 @@ import { useMe } from '@/platform/session/use-me';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
+import { LinkedText } from '@/ui/LinkedText';
 import { ListRow, PersonRow } from '@/ui/ListRow';
 import { Column, Hairline, Row } from '@/ui/layout';
 import { Body, Loaded } from '@/ui/Screen';
@@ -85,7 +86,7 @@ function Detail({ application }: { application: Application }): ReactNode {
         )}
         <Hairline />
       </Column>
-      {note !== '' && <Text selectable>{note}</Text>}
+      {note !== '' && <LinkedText text={note} />}
       {document && (
         <ListRow
           title={document.name}
