@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { serverError } from '@coulisses/contract/core/problem';
 import { providerDown } from '@coulisses/contract/orders';
@@ -7,6 +7,7 @@ import { apiClient } from '../../../src/api-client.ts';
 /** The server gives up after 8 s and the app after 10. The rest is room for a busy machine. */
 const patienceMs = 30_000;
 const retryMs = 200;
+let requests = 0;
 
 const isClear = ({ status, body }) =>
   status === 503 &&
@@ -37,7 +38,7 @@ export function insistentCaller(site, signal, onFault) {
         ...(person && { authorization: `Bearer ${(await person.tokens()).accessToken}` }),
         'idempotency-key': randomUUID(),
         // Only a header: the crowd must not share the limits of one network.
-        'x-forwarded-for': `192.0.2.${randomInt(1, 255)}`,
+        'x-forwarded-for': `192.0.2.${1 + (requests++ % 254)}`,
       };
       return insist((url) => apiClient(url).send(endpoint, { ...request, headers }));
     },

@@ -52,11 +52,12 @@ export async function startLoad(site) {
     const store = await openStore(readConfig(site.settings, {}), site.now);
     onTestFinished(store[Symbol.asyncDispose]);
     const { db } = store.database.read();
-    const jobs = db.selectFrom('jobs').select('id').where('runAt', 'is not', null);
+    const jobs = db.selectFrom('jobs').select('id').where('runAt', 'is not', null).whereRef('id', '!=', 'name');
     const noJob = async (test) => !(await jobs.where(test).executeTakeFirst());
     await until(() => noJob((eb) => eb('runAt', '<=', site.now())));
     await site.travel(leapMs);
-    await until(() => noJob((eb) => eb('runAt', '<=', site.now()).or('attempts', '>', 0)));
+    // A job can queue another between the reading of the clock and the query, hence the margin.
+    await until(() => noJob((eb) => eb('runAt', '<=', site.now() + minute).or('attempts', '>', 0)));
     return { store, db, files: store.files, heard };
   }
 
