@@ -17,7 +17,11 @@ const film = join(tmpdir(), `coulisses-camera-${process.pid}.mjpeg`);
 
 const test = base.extend({
   async launchOptions({ launchOptions }, use) {
-    const camera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`];
+    const camera = [
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+    ];
     await use({ ...launchOptions, args: [...(launchOptions.args ?? []), ...camera] });
     await rm(film, { force: true });
   },
