@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 
 const samples = 'server/test/samples/**/*.test.ts';
 const faults = 'server/test/faults/**/*.test.ts';
+/** What these test is the same on either engine, or is SQLite's alone. */
+const leftToSqlite = '**/{demo,smtp,images,cv,facts,ticket-mail,store-pages,sqlite-scrub,group-commit}.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
@@ -16,6 +18,10 @@ export default defineConfig({
       {
         extends: true,
         test: { name: 'main', include: ['{contract,server,app}/**/*.test.ts'], exclude: [samples, faults] },
+      },
+      {
+        extends: true,
+        test: { name: 'cluster', include: ['server/**/*.test.ts'], exclude: [samples, faults, leftToSqlite] },
       },
       { extends: true, test: { name: 'samples', include: [samples] } },
       {

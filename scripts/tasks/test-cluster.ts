@@ -3,4 +3,4 @@ import { testOnCluster } from '../lib/cluster.ts';
 
 await ensureCities();
 await ensureServer();
-await testOnCluster(['--project', 'main', ...(process.argv.length > 2 ? process.argv.slice(2) : ['server/'])]);
+await testOnCluster(['--project', 'cluster', ...process.argv.slice(2)]);
