@@ -52,12 +52,15 @@ export async function startLoad(site) {
     const store = await openStore(readConfig(site.settings, {}), site.now);
     onTestFinished(store[Symbol.asyncDispose]);
     const { db } = store.database.read();
-    const jobs = db.selectFrom('jobs').select('id').where('runAt', 'is not', null).whereRef('id', '!=', 'name');
+    const jobs = db.selectFrom('jobs').select('id').where('runAt', 'is not', null);
     const noJob = async (test) => !(await jobs.where(test).executeTakeFirst());
-    await until(() => noJob((eb) => eb('runAt', '<=', site.now())));
+    const due = (eb, marginMs = 0) => eb('runAt', '<=', site.now() + marginMs);
+    const oneOff = (eb) => eb('id', '!=', eb.ref('name'));
+    await until(() => noJob((eb) => due(eb)));
     await site.travel(leapMs);
-    // A job can queue another between the reading of the clock and the query, hence the margin.
-    await until(() => noJob((eb) => eb('runAt', '<=', site.now() + minute).or('attempts', '>', 0)));
+    // The leap wakes the recurring jobs, which queue others. One can do so between the reading of the clock and the
+    // query, hence the margin.
+    await until(() => noJob((eb) => eb.or([due(eb), eb('attempts', '>', 0), oneOff(eb).and(due(eb, minute))])));
     return { store, db, files: store.files, heard };
   }
 
