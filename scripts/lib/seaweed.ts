@@ -34,6 +34,8 @@ export async function startSeaweed(): Promise<Seaweed> {
     s3: true,
     's3.config': join(dir, 's3.json'),
     's3.port.iceberg': 0,
+    'master.peers': 'none',
+    'master.electionTimeout': '1s',
     'master.telemetry': false,
     'master.volumeSizeLimitMB': 64,
     'volume.max': 500,
@@ -49,7 +51,9 @@ export async function startSeaweed(): Promise<Seaweed> {
 
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   const deadline = Date.now() + startingMs;
-  while (!(await fetch(`${endpoint}/status`).catch(() => undefined))?.ok) {
+  // The S3 port answers well before the master has a volume to store anything in.
+  const signs = [`${endpoint}/status`, `http://127.0.0.1:${ports[listeners.indexOf('master.port')]}/dir/assign`];
+  while (!(await Promise.all(signs.map(answers))).every(Boolean)) {
     if (server.exitCode !== null || Date.now() > deadline)
       throw await stop().then(() => Error('SeaweedFS did not start'));
     await setTimeout(200);
@@ -62,4 +66,11 @@ export async function startSeaweed(): Promise<Seaweed> {
     },
     [Symbol.asyncDispose]: stop,
   };
+}
+
+function answers(url: string): Promise<boolean> {
+  return fetch(url).then(
+    ({ ok }) => ok,
+    () => false,
+  );
 }
