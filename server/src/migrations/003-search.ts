@@ -44,10 +44,8 @@ function onSqlite(schema: Schema): void {
     tokens, borrowed, content = searchEntries, content_rowid = position, detail = none, columnsize = 0,
     prefix = '3 4 5 6 7 8', tokenize = "ascii tokenchars '^=_-'"
   )`);
-  // Otherwise a deleted person's words would stay in the index until it is next merged.
-  schema.raw("insert into searchText (searchText, rank) values ('secure-delete', 1)");
   // A search reads a whole page of a word's matches, in each segment: so pages are small, and segments few.
-  schema.raw("insert into searchText (searchText, rank) values ('pgsz', 256), ('automerge', 2)");
+  schema.raw("insert into searchText (searchText, rank) values ('pgsz', 256), ('automerge', 2), ('usermerge', 2)");
   const add = 'insert into searchText (rowid, tokens, borrowed) values (new.position, new.tokens, new.borrowed);';
   const remove = `insert into searchText (searchText, rowid, tokens, borrowed)
     values ('delete', old.position, old.tokens, old.borrowed);`;
