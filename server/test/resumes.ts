@@ -30,3 +30,11 @@ export const zipOf = (files) =>
 export const resumeRequest = (content, name = 'export') => ({ file: new File([content], name) });
 
 export const previewOf = (person, content) => person.call(previewResume, resumeRequest(content));
+
+/** The same zip, with another checksum or size declared for its one file, in its header and its directory alike. */
+export function misdeclared(zip, what, value) {
+  const copy = Buffer.from(zip);
+  const at = { checksum: 14, size: 22 }[what];
+  for (const offset of [at, copy.lastIndexOf('PK\x01\x02') + at + 2]) copy.writeUInt32LE(value, offset);
+  return copy;
+}

@@ -1,7 +1,7 @@
 import { crc32, deflateSync } from 'node:zlib';
 import { Zip, ZipDeflate } from 'fflate';
 import sharp from 'sharp';
-import { zipOf } from '../resumes.ts';
+import { misdeclared, zipOf } from '../resumes.ts';
 
 const megabyte = 1024 ** 2;
 
@@ -43,13 +43,6 @@ function zipOfZeros(name, megabytes) {
   return Buffer.concat(parts);
 }
 
-/** The same zip, with its directory claiming that the file is small. */
-function understated(zip) {
-  const copy = Buffer.from(zip);
-  copy.writeUInt32LE(100, copy.lastIndexOf('PK\x01\x02') + 24);
-  return copy;
-}
-
 /** Files that are small to send and would be huge to open, and one that is simply huge. */
 export async function heavyFiles() {
   const [csv, sheet] = ['Positions.csv', 'xl/worksheets/sheet1.xml'].map((name) => zipOfZeros(name, 48));
@@ -61,7 +54,7 @@ export async function heavyFiles() {
     'an empty progressive JPEG of 64 megapixels': await jpegOf(8000, true),
     'a zip bomb': csv,
     'a workbook bomb': sheet,
-    'a workbook bomb that understates its size': understated(sheet),
+    'a workbook bomb that understates its size': misdeclared(sheet, 'size', 100),
     'a zip of 20,000 files': zipOf(Object.fromEntries(Array.from({ length: 20_000 }, (_, at) => [`${at}.csv`, '']))),
     'deeply nested JSON': '['.repeat(2 * megabyte),
     'deeply nested XML': `<rss><channel>${'<item>'.repeat(500_000)}`,

@@ -33,7 +33,7 @@ async function fileDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {
 }
 
 async function archiveDrafts(bytes: Uint8Array): Promise<Draft[] | undefined> {
-  const files = unzip(bytes, (path) => path === workbookFile || linkedInFile.test(path) || resumeFile.test(path));
+  const files = await unzip(bytes, (path) => path === workbookFile || linkedInFile.test(path) || resumeFile.test(path));
   if (files[workbookFile]) return linkedInDrafts(bytes);
   const read: Draft[][] = [];
   for (const [path, file] of Object.entries(files))

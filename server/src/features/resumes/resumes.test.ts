@@ -14,7 +14,15 @@ import {
 import { searchPeople } from '@coulisses/contract/search';
 import { expect } from 'vitest';
 import { idsOf, refusal, times } from '../../../test/answers.ts';
-import { linkedInFiles, positions, positionsHeader, previewOf, resumeRequest, zipOf } from '../../../test/resumes.ts';
+import {
+  linkedInFiles,
+  misdeclared,
+  positions,
+  positionsHeader,
+  previewOf,
+  resumeRequest,
+  zipOf,
+} from '../../../test/resumes.ts';
 import { creditOn, startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 import { jsonResumeOf } from './to-json-resume.ts';
@@ -140,6 +148,8 @@ test('other files, and those past a limit, are refused with their cause', async 
     [brokenJson, '// Mine\n{"work": []}'],
     [brokenJson, '{"work": [}'],
     [damagedFile, zipOf(linkedInFiles).subarray(0, 200)],
+    [damagedFile, misdeclared(zipOf({ 'Positions.csv': positions }), 'size', positions.indexOf('Festival'))],
+    [damagedFile, misdeclared(zipOf({ 'Positions.csv': positions }), 'checksum', 1)],
     [unpacksTooLarge, zipOf({ 'Positions.csv': ' '.repeat(41 * 1024 ** 2) })],
     [resumeTooLong, `Name\n${'Eos\n'.repeat(1001)}`],
     [resumeTooLarge, Buffer.alloc(maxResumeBytes + 1)],

@@ -51,7 +51,7 @@ export function readCsv(text: string, score: HeaderScore): Table {
 }
 
 async function sheetsOf(bytes: Uint8Array): Promise<{ sheet: string; grid: string[][] }[]> {
-  const parts = unzip(bytes, (path) => /\.(xml|rels)$/i.test(path));
+  const parts = await unzip(bytes, (path) => /\.(xml|rels)$/i.test(path));
   if (!parts['xl/workbook.xml']) throw new Refusal(otherSpreadsheet);
   // The library unpacks without a limit, so it gets only what has been measured.
   const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 }))).catch(() => {

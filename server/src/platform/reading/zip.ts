@@ -1,25 +1,29 @@
 import { damagedFile, unpacksTooLarge } from '@coulisses/contract/core/unreadable';
-import { type UnzipFileInfo, unzipSync } from 'fflate';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { Refusal } from '../refusal.ts';
 
 const megabytes = 40;
+
+/** Paths are only names here, and are never written to a disk. */
+const options = { checkCrc32: true, useWebWorkers: false, filenameValidation: 'tolerant' } as const;
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3 && bytes[3] === 4;
 }
 
-/** The wanted files of a zip, by path. fflate writes no more of a file than its declared size, so a lie gains nothing. */
-export function unzip(bytes: Uint8Array, wanted: (path: string) => boolean): Record<string, Uint8Array> {
+/** The wanted files of a zip, by path. The library stops at a file that outgrows its declared size, or fails its checksum. */
+export async function unzip(bytes: Uint8Array, wanted: (path: string) => boolean): Promise<Record<string, Uint8Array>> {
+  const files: Record<string, Uint8Array> = {};
   let total = 0;
-  function filter({ name, size, originalSize }: UnzipFileInfo): boolean {
-    if (!wanted(name)) return false;
-    total += Math.max(size, originalSize);
-    if (total > megabytes * 1024 ** 2) throw new Refusal(unpacksTooLarge, { values: { megabytes } });
-    return true;
-  }
   try {
-    return unzipSync(bytes, { filter });
+    for await (const entry of new ZipReader(new Uint8ArrayReader(bytes), options).getEntriesGenerator()) {
+      if (entry.directory || !wanted(entry.filename)) continue;
+      total += Math.max(entry.compressedSize, entry.uncompressedSize);
+      if (total > megabytes * 1024 ** 2) throw new Refusal(unpacksTooLarge, { values: { megabytes } });
+      files[entry.filename] = await entry.getData(new Uint8ArrayWriter());
+    }
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal(damagedFile);
   }
+  return files;
 }
