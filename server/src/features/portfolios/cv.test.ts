@@ -9,6 +9,8 @@ import { careerInput, workInput } from '../../../test/inputs.ts';
 import { creditOn, startProject } from '../../../test/teams.ts';
 import { textsInPdf } from '../../../test/tickets.ts';
 import { test } from '../../../test/world.ts';
+import { spend } from '../../platform/limits.ts';
+import { cvsPerAsker } from './cv.ts';
 
 const pagesOf = async (pdf) => (await textsInPdf(await pdf)).map((page) => page.replace(/\s+/g, ' '));
 
@@ -88,4 +90,17 @@ test('an application keeps the CV as it was sent', async ({ world }) => {
   const { id } = await applyTo(person, await publishOpportunity(admin), { documentId: cv.id });
   await person.call(updateProfile, { body: { bio: 'Changed since.' } });
   expect((await pagesOf(admin.call(getApplicationDocument, { params: { id } })))[0]).toContain('As sent.');
+});
+
+test('a network has only so many CVs set in an hour, and still gets those that are ready', async ({ world }) => {
+  const person = await world.member({ displayName: 'Noor Limite' });
+  await person.call(setPortfolio, { params: person, body: { name: 'noor', isPublic: true } });
+  const download = async () => (await fetch(`${world.url}/@noor/cv.pdf`)).status;
+  await world.services.database.write((tx) => spend(tx, cvsPerAsker, '127.0.0.1', cvsPerAsker.max - 1));
+  expect([await download(), await download()]).toEqual([200, 200]);
+
+  await person.call(updateProfile, { body: { bio: 'Changed since.' } });
+
+  expect(await download()).toBe(429);
+  expect((await person.send(getCv)).status).toBe(200);
 });

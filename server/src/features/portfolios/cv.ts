@@ -1,11 +1,13 @@
 import { hash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
+import { tooManyRequests } from '@coulisses/contract/core/problem';
 import { cvFileName, portfolioPath } from '@coulisses/contract/portfolios';
 import { LRUCache } from 'lru-cache';
-import { minute, second } from '../../platform/clock.ts';
+import { hour, minute, second } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import type { FileStore } from '../../platform/files/file-store.ts';
-import { found } from '../../platform/refusal.ts';
+import { type Limit, spend } from '../../platform/limits.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 import { onThread } from '../../platform/thread.ts';
 import { fileKey } from '../uploads/stored-files.ts';
@@ -16,6 +18,9 @@ import { personDossier } from './person-dossier.ts';
 import { portfolioOf } from './settings.ts';
 
 const picturedWorks = 4;
+
+/** Everyone shares the one thread. A copy that is already set costs nothing, and is not counted. */
+export const cvsPerAsker: Limit = { name: 'cvs', max: 300, windowMs: hour };
 
 const print = onThread<CvSheet, Uint8Array>('cv-thread', import.meta.url, {
   waiting: 50,
@@ -42,10 +47,12 @@ async function thumbnails(files: FileStore, ids: string[]): Promise<CvSheet['pic
   return pictures;
 }
 
+/** `asker` is an account's id, or a visitor's network. */
 export async function cvOf(
-  { config, files }: Services,
+  { config, database, files }: Services,
   read: Reading,
   userId: string,
+  asker: string,
 ): Promise<{ name: string; bytes: Buffer }> {
   const [loaded, portfolio] = await Promise.all([personDossier(read, userId), portfolioOf(read, userId)]);
   const { dossier, isAbridged } = abridge(found(loaded));
@@ -57,7 +64,11 @@ export async function cvOf(
   const covers = dossier.pieces.flatMap(({ images }) => images[0]?.id ?? []).slice(0, picturedWorks);
   const pictureIds = dossier.pictureId ? [dossier.pictureId, ...covers] : covers;
   const sheet = { dossier, isAbridged, addresses, language: read.language };
-  const bytes = await printed.forceFetch(hash('sha256', JSON.stringify(sheet)), {
+  const key = hash('sha256', JSON.stringify(sheet));
+  if (!printed.has(key) && (await database.write((tx) => spend(tx, cvsPerAsker, asker))) < 0) {
+    throw new Refusal(tooManyRequests);
+  }
+  const bytes = await printed.forceFetch(key, {
     context: async () => print({ ...sheet, pictures: await thumbnails(files, pictureIds) }),
   });
   return { name: cvFileName(dossier.name), bytes };

@@ -22,13 +22,13 @@ export const routes: Route[] = [
   }),
 
   route(getCv, async ({ viewer, services, read }) => {
-    const { name, bytes } = await cvOf(services, read, viewer.id);
+    const { name, bytes } = await cvOf(services, read, viewer.id, viewer.id);
     return { name, size: bytes.length, stream: Readable.from(bytes) };
   }),
 
   route(storeCv, async (call) => {
     await spendUpload(call);
-    const { name, bytes } = await cvOf(call.services, call.read, call.viewer.id);
+    const { name, bytes } = await cvOf(call.services, call.read, call.viewer.id, call.viewer.id);
     return storeUpload(call, prepareDocument(bytes, name));
   }),
 ];

@@ -5,6 +5,7 @@ import { publicImageId, publicPortfolio } from '../../features/portfolios/access
 import { cvOf } from '../../features/portfolios/cv.ts';
 import { organisationDossier } from '../../features/portfolios/organisation-dossier.ts';
 import { personDossier } from '../../features/portfolios/person-dossier.ts';
+import { networkOf } from '../../platform/http/network.ts';
 import { found } from '../../platform/refusal.ts';
 import { sendPublicImage } from '../parts/public-image.ts';
 import { get, type Page, type Visit } from '../visit.ts';
@@ -27,8 +28,9 @@ export const portfolioPages: Page[] = [
     return showPiecePage(shown, found(shown.dossier.pieces.find(({ id }) => id === visit.params.key)));
   }),
 
-  get('/@:id/cv.pdf', async ({ services, read, params, reply }) => {
-    const { name, bytes } = await cvOf(services, read, (await publicPortfolio(read, params.id)).id);
+  get('/@:id/cv.pdf', async ({ services, read, params, request, reply }) => {
+    const { id } = await publicPortfolio(read, params.id);
+    const { name, bytes } = await cvOf(services, read, id, networkOf(request));
     return reply
       .type('application/pdf')
       .headers({
