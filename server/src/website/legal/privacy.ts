@@ -32,8 +32,8 @@ export const privacy: LegalSection[] = [
   {
     heading: { en: 'For how long', fr: 'Pendant combien de temps' },
     text: {
-      en: 'Until you remove it or delete your account. Cover notes and their documents are erased two years after the opportunity closes. A device is signed out after 180 days without use. After a deletion, what stays is the text of the messages that you sent, without your name; posts made for an organisation; and paid orders, which accounting needs.',
-      fr: 'Jusqu’à ce que vous les retiriez ou supprimiez votre compte. Les lettres de motivation et leurs documents sont effacés deux ans après la clôture de l’offre. Un appareil est déconnecté après 180 jours sans usage. Après une suppression, il ne reste que le texte de vos messages, sans votre nom ; vos publications au nom d’une structure ; et les commandes payées, nécessaires à la comptabilité.',
+      en: 'Until you remove it or delete your account. Cover notes and their documents are erased two years after the opportunity closes. Most notifications go after 180 days. A device is signed out after 180 days without use. After a deletion, what stays is the text of the messages that you sent, without your name; posts made for an organisation; and paid orders, which accounting needs.',
+      fr: 'Jusqu’à ce que vous les retiriez ou supprimiez votre compte. Les lettres de motivation et leurs documents sont effacés deux ans après la clôture de l’offre. La plupart des notifications disparaissent après 180 jours. Un appareil est déconnecté après 180 jours sans usage. Après une suppression, il ne reste que le texte de vos messages, sans votre nom ; vos publications au nom d’une structure ; et les commandes payées, nécessaires à la comptabilité.',
     },
   },
   {
