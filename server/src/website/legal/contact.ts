@@ -22,4 +22,11 @@ export const contact: LegalSection[] = [
       fr: 'Connectez-vous, dans l’application ou sur ce site, puis choisissez Profil, Réglages et Supprimer le compte.',
     },
   },
+  {
+    heading: { en: 'Credits', fr: 'Crédits' },
+    text: {
+      en: 'The list of places is adapted from GeoNames (geonames.org), under the licence CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+      fr: 'La liste des lieux est adaptée de GeoNames (geonames.org), sous licence CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+    },
+  },
 ];
