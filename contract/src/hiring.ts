@@ -31,6 +31,8 @@ const option = z.object({
   person: knownPerson,
   /** An organisation, or the owner of a project. */
   hirer: z.union([organisationSummary, knownPerson]),
+  /** Whether a message would reach the other side. */
+  canMessage: z.boolean(),
   project: projectSummary.nullable(),
   applicationId: z.string().nullable(),
   role: z.string(),

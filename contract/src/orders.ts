@@ -117,6 +117,10 @@ export const salesEnded = problem(409, 'sales_ended', {
   en: 'Booking has closed for this date.',
   fr: 'Les réservations sont closes pour cette date.',
 });
+export const salesPaused = problem(409, 'sales_paused', {
+  en: 'The organiser cannot take bookings at the moment.',
+  fr: 'La structure organisatrice ne peut pas prendre de réservation pour le moment.',
+});
 export const notSoldHere = problem(409, 'not_sold_here', {
   en: 'Tickets for this event are not sold here.',
   fr: 'Les billets de cet événement ne sont pas vendus ici.',

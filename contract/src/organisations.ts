@@ -28,6 +28,8 @@ const organisation = organisationSummary.extend({
   fields: z.array(field),
   /** The admin who receives its messages. */
   contactId: z.string(),
+  /** False while each admin is suspended, or across a block from the viewer. */
+  canMessage: z.boolean(),
   /** The percentage of its applicants whom it answers, once it has had enough of them. */
   answerRate: z.number().nullable(),
   viewerRole: z.enum(roles).nullable(),

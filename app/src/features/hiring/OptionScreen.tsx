@@ -89,7 +89,7 @@ function Detail({ option }: { option: Option }): ReactNode {
           </Section>
         )}
         <Column gap={8}>
-          {'city' in other && (
+          {option.canMessage && (
             <MessageButton to={'displayName' in other ? { userId: other.id } : { orgId: other.id }} />
           )}
           <WayOut option={option} />

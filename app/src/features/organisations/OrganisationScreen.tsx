@@ -57,7 +57,7 @@ function OrganisationPage({ organisation }: { organisation: Organisation }): Rea
         {!admin && (
           <Row>
             <FollowButton fill id={id} />
-            <MessageButton fill to={{ orgId: id }} />
+            {organisation.canMessage && <MessageButton fill to={{ orgId: id }} />}
           </Row>
         )}
       </Column>

@@ -15,11 +15,11 @@ import {
   startCalendarSubscription,
 } from '@coulisses/contract/hiring';
 import { listNotifications } from '@coulisses/contract/notifications';
-import { deleteOrganisation } from '@coulisses/contract/organisations';
+import { deleteOrganisation, getOrganisation } from '@coulisses/contract/organisations';
 import { expect } from 'vitest';
 import { idsOf, pagesOf, refusal, statusesOf, times } from '../../../test/answers.ts';
 import { ask, blockBy, book, hold, march, move, newsFor, optionBody, tryMove } from '../../../test/hiring.ts';
-import { leave } from '../../../test/memberships.ts';
+import { join, leave } from '../../../test/memberships.ts';
 import { recruit, startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 import { day } from '../../platform/clock.ts';
@@ -111,6 +111,24 @@ test('a block stops requests and confirmations, and leaves bookings', async ({ w
   const [news] = (await admin.call(listNotifications)).items;
   expect(news.title).toBe('Booking cancelled');
   expect(news.body).not.toContain(person.displayName);
+});
+
+test('a booking and its hirer’s page offer a message only while one would arrive', async ({ world }) => {
+  const [person, admin] = await cast(world);
+  const booking = await book(admin, person);
+  const offered = async () =>
+    [
+      await read(person, booking),
+      await person.call(getOrganisation, { params: { id: admin.orgId } }),
+      await read(admin, booking),
+    ].map(({ canMessage }) => canMessage);
+  expect(await offered()).toEqual([true, true, true]);
+
+  await blockBy(person, admin);
+  expect(await offered()).toEqual([false, false, false]);
+
+  await join(world, admin.orgId, await world.member());
+  expect(await offered()).toEqual([true, true, false]);
 });
 
 test('when either side leaves, the other is told and the queue moves up', async ({ world }) => {

@@ -5,6 +5,7 @@ import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { markedPeriods } from '../availability/queries.ts';
+import { reachableOrgIds } from '../organisations/queries.ts';
 import { projectsById } from '../summaries/queries.ts';
 import { nameOf, partiesById, partiesSeenBy } from './parties.ts';
 import { commitmentsOf, isDated, sharingDays } from './ranks.ts';
@@ -16,7 +17,7 @@ export function statusAt({ status, expiresAt }: OptionRow, now: number): OptionS
 }
 
 export async function shapeOptions(read: Reading, viewer: { id: string }, rows: OptionRow[]): Promise<Option[]> {
-  const [parties, projects, warnings] = await Promise.all([
+  const [parties, projects, warnings, reachable] = await Promise.all([
     partiesSeenBy(
       read,
       viewer,
@@ -28,15 +29,23 @@ export async function shapeOptions(read: Reading, viewer: { id: string }, rows: 
       rows.flatMap(({ projectId }) => projectId ?? []),
     ),
     warningsFor(read, viewer.id, rows),
+    reachableOrgIds(
+      read,
+      viewer,
+      rows.map(({ hirerId }) => hirerId),
+    ),
   ]);
   return rows.flatMap((row) => {
     const [person, hirer] = [parties.get(row.userId), parties.get(row.hirerId)];
     if (!person || !('displayName' in person) || !hirer) return [];
     const { id, applicationId, role, message, from, to, endedBy, reason } = row;
     const status = statusAt(row, read.now);
+    const other = row.userId === viewer.id ? hirer : person;
     return {
       ...{ id, applicationId, role, message, from, to, endedBy, reason, status, person, hirer },
       side: row.userId === viewer.id ? 'person' : 'hirer',
+      // Across a block, a person is only a name.
+      canMessage: 'displayName' in other ? 'city' in other : reachable.has(other.id),
       project: projects.get(row.projectId ?? '') ?? null,
       pay: row.pay && fromJson(row.pay),
       expiresAt: toInstant(row.expiresAt),

@@ -6,6 +6,7 @@ import {
   notSoldHere,
   type OrderInput,
   salesEnded,
+  salesPaused,
   tooManyHolds,
 } from '@coulisses/contract/orders';
 import { sql } from 'kysely';
@@ -20,6 +21,7 @@ import { lockVisibleEvent } from '../events/access.ts';
 import { statusOf } from '../events/places.ts';
 import { sellerStatus, takesCards } from '../events/sellers.ts';
 import type { EventWithRun } from '../events/tables.ts';
+import { isReachable } from '../organisations/queries.ts';
 import { confirmationPath, lockOrder } from './access.ts';
 import { confirmationRequest } from './mail/letters.ts';
 import { chosenLines, confirmOrder, isOnHold, openOrder } from './order-status.ts';
@@ -60,6 +62,8 @@ export async function holdPlaces(tx: Transaction, services: Services, holding: H
   const lines = chosenLines(event.run, holding.tickets);
   const network = keys.hash('network', holding.network);
   const order = await openOrder(tx, event, { channel: 'website', name, email, lines, network });
+  // With every admin suspended, nobody could refund this order or keep its door.
+  if (!(await isReachable(tx, undefined, event.run.orgId))) throw new Refusal(salesPaused);
   // A local server's trial payments all come from one machine, and take no place from anyone.
   await checkHoldCaps(
     tx,

@@ -1,10 +1,19 @@
 import { addDoorKeeper, listMyDoors, scanTicket } from '@coulisses/contract/door';
 import { cancelEvent, eventRemoved, getEvent, listManagedEvents, replaceEvent } from '@coulisses/contract/events';
-import { createOrder, getSales, getSeller, giveTickets, listMyOrders, refundOrder } from '@coulisses/contract/orders';
+import {
+  createOrder,
+  getSales,
+  getSeller,
+  giveTickets,
+  listMyOrders,
+  refundOrder,
+  salesPaused,
+} from '@coulisses/contract/orders';
 import { expect } from 'vitest';
 import { refusal } from '../../../test/answers.ts';
 import { eventInput } from '../../../test/events.ts';
 import { takeDown } from '../../../test/feed.ts';
+import { join } from '../../../test/memberships.ts';
 import { buy, buyer, hold, invite, orderRequest, startPayment, submit, visit } from '../../../test/orders.ts';
 import { boxOffice, headingsTo, minutes, refundsMade, textOf, wait } from '../../../test/selling.ts';
 import { test } from '../../../test/world.ts';
@@ -60,4 +69,21 @@ test('the waiting list is not invited to a removed event', async ({ world }) => 
   await admin.call(refundOrder, { params: { id: seat.id } });
   await wait(world, minutes(1));
   expect(await headingsTo(world, buyer.email)).toEqual([]);
+});
+
+test('sales and the waiting list pause while every admin is suspended', async ({ world }) => {
+  const { admin, event } = await boxOffice(world, { capacity: 1 });
+  const seat = await invite(admin, event);
+  await submit(world, `${event.url}/waiting-list`, buyer);
+  await admin.call(refundOrder, { params: { id: seat.id } });
+  await takeDown(world, admin);
+  await wait(world, minutes(1));
+
+  expect(await world.visitor.send(createOrder, orderRequest(event))).toMatchObject(refusal(salesPaused));
+  expect(await headingsTo(world, buyer.email)).toEqual([]);
+
+  await join(world, admin.orgId, await world.member());
+  await wait(world, minutes(1));
+  expect(await headingsTo(world, buyer.email)).toHaveLength(1);
+  expect((await world.visitor.send(createOrder, orderRequest(event))).status).toBe(201);
 });

@@ -7,6 +7,7 @@ import { queueMail } from '../../platform/mail/outbox.ts';
 import { isRemoved, lockBookedEvent, lockVisibleEvent } from '../events/access.ts';
 import { eventPath } from '../events/cards.ts';
 import { placesRemaining, statusOf } from '../events/places.ts';
+import { isReachable } from '../organisations/queries.ts';
 import { checkOnSale, spendMail } from './hold-places.ts';
 import { placesAreBack } from './mail/letters.ts';
 
@@ -53,8 +54,8 @@ async function callNext(tx: Transaction, origin: string, eventId: string): Promi
     await db.deleteFrom('waitingList').where('eventId', '=', eventId).execute();
     return;
   }
-  // The line keeps its order, since a removal can be reversed.
-  if (await isRemoved(tx, event)) return;
+  // The line keeps its order, since a removal or a suspension can be reversed.
+  if ((await isRemoved(tx, event)) || !(await isReachable(tx, undefined, event.run.orgId))) return;
   const line = db.selectFrom('waitingList').where('eventId', '=', eventId);
   const { deciding } = await line
     .select((eb) => eb.fn.countAll<number>().as('deciding'))

@@ -6,6 +6,7 @@ import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { organisationsById, visiblePeopleById } from '../summaries/queries.ts';
+import { visibleTo } from '../visibility/visible-to.ts';
 import { roleIn } from './access.ts';
 import type { OrganisationRow } from './tables.ts';
 
@@ -15,6 +16,7 @@ export async function loadOrganisation(read: Reading, viewer: Viewer, row: Organ
     fields: fromJson(row.fields),
     city: citySummary(row.cityId, read.language),
     answerRate: (await answerRatesById(read, [row.id])).get(row.id) ?? null,
+    canMessage: await isReachable(read, viewer, row.id),
     viewerRole: await roleIn(read, viewer, row.id),
   };
 }
@@ -61,6 +63,28 @@ export async function adminIdsOf({ db }: Reading, orgId: string): Promise<string
 /** The admins who hear of what a person sends to the organisation: a block holds here too. */
 export async function reachableAdminIds(read: Reading, person: { id: string }, orgId: string): Promise<string[]> {
   return [...(await visiblePeopleById(read, person, await adminIdsOf(read, orgId))).keys()];
+}
+
+const reachable = prepared((db, { orgIds, viewerId }: { orgIds: string[]; viewerId: string | undefined }) =>
+  db
+    .selectFrom('memberships')
+    .select('orgId')
+    .where('orgId', 'in', orgIds)
+    .where('role', '=', 'admin')
+    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'memberships.userId')),
+);
+
+/** Those with someone to answer for them: an admin who is neither suspended nor across a block from the viewer. */
+export async function reachableOrgIds(
+  read: Reading,
+  viewer: { id: string } | undefined,
+  orgIds: string[],
+): Promise<Set<string>> {
+  return new Set((await reachable(read, { orgIds, viewerId: viewer?.id })).map(({ orgId }) => orgId));
+}
+
+export async function isReachable(read: Reading, viewer: { id: string } | undefined, orgId: string): Promise<boolean> {
+  return (await reachableOrgIds(read, viewer, [orgId])).has(orgId);
 }
 
 /** The organisations that a person runs. */
