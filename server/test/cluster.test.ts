@@ -17,7 +17,8 @@ import { openSocket, pair, say } from './chat.ts';
 import { startRelay } from './faults/rig/relay.ts';
 import { naming } from './feed.ts';
 import { askForCode } from './sign-in.ts';
-import { emptyStorage, onPostgres, startWorld, test } from './world.ts';
+import { emptyStorage, onPostgres } from './storage.ts';
+import { startWorld, test } from './world.ts';
 
 /** Two nodes that share a database and a bucket, and no folder. */
 async function twoNodes(settings = {}) {

@@ -6,14 +6,14 @@ import { expect, onTestFinished } from 'vitest';
 import { createStripeStandIn } from '../src/platform/payments/stand-in/stand-in.ts';
 import { publishEvent } from './events.ts';
 import { startProductionWorld } from './production.ts';
-import { emptyStorage } from './world.ts';
+import { migratedStorage } from './storage.ts';
 
 export const minutes = (count) => count * 60_000;
 
 /** A production world with Stripe's keys, whose Stripe is a stand-in on a loopback port of its own. */
 export async function startSellingWorld() {
   const keys = { secretKey: 'sk_test_selling', webhookSecret: 'whsec_selling' };
-  const storage = await emptyStorage();
+  const storage = await migratedStorage();
   const server = Fastify({ forceCloseConnections: true });
   const port = () => server.server.address().port;
   const world = await startProductionWorld({

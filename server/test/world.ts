@@ -1,37 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import pg from 'pg';
 import { test as base, expect, onTestFailed, onTestFinished } from 'vitest';
 import { startServer } from '../src/main.ts';
 import { readConfig } from '../src/platform/config.ts';
 import { createCast } from './cast.ts';
 import { mailbox } from './mailbox.ts';
-
-const postgresUrl = process.env.TEST_DATABASE_URL;
-export const onPostgres = Boolean(postgresUrl);
-
-async function administer(statement) {
-  const client = new pg.Client(postgresUrl);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-}
-
-/** Settings that name an empty data folder and database, removed when the test ends. */
-export async function emptyStorage() {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'coulisses-test-'));
-  onTestFinished(() => rm(DATA_DIR, { recursive: true, force: true }));
-  if (!onPostgres) return { DATA_DIR };
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
-  onTestFinished(() => administer(`drop database ${name} with (force)`));
-  return { DATA_DIR, DATABASE_URL: new URL(name, postgresUrl).href };
-}
+import { migratedStorage } from './storage.ts';
 
 /** A real server on a real database, stopped when the test ends. Its clock stands still, and jobs run only when asked. */
 export async function startWorld({ stripePort, ...settings } = {}) {
-  const env = { PORT: '0', LOG_LEVEL: 'info', ...(settings.DATA_DIR ? {} : await emptyStorage()), ...settings };
+  const env = { PORT: '0', LOG_LEVEL: 'info', ...(settings.DATA_DIR ? {} : await migratedStorage()), ...settings };
   let time = Date.parse('2027-01-15T10:00:00Z');
   const now = () => time;
   const output = [];

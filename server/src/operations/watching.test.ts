@@ -3,7 +3,8 @@ import { expect } from 'vitest';
 import { emptyBucket, withS3 } from '../../test/bucket.ts';
 import { command } from '../../test/operator.ts';
 import { startProductionWorld } from '../../test/production.ts';
-import { emptyStorage, startWorld, test } from '../../test/world.ts';
+import { emptyStorage } from '../../test/storage.ts';
+import { startWorld, test } from '../../test/world.ts';
 
 const askForCode = (world, email) => world.visitor.call(requestCode, { body: { email } });
 

@@ -1,7 +1,8 @@
 import { getMe } from '@coulisses/contract/account';
 import { describe, expect } from 'vitest';
 import { productionSettings } from '../../test/production.ts';
-import { emptyStorage, onPostgres, startWorld, test } from '../../test/world.ts';
+import { emptyStorage, onPostgres } from '../../test/storage.ts';
+import { startWorld, test } from '../../test/world.ts';
 import { migrations } from '../migrations/all.ts';
 import { readConfig, SetupError } from './config.ts';
 import { migrate } from './db/migrate.ts';

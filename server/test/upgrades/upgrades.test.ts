@@ -16,7 +16,8 @@ import { storedTables } from '../../src/operations/tables.ts';
 import { pickMigrations } from '../../src/platform/db/migrate.ts';
 import { kyselyOver } from '../../src/platform/db/sqlite-dialect.ts';
 import { operatorOf } from '../operator.ts';
-import { emptyStorage, onPostgres, startWorld, test } from '../world.ts';
+import { emptyStorage, onPostgres } from '../storage.ts';
+import { startWorld, test } from '../world.ts';
 
 const folder = join(import.meta.dirname, 'fixtures');
 const fixtures = readdirSync(folder);

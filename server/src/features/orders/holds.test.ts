@@ -27,7 +27,8 @@ import {
   visit,
 } from '../../../test/orders.ts';
 import { boxOffice, headingsTo, minutes, textOf, wait } from '../../../test/selling.ts';
-import { onPostgres, startWorld, test } from '../../../test/world.ts';
+import { onPostgres } from '../../../test/storage.ts';
+import { startWorld, test } from '../../../test/world.ts';
 
 const tryToHold = (world, event, options) => world.visitor.send(createOrder, orderRequest(event, options));
 

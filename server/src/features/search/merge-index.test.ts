@@ -6,7 +6,8 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { idsOf, times } from '../../../test/answers.ts';
 import { findings, readFiles } from '../../../test/personal-data/storage.ts';
-import { onPostgres, test } from '../../../test/world.ts';
+import { onPostgres } from '../../../test/storage.ts';
+import { test } from '../../../test/world.ts';
 import { hour } from '../../platform/clock.ts';
 
 test.skipIf(onPostgres)('each hour the index becomes one segment, and finds the same people', async ({ world }) => {

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { times } from '../../../test/answers.ts';
 import { connect, openSocket, pair, say } from '../../../test/chat.ts';
-import { onPostgres, startWorld, test } from '../../../test/world.ts';
+import { onPostgres } from '../../../test/storage.ts';
+import { startWorld, test } from '../../../test/world.ts';
 
 /** A writes through the first server, and B listens on the second. */
 async function across(world) {

@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished } from 'vitest';
 import { times } from '../../../test/answers.ts';
-import { onPostgres, startWorld, test } from '../../../test/world.ts';
+import { onPostgres } from '../../../test/storage.ts';
+import { startWorld, test } from '../../../test/world.ts';
 import { day, hour, minute, second } from '../clock.ts';
 import { spend } from '../limits.ts';
 import { enqueue, PermanentFailure } from './job.ts';

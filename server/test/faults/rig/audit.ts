@@ -66,13 +66,7 @@ export async function audit(ledger, { db, files, heard }, outside) {
       unless(distinctMails(outside.smtp, email) > 0, `code never mailed: ${email}`),
     ),
     ...ledger.messages.flatMap(({ id, text }) => unless(pushed.has(text), `message never pushed: ${id}`)),
-    // The clock's leap ends the lease of a running job, whose second run may queue a sent mail again under its id.
-    ...stored.outbox.flatMap(({ id, recipient }) =>
-      unless(
-        outside.smtp.mailTo(recipient).some(({ messageId }) => messageId.includes(id)),
-        `mail left in the outbox: ${id}`,
-      ),
-    ),
+    ...stored.outbox.map(({ id }) => `mail left in the outbox: ${id}`),
     ...stored.jobs.flatMap(({ name, runAt }) => unless(runAt !== null, `job given up: ${name}`)),
   ];
 }

@@ -60,7 +60,11 @@ export async function startLoad(site) {
     await site.travel(leapMs);
     // The leap wakes the recurring jobs, which queue others. One can do so between the reading of the clock and the
     // query, hence the margin.
-    await until(() => noJob((eb) => eb.or([due(eb), eb('attempts', '>', 0), oneOff(eb).and(due(eb, minute))])));
+    const queueIsIdle = () => noJob((eb) => eb.or([due(eb), eb('attempts', '>', 0), oneOff(eb).and(due(eb, minute))]));
+    await until(queueIsIdle);
+    // The leap also ends the lease of a running job. Its second run can outlast its row, and queue a mail.
+    await site.finishJobs();
+    await until(queueIsIdle);
     return { store, db, files: store.files, heard };
   }
 

@@ -22,6 +22,7 @@ const orders = {
   setClock(ms) {
     aheadMs = ms;
   },
+  finishJobs: () => server.jobs.runDue(),
   // SQLite raises a lower limit to the pages that it has. The limit holds even if this write's batch fails.
   setDatabaseFull: (full) =>
     server.services.database

@@ -58,6 +58,8 @@ export async function startSite({ nodeCount = 1, ...settings } = {}) {
     console.error(...new Set(log.map(({ msg, job, err }) => `${msg} ${job ?? ''} ${err?.message}\n`))),
   );
   const nodes = await times(nodeCount, () => startNode(relayed, { stripePort: relays.payments.port, log }));
+  const orderAll = (...order) =>
+    Promise.all(nodes.filter((node) => node.isRunning()).map((node) => node.order(...order)));
   const nthMailTo = (address, n) => until(() => smtp.mailTo(address)[n - 1]);
 
   return {
@@ -74,8 +76,9 @@ export async function startSite({ nodeCount = 1, ...settings } = {}) {
     now,
     async travel(ms) {
       aheadMs += ms;
-      await Promise.all(nodes.filter((node) => node.isRunning()).map((node) => node.order('setClock', aheadMs)));
+      await orderAll('setClock', aheadMs);
     },
+    finishJobs: () => orderAll('finishJobs'),
   };
 }
 
