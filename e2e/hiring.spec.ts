@@ -10,6 +10,7 @@ import {
   expectAccessible,
   fill,
   goToTab,
+  heading,
   shown,
   tap,
   tapInSheet,
@@ -114,6 +115,7 @@ test('an admin shortlists several, exports the list, and answers everyone left o
   }
 
   await tap(page, '3 applicants');
+  await expect(heading(page, 'Applicants')).toBeVisible();
   await choose('Select several');
   for (const name of names.slice(0, 2)) await tap(page, name);
   await expectAccessible(page);

@@ -100,6 +100,7 @@ test('a project is found, its crew show who they worked with, and a credit is cl
   await pick(page, 'Project', 'Solstice');
   await tap(page, 'Save');
   await row(page, 'The ferry').click();
+  await expect(heading(page, 'The ferry')).toBeVisible();
   await row(page, 'Solstice').click();
   await expect(heading(page, 'Team')).toBeVisible();
 });

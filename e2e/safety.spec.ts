@@ -40,6 +40,7 @@ test('a block from a conversation hides both from each other at once, and Settin
 
   await goToTab(page, 'Messages');
   await shown(page, 'Answer me.').first().click();
+  await expect(heading(page, 'Basile Roux')).toBeVisible();
   await tap(page, 'More actions');
   await tapInSheet(page, 'Block Basile Roux');
   await tapInSheet(page, 'Block');

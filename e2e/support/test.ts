@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { newDevice } from './device.ts';
+import { addLag } from './lag.ts';
 import { startServer } from './server.ts';
 
 export const test = base.extend({
@@ -27,6 +28,7 @@ export const test = base.extend({
     await use(async (person, path = '/', options = {}) => {
       const context = await newDevice(browser, world, person, options);
       contexts.push(context);
+      if (process.env.LAG) await context.addInitScript(addLag);
       context.on('weberror', (event) => errors.push(event.error().stack));
       context.on('console', (message) => {
         // The browser itself logs every refusal and every lost connection.
