@@ -1,5 +1,5 @@
 import { limitReached } from '@coulisses/contract/core/problem';
-import { damagedFile, unpacksTooLarge } from '@coulisses/contract/core/unreadable';
+import { damagedFile, tooHardToRead, unpacksTooLarge } from '@coulisses/contract/core/unreadable';
 import { addCareerEntry, getProfile, updateProfile } from '@coulisses/contract/profiles';
 import {
   brokenJson,
@@ -151,6 +151,7 @@ test('other files, and those past a limit, are refused with their cause', async 
     [damagedFile, misdeclared(zipOf({ 'Positions.csv': positions }), 'size', positions.indexOf('Festival'))],
     [damagedFile, misdeclared(zipOf({ 'Positions.csv': positions }), 'checksum', 1)],
     [unpacksTooLarge, zipOf({ 'Positions.csv': ' '.repeat(41 * 1024 ** 2) })],
+    [tooHardToRead, zipOf(Object.fromEntries(Array.from({ length: 2001 }, (_, at) => [`${at}.jpg`, ''])))],
     [resumeTooLong, `Name\n${'Eos\n'.repeat(1001)}`],
     [resumeTooLarge, Buffer.alloc(maxResumeBytes + 1)],
   ];

@@ -1,11 +1,13 @@
-import { damagedFile, unpacksTooLarge } from '@coulisses/contract/core/unreadable';
+import { damagedFile, tooHardToRead, unpacksTooLarge } from '@coulisses/contract/core/unreadable';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { Refusal } from '../refusal.ts';
 
 const megabytes = 40;
+/** The library spends some 15 kB on each, wanted or not. */
+const maxEntries = 2000;
 
-/** Paths are only names here, and are never written to a disk. */
-const options = { checkCrc32: true, useWebWorkers: false, filenameValidation: 'tolerant' } as const;
+/** Tolerant of odd headers and paths, as desktop tools are: the checksum vouches for the bytes, and no path is written. */
+const options = { checkCrc32: true, useWebWorkers: false, strictness: 'tolerant' } as const;
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3 && bytes[3] === 4;
@@ -15,8 +17,11 @@ export function isZip(bytes: Uint8Array): boolean {
 export async function unzip(bytes: Uint8Array, wanted: (path: string) => boolean): Promise<Record<string, Uint8Array>> {
   const files: Record<string, Uint8Array> = {};
   let total = 0;
+  let entries = 0;
   try {
     for await (const entry of new ZipReader(new Uint8ArrayReader(bytes), options).getEntriesGenerator()) {
+      entries += 1;
+      if (entries > maxEntries) throw new Refusal(tooHardToRead);
       if (entry.directory || !wanted(entry.filename)) continue;
       total += Math.max(entry.compressedSize, entry.uncompressedSize);
       if (total > megabytes * 1024 ** 2) throw new Refusal(unpacksTooLarge, { values: { megabytes } });
