@@ -20,6 +20,5 @@ function inlineIcons({ template, types }) {
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [inlineIcons],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  plugins: [inlineIcons, 'react-native-paper/babel'],
 };

@@ -1,11 +1,12 @@
 import type { Image } from '@coulisses/contract/uploads';
 import { mdiChevronLeft, mdiChevronRight, mdiClose } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/platform/language';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
+import { Overlay } from './Overlay';
 import { Picture } from './Picture';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -53,14 +54,23 @@ interface FullScreenProps {
 
 export function FullScreen({ images, at, onMove }: FullScreenProps): ReactNode {
   const t = useTranslate();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { background } = useColors();
   const image = images[at];
   const position = t(phrases.picture, { at: at + 1, count: images.length });
   if (!image) return null;
   return (
-    <Modal aria-label={position} onRequestClose={() => onMove(undefined)} statusBarTranslucent navigationBarTranslucent>
-      <Column fill style={{ backgroundColor: background, paddingTop: top, paddingBottom: bottom }}>
+    <Overlay aria-label={position} onRequestClose={() => onMove(undefined)}>
+      <Column
+        fill
+        style={{
+          backgroundColor: background,
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingLeft: left,
+          paddingRight: right,
+        }}
+      >
         <View style={{ alignItems: 'flex-end', padding: 8 }}>
           <IconButton icon={mdiClose} label={t(words.close)} onPress={() => onMove(undefined)} />
         </View>
@@ -87,6 +97,6 @@ export function FullScreen({ images, at, onMove }: FullScreenProps): ReactNode {
           )}
         </Row>
       </Column>
-    </Modal>
+    </Overlay>
   );
 }

@@ -9,6 +9,7 @@ import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
 import { usePageTitle } from '@/platform/native/page-title';
 import { Button, IconButton } from './Button';
+import { useBottomInset } from './bottom-inset';
 import { Column, Row } from './layout';
 import { Status } from './Status';
 import { hasContent, Placeholder, ReloadFailure } from './states';
@@ -89,7 +90,11 @@ export function HeaderButton(action: Action): ReactNode {
 export function Body({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, { paddingBottom: 40 + useBottomInset() }]}
+    >
       {children}
     </ScrollView>
   );
@@ -98,7 +103,7 @@ export function Body({ children }: PropsWithChildren): ReactNode {
 /** Stays at the foot of a screen while its content scrolls. */
 export function PinnedBar({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <Surface mode="flat" elevation={0} style={[styles.pinned, { paddingBottom: 12 + bottom }]}>
       {children}
@@ -139,7 +144,7 @@ const useStyles = themedStyles((colors) => ({
   header: { minHeight: 56, paddingHorizontal: 8 },
   tabHeader: { minHeight: 72, paddingTop: 8, paddingLeft: margin },
   actions: { flexShrink: 1, maxWidth: '45%', marginRight: 2 },
-  body: { gap: 24, paddingHorizontal: margin, paddingTop: 4, paddingBottom: 40 },
+  body: { gap: 24, paddingHorizontal: margin, paddingTop: 4 },
   pinned: {
     gap: 8,
     paddingTop: 12,

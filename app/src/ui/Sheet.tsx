@@ -1,10 +1,11 @@
 import { mdiClose } from '@mdi/js';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/platform/language';
 import { IconButton } from './Button';
 import { Row } from './layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { margin, themedStyles, useIsWide } from './theme';
 import { words } from './words';
@@ -21,10 +22,16 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const wide = useIsWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
-      <View style={[styles.backdrop, { paddingTop: top + 16 }, wide && styles.centred]}>
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
+      <View
+        style={[
+          styles.backdrop,
+          { paddingTop: top + 16, paddingLeft: left, paddingRight: right },
+          wide && styles.centred,
+        ]}
+      >
         <View style={[styles.sheet, { paddingBottom: bottom + 8 }, tall && styles.tall, wide && styles.dialog]}>
           <Row spread style={styles.header}>
             <Text kind="heading" level={2}>
@@ -36,7 +43,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,10 +1,7 @@
+import { translate } from '@coulisses/contract/core/language';
 import type { ReactNode } from 'react';
-import { create } from 'zustand';
-import { useTranslate } from '@/platform/language';
-import { Button } from './Button';
-import { Column } from './layout';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Alert } from 'react-native';
+import { currentLanguage } from '@/platform/language';
 import { words } from './words';
 
 export interface Question {
@@ -15,32 +12,22 @@ export interface Question {
   cancel?: string;
 }
 
-const useAsked = create<{ question?: Question & { answer(yes: boolean): void } }>(() => ({}));
-
-/** Asks before something is destroyed. `Alert.alert` would do nothing on the web. */
-export function confirm(question: Question): Promise<boolean> {
+/** The system's alert, because iOS may not present a sheet while another, such as a menu, is closing. */
+export function confirm({ title, text, action, cancel }: Question): Promise<boolean> {
   return new Promise((resolve) => {
-    function answer(yes: boolean): void {
-      useAsked.setState({ question: undefined });
-      resolve(yes);
-    }
-    useAsked.setState({ question: { ...question, answer } });
+    const refuse = (): void => resolve(false);
+    Alert.alert(
+      title,
+      text,
+      [
+        { text: cancel ?? translate(words.cancel, currentLanguage()), style: 'cancel', onPress: refuse },
+        { text: action, onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: refuse },
+    );
   });
 }
 
 export function ConfirmHost(): ReactNode {
-  const t = useTranslate();
-  const { question } = useAsked();
-  if (!question) return null;
-  return (
-    <Sheet title={question.title} onClose={() => question.answer(false)}>
-      <Column inset gap={8} style={{ paddingBottom: 12 }}>
-        <Text tone="muted" style={{ marginBottom: 12 }}>
-          {question.text}
-        </Text>
-        <Button kind="filled" label={question.action} onPress={() => question.answer(true)} />
-        <Button label={question.cancel ?? t(words.cancel)} onPress={() => question.answer(false)} />
-      </Column>
-    </Sheet>
-  );
+  return null;
 }

@@ -3,7 +3,6 @@ import { clockTime } from '@coulisses/contract/rules/venue-time';
 import { mdiAlertOutline, mdiCloudOffOutline } from '@mdi/js';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Vibration } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { eventPhrases, useVenueTime } from '@/features/events/wording';
 import { messageFor } from '@/platform/api/api-error';
@@ -12,6 +11,7 @@ import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { loadQrDecoder } from '@/platform/native/qr-decoder';
 import { useRouteId } from '@/platform/use-route-id';
+import { useBottomInset } from '@/ui/bottom-inset';
 import { confirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { HeaderButton, Screen } from '@/ui/Screen';
@@ -81,7 +81,7 @@ export function DoorScreen(): ReactNode {
 
 function OpenDoor({ door, list }: { door: Door; list: DoorList }): ReactNode {
   const t = useTranslate();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const entries = useStore(door.store, (state) => state.entries);
   const tickets = useMemo(() => ticketsAt({ list, entries }), [list, entries]);
   const doubles = tickets.filter(({ extraEntries }) => extraEntries.length > 0);

@@ -24,6 +24,7 @@ import { useLanguage, useTranslate } from '@/platform/language';
 import { openDownload } from '@/platform/native/browser';
 import { openInMaps } from '@/platform/native/maps';
 import { Button } from '@/ui/Button';
+import { useBottomInset } from '@/ui/bottom-inset';
 import { Chip } from '@/ui/Chip';
 import { LinkedText } from '@/ui/LinkedText';
 import { ListRow, OrganisationRow } from '@/ui/ListRow';
@@ -53,7 +54,7 @@ export function EventDetails({ event }: Props): ReactNode {
   const { day, hours } = useVenueTime()(event);
   const { title, field, organisation, status, venueName, description, project } = event;
   return (
-    <Column inset gap={20} style={{ paddingTop: 4, paddingBottom: 32 }}>
+    <Column inset gap={20} style={{ paddingTop: 4, paddingBottom: 32 + useBottomInset() }}>
       <Column gap={12}>
         <Headline eyebrow={dotted(t(fieldLabels[field]), organisation.name)} title={title} />
         {status === 'cancelled' && (

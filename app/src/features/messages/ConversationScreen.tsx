@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/platform/language';
+import { KeyboardAvoidingView } from '@/platform/native/keyboard';
 import { useRouteId } from '@/platform/use-route-id';
+import { useBottomInset } from '@/ui/bottom-inset';
 import { Screen } from '@/ui/Screen';
 import { useColors, useIsWide } from '@/ui/theme';
 import { words } from '@/ui/words';
@@ -13,7 +13,7 @@ export function ConversationScreen(): ReactNode {
   const t = useTranslate();
   const { id } = useRouteId();
   const wide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const { background } = useColors();
   return (
     // The keyboard covers the home bar, for which the composer already leaves room.

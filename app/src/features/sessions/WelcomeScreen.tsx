@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
+import { useBottomInset } from '@/ui/bottom-inset';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -23,7 +23,7 @@ const phrases = {
 
 export function WelcomeScreen(): ReactNode {
   const t = useTranslate();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const other = useLanguage() === 'fr' ? 'en' : 'fr';
   return (
     <Screen title="Coulisses" header="none">

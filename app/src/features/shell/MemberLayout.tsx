@@ -1,13 +1,14 @@
 import { Stack, useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDoorReports } from '@/features/door/use-door-reports';
 import { ChatProvider } from '@/features/messages/ChatProvider';
 import { useSuspension } from '@/features/moderation/use-suspension';
 import { Alerts } from '@/features/notifications/Alerts';
 import { SocketProvider } from '@/platform/socket/SocketProvider';
-import { useIsWide } from '@/ui/theme';
+import { AboveHomeBar } from '@/ui/bottom-inset';
+import { useColors, useIsWide } from '@/ui/theme';
 import { NavBar } from './NavBar';
 
 export function MemberLayout(): ReactNode {
@@ -25,16 +26,18 @@ export function MemberLayout(): ReactNode {
 /** The tab bar stays under every screen, except those in `(focus)`, which pin a bar of their own there. */
 function Frame(): ReactNode {
   const wide = useIsWide();
-  const insets = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
+  const { background } = useColors();
   const suspended = useSuspension();
-  const barBelow = !(useSegments() as string[]).includes('(focus)') && !wide && !suspended;
+  const focus = (useSegments() as string[]).includes('(focus)');
+  const barBelow = !focus && !wide && !suspended;
   return (
     <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
       {wide && !suspended && <NavBar rail />}
-      <View style={{ flex: 1 }}>
-        <SafeAreaInsetsContext value={barBelow ? { ...insets, bottom: 0 } : insets}>
+      <View style={{ flex: 1, paddingBottom: focus || barBelow ? 0 : bottom, backgroundColor: background }}>
+        <AboveHomeBar value={!focus}>
           <Stack screenOptions={{ headerShown: false }} />
-        </SafeAreaInsetsContext>
+        </AboveHomeBar>
       </View>
       {barBelow && <NavBar />}
     </View>

@@ -43,14 +43,18 @@ function useCurrentTab(): string {
 export function NavBar({ rail }: { rail?: boolean }): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const current = useCurrentTab();
   const unread: Record<string, number | undefined> = { '/messages': useUnreadMessages() };
   return (
     <View
       role="navigation"
       aria-label={t(phrases.name)}
-      style={rail ? [styles.rail, { paddingTop: top }] : [styles.bar, { paddingBottom: bottom }]}
+      style={
+        rail
+          ? [styles.rail, { paddingTop: top, width: 220 + left, paddingLeft: 12 + left }]
+          : [styles.bar, { paddingBottom: bottom }]
+      }
     >
       {rail && (
         <Text kind="headline" style={styles.wordmark}>
@@ -104,9 +108,8 @@ const useStyles = themedStyles((colors) => ({
   barLink: { flexGrow: 1, minWidth: 56, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   barLabel: { fontSize: 11, lineHeight: 14 },
   rail: {
-    width: 220,
     gap: 4,
-    paddingHorizontal: 12,
+    paddingRight: 12,
     borderRightWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.background,

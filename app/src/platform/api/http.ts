@@ -1,6 +1,6 @@
 import { type Endpoint, fillPath, type Reply } from '@coulisses/contract/core/endpoint';
 import { problemReply } from '@coulisses/contract/core/problem';
-import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { currentLanguage } from '../language';
 import { serverOrigin } from '../native/server-origin';
 import { Refused } from './api-error';
@@ -41,6 +41,12 @@ export async function send<E extends Endpoint>(
 
 export function refusalIn(error: unknown): Refused | undefined {
   if (!isAxiosError(error) || !error.response || error.response.status >= 500) return undefined;
-  const reply = problemReply.safeParse(error.response.data).data;
+  const reply = problemReply.safeParse(jsonOf(error.response)).data;
   return reply && new Refused(error.response.status, reply);
+}
+
+/** A request for a file gets its refusal as bytes too. */
+function jsonOf({ config, data, headers }: AxiosResponse): unknown {
+  const encoded = config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
+  return encoded ? JSON.parse(new TextDecoder().decode(data)) : data;
 }

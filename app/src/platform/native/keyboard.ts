@@ -11,3 +11,7 @@ export const KeyboardScrollView: ComponentType<ScrollViewProps & { bottomOffset?
 /** Rides on top of the keyboard. */
 export const KeyboardStickyView: ComponentType<ViewProps & { offset?: { opened: number } }> =
   Controller.KeyboardStickyView;
+
+/** Shrinks to the room that the keyboard leaves. */
+export const KeyboardAvoidingView: ComponentType<ViewProps & { behavior: 'padding'; keyboardVerticalOffset: number }> =
+  Controller.KeyboardAvoidingView;

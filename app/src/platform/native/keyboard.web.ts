@@ -5,3 +5,4 @@ import { ScrollView, View } from 'react-native';
 export const KeyboardProvider: typeof Fragment = Fragment;
 export const KeyboardScrollView: typeof ScrollView = ScrollView;
 export const KeyboardStickyView: typeof View = View;
+export const KeyboardAvoidingView: typeof View = View;

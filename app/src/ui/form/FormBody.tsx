@@ -1,11 +1,11 @@
 import { usePreventRemove } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
 import { KeyboardScrollView, KeyboardStickyView } from '@/platform/native/keyboard';
 import { Button } from '../Button';
+import { useBottomInset } from '../bottom-inset';
 import { confirm } from '../confirm';
 import { PinnedBar } from '../Screen';
 import { ErrorText } from '../states';
@@ -42,7 +42,7 @@ export function FormBody<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const t = useTranslate();
   const online = useIsOnline();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
 
   const allowLeaving = usePreventRemove(form.unsaved && !disposable, async ({ repeat }) => {
     const question = {
