@@ -3,7 +3,8 @@ import { giveTickets } from '@coulisses/contract/orders';
 import { act, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
-import { launch, sees, signInAs, tap } from './support/app';
+import { launch, sees, tap } from './support/app';
+import { signInAs } from './support/sign-in';
 
 jest.mock('expo-camera', () => {
   const { View } = require('react-native');

@@ -1,7 +1,8 @@
 import { getMyAvailability } from '@coulisses/contract/availability';
 import { askOption, getOption } from '@coulisses/contract/hiring';
 import { waitFor } from '@testing-library/react-native';
-import { launch, sees, signInAs, tap } from './support/app';
+import { launch, sees, tap } from './support/app';
+import { signInAs } from './support/sign-in';
 
 test('a technician accepts an option with one tap from the agenda, and marks a busy day', async () => {
   const [admin, person] = [await world.admin(), await world.member()];

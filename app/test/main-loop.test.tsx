@@ -1,9 +1,21 @@
+import { listConversations, sendMessage } from '@coulisses/contract/messages';
 import { addWork } from '@coulisses/contract/profiles';
+import { getDocumentAsync } from 'expo-document-picker';
 import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
-import { launch, sees, signInAs, tap, type } from './support/app';
+import { launch, sees, tap, type } from './support/app';
+import { onPhone } from './support/picked-files';
+import { signInAs } from './support/sign-in';
 
 jest.mock('expo-image-picker', () => ({ requestMediaLibraryPermissionsAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  FileMode: { ReadOnly: 'r' },
+  File: function File(uri) {
+    const bytes = require('./support/picked-files').bytesAt(uri);
+    return { size: bytes.length, open: () => ({ readBytes: async (most) => bytes.slice(0, most), close() {} }) };
+  },
+}));
 
 test('a newcomer signs in and completes onboarding, without the photo that the system denies', async () => {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
@@ -32,7 +44,8 @@ test('a newcomer signs in and completes onboarding, without the photo that the s
   await sees('You follow no one yet');
 });
 
-test('a member finds an opportunity, applies, and follows the application', async () => {
+test('a member finds an opportunity, applies with a PDF, and follows the application', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'Book été.pdf', uri: await onPhone(world.pdfFile()) }] });
   await world.publishOpportunity(await world.admin());
   await signInAs(await world.member());
   await launch();
@@ -42,13 +55,16 @@ test('a member finds an opportunity, applies, and follows the application', asyn
   await tap(/Lighting technician, spring tour/);
   await tap('Apply');
   await type('Cover note', 'Free all spring.');
+  await tap('Attach a PDF');
+  await sees('2 kB');
   await tap('Send my application');
   await sees('Applied');
   await tap('My application');
   await sees('Free all spring.');
+  await sees('Book été.pdf');
 });
 
-test('an admin shortlists an applicant and opens their profile and work', async () => {
+test('an admin shortlists an applicant, opens their profile and work, and writes to them', async () => {
   const admin = await world.admin();
   const person = await world.member({ displayName: 'Yanis Kerbrat' });
   const opportunity = await world.publishOpportunity(admin);
@@ -64,6 +80,16 @@ test('an admin shortlists an applicant and opens their profile and work', async 
   await tap(/Yanis Kerbrat/);
   await tap(/Granite/);
   await sees('2026 · Carver');
+
+  await tap('Back');
+  await tap('Message');
+  await sees(/^Write your first message/);
+  await type('Message', 'Free on Friday? 🎭');
+  await tap('Send');
+  await sees(/· Sent$/);
+  const [conversation] = (await person.call(listConversations)).items;
+  await person.call(sendMessage, { params: { id: conversation.id }, body: { id: 'reply', text: 'All day.' } });
+  await sees('All day.');
 });
 
 test('Search, the editors, Notifications and Settings open, and the app turns French', async () => {

@@ -3,7 +3,8 @@ import { setApplicationStatus } from '@coulisses/contract/applications';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import { launch, sees, signInAs, tap, type } from './support/app';
+import { asked, launch, sees, tap, type } from './support/app';
+import { signInAs } from './support/sign-in';
 
 jest.mock('expo-notifications', () => {
   const system = { tapListeners: new Set() };
@@ -64,10 +65,10 @@ test('the phone asks for permission after a first application, not at launch, an
   await tap('Apply');
   await type('Cover note', 'Free all spring.');
   await tap('Send my application');
-  await sees('Know as soon as they answer?');
+  const choose = await asked('Know as soon as they answer?');
   expect(system.questions).toBe(0);
 
-  await tap('Turn on notifications');
+  await choose('Turn on notifications');
 
   await waitFor(async () => expect(await devicesOf(person)).toMatchObject([{ token, platform: 'ios' }]));
 });

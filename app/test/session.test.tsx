@@ -1,3 +1,6 @@
+import { exportGuests } from '@coulisses/contract/orders';
+import { getCv } from '@coulisses/contract/portfolios';
+import { isPdf } from '@coulisses/contract/uploads';
 import './support/network';
 import { getMe } from '@coulisses/contract/account';
 import { signOut as endSession } from '@coulisses/contract/sessions';
@@ -5,8 +8,8 @@ import * as SecureStore from 'expo-secure-store';
 import { call } from '@/platform/api/client';
 import { accountStorage } from '@/platform/session/account-storage';
 import { currentSession, restoreSession } from '@/platform/session/session';
-import { signInAs } from './support/app';
 import { answer, lostReply, sent, spoilNext, timeout } from './support/network';
+import { signInAs } from './support/sign-in';
 
 let person;
 
@@ -22,6 +25,16 @@ test('six requests refused together cause one refresh and six replays', async ()
   expect(replies.map(({ id }) => id)).toEqual(Array(6).fill(person.id));
   expect(sent.filter((path) => path === '/auth/refresh')).toHaveLength(1);
   expect(sent.filter((path) => path === '/me')).toHaveLength(12);
+});
+
+test('a download renews an expired token, and says why it is refused', async () => {
+  const asBytes = { responseType: 'arraybuffer' };
+
+  expect(isPdf(new Uint8Array(await call(getCv, asBytes)))).toBe(true);
+  await expect(call(exportGuests, { ...asBytes, params: { id: 'none' } })).rejects.toMatchObject({
+    status: 404,
+    code: 'not_found',
+  });
 });
 
 test.each([

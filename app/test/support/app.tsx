@@ -1,7 +1,7 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { signIn } from '@/platform/session/session';
+import { Alert } from 'react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
@@ -11,15 +11,12 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-/** Signs the phone in on a session of its own. */
-export async function signInAs({ email }, changes = {}) {
-  const session = await world.account({ email });
-  await signIn({ ...(await session.tokens()), ...changes });
-}
+// Loaded here, because compiling them for the first time would eat into a test's time limit.
+const routes = getMockContext('./src/app');
+for (const path of routes.keys()) routes(path);
 
 /** Not `renderRouter`, whose fake timers would stall requests to the real server. */
-export const launch = (location = '/') =>
-  render(<ExpoRoot context={getMockContext('./src/app')} location={location} />);
+export const launch = (location = '/') => render(<ExpoRoot context={routes} location={location} />);
 
 export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
 
@@ -27,3 +24,12 @@ export const tap = async (name) =>
   userEvent.press((await screen.findAllByRole(/button|link|checkbox|radio|tab/, { name }))[0]);
 
 export const type = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
+
+const alerts = jest.spyOn(Alert, 'alert');
+
+/** Waits for the system's alert, and gives the way to press one of its buttons. */
+export async function asked(title) {
+  await waitFor(() => expect(alerts.mock.lastCall?.[0]).toBe(title));
+  const [, , buttons] = alerts.mock.lastCall;
+  return (label) => act(async () => buttons.find(({ text }) => text === label).onPress());
+}

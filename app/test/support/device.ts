@@ -5,7 +5,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// Only the keyboard's library needs these, and compiling them is slow.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-worklets', () => ({}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB', regionCode: 'FR' }] }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: (size) => require('node:crypto').randomBytes(size) }));
 jest.mock('expo-network', () => ({
@@ -34,6 +36,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// A phone's form data takes a file by its address, and reads it when the request leaves.
+globalThis.FormData = class extends FormData {
+  append(field, { uri, name, type }) {
+    super.append(field, new Blob([require('./picked-files').bytesAt(uri)], { type }), name);
+  }
+};
 
 delete globalThis.crypto;
 delete globalThis.Temporal;

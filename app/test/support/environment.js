@@ -9,9 +9,12 @@ module.exports = class extends PhoneEnvironment {
     await super.setup();
     const { startServer } = await import('../../../e2e/support/server.ts');
     const cast = await import('../../../server/test/cast.ts');
+    const files = await import('../../../server/test/files.ts');
     this.world = await startServer({ DATA_DIR: await mkdtemp(join(tmpdir(), 'coulisses-phone-')) });
-    this.global.world = { ...cast, ...this.world };
-    this.global.process.env.EXPO_PUBLIC_API_URL = this.world.url;
+    this.global.world = { ...cast, ...files, ...this.world };
+    // The query cache sets timers two weeks ahead, which would keep the process alive.
+    this.global.setTimeout = (...call) => setTimeout(...call).unref();
+    Object.assign(this.global.process.env, { EXPO_OS: 'ios', EXPO_PUBLIC_API_URL: this.world.url });
   }
 
   async teardown() {
