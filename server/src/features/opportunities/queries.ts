@@ -100,7 +100,7 @@ const applicationsAmong = prepared((db, { viewerId, ids }: { viewerId: string; i
 );
 
 export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[]): Promise<OpportunityCard[]> {
-  const orgIds = rows.flatMap(({ orgId }) => orgId ?? []);
+  const orgIds = rows.map(({ orgId }) => orgId).filter((id) => id !== null);
   const [organisations, answerRates, applications] = await Promise.all([
     organisationsById(read, orgIds),
     answerRatesById(read, orgIds),
@@ -111,7 +111,17 @@ export async function shapeCards(read: Reading, viewerId: string, rows: CardRow[
     if (organisation === undefined) return [];
     const application = applications.find(({ opportunityId }) => opportunityId === row.id);
     return {
-      ...row,
+      id: row.id,
+      title: row.title,
+      field: row.field,
+      tradeId: row.tradeId,
+      contractType: row.contractType,
+      employmentKind: row.employmentKind,
+      status: row.status,
+      deadline: row.deadline,
+      startsOn: row.startsOn,
+      endsOn: row.endsOn,
+      replyBy: row.replyBy,
       organisation,
       answerRate: answerRates.get(row.orgId ?? '') ?? null,
       city: citySummary(row.cityId, read.language),

@@ -38,7 +38,7 @@ export async function postsOf(
 export async function shapePosts(read: Reading, viewer: { id: string }, rows: SeenPost[]): Promise<Post[]> {
   const authorIds = (type: SeenPost['authorType']): string[] =>
     rows.filter(({ authorType }) => authorType === type).map(({ authorId }) => authorId);
-  const projectIds = rows.flatMap(({ projectId }) => projectId ?? []);
+  const projectIds = rows.map(({ projectId }) => projectId).filter((id) => id !== null);
   const postIds = rows.map(({ id }) => id);
   const [people, organisations, projects, images] = await Promise.all([
     peopleById(read, authorIds('user')),
@@ -47,15 +47,12 @@ export async function shapePosts(read: Reading, viewer: { id: string }, rows: Se
     attachmentsByHolder(read, postIds),
   ]);
 
-  function authorOf({ authorId }: SeenPost): Author | undefined {
-    const person = people.get(authorId);
-    if (person) return { kind: 'person', ...person };
-    const organisation = organisations.get(authorId);
-    return organisation && { kind: 'organisation', ...organisation };
-  }
+  const authors = new Map<string, Author>();
+  for (const [id, person] of people) authors.set(id, Object.assign(person, { kind: 'person' as const }));
+  for (const [id, org] of organisations) authors.set(id, Object.assign(org, { kind: 'organisation' as const }));
 
   return rows.flatMap((row) => {
-    const author = authorOf(row);
+    const author = authors.get(row.authorId);
     if (!author) return [];
     return {
       kind: 'post',

@@ -30,7 +30,12 @@ const visibleProjects = prepared((db, { ids, viewerId }: ByIds & { viewerId?: st
 export async function peopleById(read: Reading, ids: string[]): Promise<Map<string, PersonSummary>> {
   if (ids.length === 0) return new Map();
   const rows = await people(read, { ids });
-  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, read.language) }]));
+  return new Map(
+    rows.map(({ id, displayName, photoId, tradeId, tradeForm, cityId }) => [
+      id,
+      { id, displayName, photoId, tradeId, tradeForm, city: citySummary(cityId, read.language) },
+    ]),
+  );
 }
 
 export async function personById(read: Reading, id: string): Promise<PersonSummary> {
@@ -63,7 +68,12 @@ export function nameOnly({ id, displayName }: PersonSummary): NamedPerson {
 export async function organisationsById(read: Reading, ids: string[]): Promise<Map<string, OrganisationSummary>> {
   if (ids.length === 0) return new Map();
   const rows = await organisations(read, { ids });
-  return new Map(rows.map(({ cityId, ...row }) => [row.id, { ...row, city: citySummary(cityId, read.language) }]));
+  return new Map(
+    rows.map(({ id, name, type, logoId, cityId }) => [
+      id,
+      { id, name, type, logoId, city: citySummary(cityId, read.language) },
+    ]),
+  );
 }
 
 /** Only those that the viewer may see. The website passes no viewer. */
@@ -75,9 +85,9 @@ export async function projectsById(
   if (ids.length === 0) return new Map();
   const rows = await visibleProjects(read, { ids, viewerId: viewer?.id });
   return new Map(
-    rows.map(({ startsOn, endsOn, createdAt, ...row }) => [
-      row.id,
-      { ...row, year: projectYear({ startsOn, endsOn, createdAt }) },
+    rows.map(({ id, title, status, field, coverId, startsOn, endsOn, createdAt }) => [
+      id,
+      { id, title, status, field, coverId, year: projectYear({ startsOn, endsOn, createdAt }) },
     ]),
   );
 }
@@ -88,5 +98,5 @@ export function projectYear(project: { startsOn: string | null; endsOn: string |
 
 /** The loaded things in the order of their ids, leaving out any that went meanwhile. */
 export function inOrder<Thing>(ids: string[], loaded: Map<string, Thing>): Thing[] {
-  return ids.flatMap((id) => loaded.get(id) ?? []);
+  return ids.map((id) => loaded.get(id)).filter((thing) => thing !== undefined);
 }

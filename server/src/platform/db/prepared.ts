@@ -31,10 +31,14 @@ export function prepared<Values extends object, Row>(
   return async ({ db, engine }, values) => {
     const names = (Object.keys(values) as (keyof Values & string)[]).filter((name) => values[name] !== undefined);
     const key = engine + names;
-    const variant = variants.get(key) ?? compile(db, values, names);
-    variants.set(key, variant);
+    let variant = variants.get(key);
+    if (!variant) {
+      variant = compile(db, values, names);
+      variants.set(key, variant);
+    }
+    const { sql, query, queryId } = variant.query;
     const parameters = variant.parameters.map((source) => source(values));
-    return (await db.executeQuery<Row>({ ...variant.query, parameters })).rows;
+    return (await db.executeQuery<Row>({ sql, query, queryId, parameters })).rows;
   };
 }
 

@@ -54,12 +54,9 @@ function prepare(database: DatabaseSync, sql: string): Statement {
   if (names.length === 0) return (values) => ({ rows: [], numAffectedRows: BigInt(statement.run(...values).changes) });
 
   // The rows that `node:sqlite` makes are hash tables, several times slower to read and copy than objects of one shape.
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(cells: Record<number, unknown>): object {
-    const row = { ...blank };
-    for (const [column, name] of names.entries()) row[name] = cells[column];
-    return row;
-  }
+  // Only a literal makes those quickly.
+  const fields = names.map((name, column) => `${JSON.stringify(name)}: cells[${column}]`);
+  const toRow = new Function('cells', `return { ${fields} }`) as (cells: unknown) => object;
   return (values) => ({ rows: statement.all(...values).map(toRow) });
 }
 

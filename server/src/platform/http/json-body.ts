@@ -7,8 +7,9 @@ const maxValues = 5000;
 
 export function acceptJson(server: FastifyInstance): void {
   // axios on Node declares a form on a PUT that has no body, such as a Bravo.
-  server.addHook('onRequest', async ({ headers }) => {
+  server.addHook('onRequest', ({ headers }, _reply, done) => {
     if (headers['content-length'] === '0') delete headers['content-type'];
+    done();
   });
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {

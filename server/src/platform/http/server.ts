@@ -12,6 +12,7 @@ import { serveHealth } from './health.ts';
 import { acceptJson } from './json-body.ts';
 import { type Gate, mountRoutes } from './mount.ts';
 import { setSecurityHeaders } from './security-headers.ts';
+import { takeTurns } from './turns.ts';
 import { serveWebApp } from './web-app.ts';
 
 export async function createHttpServer(services: Services, gate: Gate, features: Feature[]): Promise<FastifyInstance> {
@@ -28,6 +29,7 @@ export async function createHttpServer(services: Services, gate: Gate, features:
     frameworkErrors: answerError,
   });
   server.setErrorHandler(answerError);
+  takeTurns(server);
   acceptJson(server);
   // The route's pattern and not its address, which can hold a token or someone's search.
   server.addHook('onResponse', (request, reply, done) => {

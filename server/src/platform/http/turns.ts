@@ -1,0 +1,26 @@
+import type { FastifyInstance } from 'fastify';
+
+const readsPerTurn = 8;
+
+/**
+ * Starts waiting requests a few at a time, oldest first, and lets the event loop turn in between.
+ *
+ * Requests that start together pass through each step together, while the processor still has that step's code and
+ * data at hand, which makes each much cheaper. And left to itself, Node serves all that it has read before it reads
+ * again, so a request that just misses a round waits for two. Writes all start at once, to share a commit.
+ */
+export function takeTurns(server: FastifyInstance): void {
+  const reads: (() => void)[] = [];
+  const writes: (() => void)[] = [];
+
+  function turn(): void {
+    const starting = [...writes.splice(0), ...reads.splice(0, readsPerTurn)];
+    if (reads.length > 0) setImmediate(turn);
+    for (const start of starting) start();
+  }
+
+  server.addHook('onRequest', ({ method }, _reply, start) => {
+    if (reads.length + writes.length === 0) setImmediate(turn);
+    (method === 'GET' ? reads : writes).push(start);
+  });
+}
