@@ -1,7 +1,7 @@
 import { integer, type Schema, text } from '../platform/db/schema.ts';
 
-/** Standing, then age, in the one number by which both engines can read matches in order. */
-const position = 'generated always as (standing * 1099511627776 + seq) stored unique';
+/** Standing, then age, in the one number by which both engines read matches. The best is lowest: FTS5 is slow backwards. */
+const position = 'generated always as ((32 - standing) * 1099511627776 - seq) stored unique';
 
 export function search(schema: Schema): void {
   schema.table('searchWords', { word: text, share: integer, uses: integer }, { primaryKey: ['word', 'share'] });

@@ -16,13 +16,19 @@ type Credits = SelectQueryBuilder<Tables, 'credits', Row>;
 
 /** Read afresh each time, so that a credit loses its mark while its holder runs the project. */
 export function holderRunsProject(credits: string): Expression<SqlBool> {
-  const [projectId, userId] = [sql.ref(`${credits}.projectId`), sql.ref(`${credits}.userId`)];
   return sql`exists (
-    select 1 from projects owned where owned.id = ${projectId} and (owned."ownerId" = ${userId} or exists (
-      select 1 from memberships
-      where memberships."orgId" = owned."ownerId" and memberships."userId" = ${userId} and memberships.role = 'admin'
-    ))
+    select 1 from projects owned
+    where owned.id = ${sql.ref(`${credits}.projectId`)} and ${runs(`${credits}.userId`, 'owned.ownerId')}
   )`;
+}
+
+/** The person in one column is the owner in the other, or its admin. */
+export function runs(person: string, owner: string): Expression<SqlBool> {
+  const [userId, ownerId] = [sql.ref(person), sql.ref(owner)];
+  return sql`(${ownerId} = ${userId} or exists (
+    select 1 from memberships
+    where memberships."orgId" = ${ownerId} and memberships."userId" = ${userId} and memberships.role = 'admin'
+  ))`;
 }
 
 function credits({ db }: Reading): Credits {

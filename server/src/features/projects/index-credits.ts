@@ -1,17 +1,25 @@
 import { agreedStatuses } from '@coulisses/contract/rules/credit-status';
 import { type Expression, type SqlBool, sql } from 'kysely';
-import type { Reading, Transaction } from '../../platform/db/database.ts';
+import type { Db, Reading, Transaction } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import { supplementEntries } from '../search-index/entries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { holderRunsProject } from './credit-queries.ts';
+import { runs } from './credit-queries.ts';
 
 /** Past this many confirmed projects, more do not rank a person higher. */
 const highestStanding = 20;
 
-export function isConfirmed(credits: string): Expression<SqlBool> {
-  return sql`(${sql.ref(`${credits}.status`)} = 'confirmed' and not ${holderRunsProject(credits)})`;
+/** A condition on `credits` joined to `projects`. */
+export const isConfirmed: Expression<SqlBool> = sql`(
+  credits.status = 'confirmed' and not ${runs('credits.userId', 'projects.ownerId')}
+)`;
+
+/** A condition on `projects`. Only its owner can be blocked. */
+export function isProjectShownTo(viewerId: string): Expression<SqlBool> {
+  return sql`${visibleTo(undefined, 'projects.id')} and ${visibleTo({ id: viewerId }, 'projects.ownerId')}`;
 }
+
+export type CreditWords = Pick<AgreedCredit, 'role' | 'title'>;
 
 export interface AgreedCredit {
   userId: string;
@@ -22,25 +30,36 @@ export interface AgreedCredit {
   confirmed: SqlBool;
 }
 
-const agreedOf = prepared((db, { userIds, viewerId }: { userIds: string[]; viewerId?: string }) => {
-  const all = db
+function agreed(db: Db, userIds: string[]) {
+  return db
     .selectFrom('credits')
     .leftJoin('projects', 'projects.id', 'credits.projectId')
-    .select(['userId', 'role', 'projectId', 'title', sql<SqlBool>`${isConfirmed('credits')}`.as('confirmed')])
+    .select(['userId', 'role', 'title'])
     .where('userId', 'in', userIds)
     .where('credits.status', 'in', agreedStatuses)
     .orderBy('credits.id', 'desc');
-  return viewerId ? all.where(visibleTo({ id: viewerId }, 'projects.id', 'projects.ownerId')) : all;
-});
+}
 
-/** By person. With a viewer, only what they may see. */
-export async function agreedCredits(
+const allAgreed = prepared((db, { userIds }: { userIds: string[] }) =>
+  agreed(db, userIds).select(['projectId', sql<SqlBool>`${isConfirmed}`.as('confirmed')]),
+);
+
+const shownAgreed = prepared((db, { userIds, viewerId }: { userIds: string[]; viewerId: string }) =>
+  agreed(db, userIds).where(isProjectShownTo(viewerId)),
+);
+
+/** By person. */
+export async function agreedCredits(read: Reading, userIds: string[]): Promise<Map<string, AgreedCredit[]>> {
+  return Map.groupBy(await allAgreed(read, { userIds }), ({ userId }) => userId);
+}
+
+/** The words of those that the viewer may see, by person. */
+export async function shownCredits(
   read: Reading,
+  viewer: { id: string },
   userIds: string[],
-  viewer?: { id: string },
-): Promise<Map<string, AgreedCredit[]>> {
-  const rows = await agreedOf(read, { userIds, viewerId: viewer?.id });
-  return Map.groupBy(rows, ({ userId }) => userId);
+): Promise<Map<string, CreditWords[]>> {
+  return Map.groupBy(await shownAgreed(read, { userIds, viewerId: viewer.id }), ({ userId }) => userId);
 }
 
 export function confirmedProjectIds(credits: AgreedCredit[]): string[] {

@@ -1,4 +1,5 @@
-import type { Transaction } from '../../platform/db/database.ts';
+import type { Reading, Transaction } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { cityById, placeNames } from '../cities/gazetteer.ts';
 import { cellsAt, onSphere } from './area.ts';
 import { type Facets, facetTokens, nameTokens, nameWordsAmong, wordsIn } from './tokens.ts';
@@ -91,6 +92,16 @@ export async function supplementEntries(
     if (borrowed !== entry.borrowed || standing !== entry.standing)
       await db.updateTable('searchEntries').set({ borrowed, standing }).where('id', '=', entry.id).execute();
   }
+}
+
+const supplementsOf = prepared((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('searchEntries').select(['id', 'borrowed']).where('id', 'in', ids),
+);
+
+/** The folded words of each entry's supplement, as one text. Blocks and removals have not been applied to them. */
+export async function supplementWords(read: Reading, ids: string[]): Promise<Map<string, string>> {
+  const rows = await supplementsOf(read, { ids });
+  return new Map(rows.map(({ id, borrowed }) => [id, borrowed.split('=', 1).join('')]));
 }
 
 export async function unindexEntries(tx: Transaction, ids: string[]): Promise<void> {

@@ -4,7 +4,7 @@ import type { Understood } from '@coulisses/contract/search-query';
 import { type Expression, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { chosenCity } from '../cities/gazetteer.ts';
-import { type Hit, readHits } from './matching.ts';
+import { filteredBy, type Hit, readHits } from './matching.ts';
 import { around, both, type Plan, type PlanOptions, plansFor, type Tier } from './plans.ts';
 import { type ReadTier, readCursor, readPage } from './read-page.ts';
 import { type ReadQuery, readQuery, textWithout } from './read-query.ts';
@@ -20,7 +20,7 @@ export interface Search extends Omit<PlanOptions, 'radiusKm'> {
   textOnly?: boolean;
   /** Further conditions on `matches.id`, applied before the limit. */
   where?: Expression<SqlBool>[];
-  /** Among equal matches, those with one of these facets come first. */
+  /** Among equal matches, those with one of these facets come first. Only entries with a standing have them. */
   favoured?: Facets;
   /** Keeps only what was listed in this time. The query is still read in the light of everything. */
   listed?: { from: number; before: number };
@@ -73,9 +73,11 @@ function tierReader(read: Reading, search: Search): ReadTier {
   }
   // The tier that proves a plan is also one of those that its page reads.
   const starts = new Map<Tier, Promise<Hit[]>>();
-  return (tier, but = [], before) => {
-    const { all, where = [] } = both(tier, ...filters);
-    if (but.length > 0 || before !== undefined) return readHits(read, viewer, { all, but }, where, before);
+  const filter = both(...filters);
+  return (tier, but = [], after) => {
+    const all = filteredBy(filter.all, tier.all);
+    const { where = [] } = both(tier, filter);
+    if (but.length > 0 || after !== undefined) return readHits(read, viewer, { all, but }, where, after);
     const hits = starts.get(tier) ?? readHits(read, viewer, { all }, where);
     starts.set(tier, hits);
     return hits;

@@ -21,10 +21,21 @@ function written(engine: Engine, match: Match): string {
   return match.but?.length ? `(${list(match.all, and)}${andNot}${list(match.but, or)})` : list(match.all, and);
 }
 
+/**
+ * FTS5 moves every part of an AND at each step, and a filter's list is long. So an exclusion of nothing keeps what
+ * is sought apart, and the filters are consulted only where it matches.
+ */
+export function filteredBy(filters: Match[], sought: Match[]): Match[] {
+  return sought.length > 1 ? [{ all: sought, but: ['_'] }, ...filters] : [...sought, ...filters];
+}
+
 export interface Hit {
   id: string;
   position: number;
 }
+
+/** Each of the 32 standings has 2⁴⁰ positions, and those of an entry without one come last. */
+export const hasStanding = ({ position }: Hit): boolean => position < 31 * 2 ** 40;
 
 function entriesMatching(engine: Engine, query: string): AliasedRawBuilder<Hit, 'matches'> {
   const rows =
@@ -45,32 +56,32 @@ export function matching(engine: Engine, match: Match): AliasedRawBuilder<Hit, '
 interface Wanted {
   query: string;
   viewerId: string;
-  before: number;
+  after: number;
 }
 
 function hitsOn(engine: Engine, where: Expression<SqlBool>[] = []) {
-  return (db: Db, { query, viewerId, before }: Wanted) =>
+  return (db: Db, { query, viewerId, after }: Wanted) =>
     db
       .selectFrom(entriesMatching(engine, query))
       .select(['position', 'id'])
       // The driver binds a number as a float, to which FTS5 would not skip.
-      .where('position', '<', sql<number>`cast(${before} as bigint)`)
+      .where('position', '>', sql<number>`cast(${after} as bigint)`)
       .where((eb) => eb.and([...where, visibleTo({ id: viewerId }, 'matches.id')]))
-      .orderBy('position', 'desc')
+      .orderBy('position')
       .limit(sql.lit(pageSize + 1));
 }
 
 const hitsByTokens = { sqlite: prepared(hitsOn('sqlite')), postgres: prepared(hitsOn('postgres')) };
 
-/** A page and one more of the visible matches, down from a position. `where` holds further conditions on `matches`. */
+/** A page and one more of the visible matches, after a position. `where` holds further conditions on `matches`. */
 export function readHits(
   read: Reading,
   viewer: { id: string },
   match: Match,
   where: Expression<SqlBool>[],
-  before: number = Number.MAX_SAFE_INTEGER,
+  after: number = 0,
 ): Promise<Hit[]> {
   const { db, engine } = read;
-  const wanted = { query: written(engine, match), viewerId: viewer.id, before };
+  const wanted = { query: written(engine, match), viewerId: viewer.id, after };
   return where.length > 0 ? hitsOn(engine, where)(db, wanted).execute() : hitsByTokens[engine](read, wanted);
 }

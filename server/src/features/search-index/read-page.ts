@@ -1,23 +1,23 @@
 import { type Page, pageSize } from '@coulisses/contract/core/endpoint';
 import { badCursor } from '../../platform/db/paging.ts';
-import type { Hit, Match } from './matching.ts';
+import { type Hit, hasStanding, type Match } from './matching.ts';
 import { both, type Tier } from './plans.ts';
 
 /** Gives a page of the tier's matches and one more, from its start or from a position. */
-export type ReadTier = (tier: Tier, but?: Match[], before?: number) => Promise<Hit[]>;
+export type ReadTier = (tier: Tier, but?: Match[], after?: number) => Promise<Hit[]>;
 
 /** Each tier is read in two steps: the favoured, then the others. */
 export interface Place {
   plan: number;
   step: number;
-  before?: number;
+  after?: number;
 }
 
 /** What earlier pages listed is left out by its tokens, and what this page already holds, more cheaply, by its id. */
 export async function readPage(
   tiers: Tier[],
   favoured: string[],
-  { plan, step, before }: Place,
+  { plan, step, after }: Place,
   readTier: ReadTier,
 ): Promise<Page<string>> {
   const hits = new Map<string, Hit & { step: number }>();
@@ -31,14 +31,14 @@ export async function readPage(
 
   for (const [at, tier] of tiers.entries()) {
     if (at < firstTier || hits.size > pageSize) continue;
-    if (at === firstTier && before !== undefined) {
+    if (at === firstTier && after !== undefined) {
       const amongFavoured = step % 2 === 0;
-      if (amongFavoured && favoured.length > 0) take(step, await readTier(favouredIn(tier), listed, before));
-      take(2 * at + 1, await readTier(tier, [...listed, ...favoured], amongFavoured ? undefined : before));
+      if (amongFavoured && favoured.length > 0) take(step, await readTier(favouredIn(tier), listed, after));
+      take(2 * at + 1, await readTier(tier, [...listed, ...favoured], amongFavoured ? undefined : after));
       listed.push({ all: tier.all });
     } else {
       const rows = (await readTier(tier, listed)).filter(isNew);
-      if (favoured.length > 0 && rows.length > 0) take(2 * at, await readTier(favouredIn(tier), listed));
+      if (favoured.length > 0 && rows.some(hasStanding)) take(2 * at, await readTier(favouredIn(tier), listed));
       take(2 * at + 1, rows);
     }
   }
@@ -52,5 +52,5 @@ export async function readPage(
 export function readCursor(cursor: string): Place {
   const match = /^(\d)_(\d{1,2})_(\d{1,15})$/.exec(cursor);
   if (!match) throw badCursor();
-  return { plan: Number(match[1]), step: Number(match[2]), before: Number(match[3]) };
+  return { plan: Number(match[1]), step: Number(match[2]), after: Number(match[3]) };
 }

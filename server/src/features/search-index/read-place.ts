@@ -1,5 +1,6 @@
 import type { City } from '@coulisses/contract/cities';
 import type { Reading } from '../../platform/db/database.ts';
+import { prepared } from '../../platform/db/prepared.ts';
 import { citiesCalled, cityById } from '../cities/gazetteer.ts';
 import { placeKey } from '../cities/place-key.ts';
 import type { QueryWord } from './read-trade.ts';
@@ -16,6 +17,8 @@ export interface PlaceRead {
   city: City;
   words: QueryWord[];
 }
+
+const homeOf = prepared((db, { id }: { id: string }) => db.selectFrom('users').select('cityId').where('id', '=', id));
 
 /** The place that takes up the most words; then one where someone is listed; then the largest, the reader's country first. */
 export async function readPlace(
@@ -34,12 +37,12 @@ export async function readPlace(
     );
   if (candidates.length === 0) return undefined;
 
-  const [listed, user] = await Promise.all([
+  const [listed, [user]] = await Promise.all([
     inUse(
       read,
       candidates.map(({ cityId }) => facetToken('city', cityId)),
     ),
-    read.db.selectFrom('users').select('cityId').where('id', '=', viewer.id).executeTakeFirst(),
+    homeOf(read, { id: viewer.id }),
   ]);
   const home = user && cityById(user.cityId, 'en')?.countryCode;
   const [best] = candidates

@@ -27,23 +27,17 @@ export async function readQuery(
 ): Promise<ReadQuery> {
   const text = wanted.place ? q.replace(distance, 'km') : q;
   const kilometres = text === q ? undefined : Number(distance.exec(q)?.[1]);
-  const typed = wordsIn(text).map((text, at) => ({
-    text,
-    slips: at < mostCorrectedWords && correctable.test(text) && !smallWords.has(text) ? slipsOf(text) : [],
-  }));
-  const known = await inUse(
-    read,
-    typed.flatMap(({ text, slips }) => [text, ...slips]),
-  );
-  const words = typed.map(({ text, slips }) => ({
-    text,
-    slips,
-    known: known.has(text),
-    corrections: slips.filter((slip) => known.has(slip)),
-  }));
+  const words = await Promise.all(wordsIn(text).map((word, at) => readWord(read, word, at)));
   const trade = wanted.trade ? readTrade(words) : undefined;
   const place = wanted.place ? await readPlace(read, viewer, words, trade?.words ?? []) : undefined;
   return { text, words, trade, place, radiusKm: kilometres && Math.min(kilometres, maxRadiusKm) };
+}
+
+async function readWord(read: Reading, text: string, at: number): Promise<QueryWord> {
+  const slips = at < mostCorrectedWords && correctable.test(text) && !smallWords.has(text) ? slipsOf(text) : [];
+  const used = await inUse(read, [text, ...slips]);
+  const known = used.delete(text);
+  return { text, slips, known, corrections: [...used] };
 }
 
 /** The text as it was typed, less these words and the small ones that lead up to them. */

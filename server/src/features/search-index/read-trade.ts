@@ -47,9 +47,8 @@ const names = trades.flatMap(({ id }) =>
   })),
 );
 const namesByFirstStem = Map.groupBy(names, ({ stems }) => stems[0]);
-const stemsByWord = new Map(
-  trades.flatMap(({ id }) => tradeNames(id).flatMap(wordsIn)).map((word) => [word, stemOf(word)]),
-);
+const wordsOfTrades = new Set(trades.flatMap(({ id }) => tradeNames(id).flatMap(wordsIn)));
+const stemsAmong = (words: string[]): string[] => words.filter((word) => wordsOfTrades.has(word)).map(stemOf);
 const namesByLetters = Map.groupBy(names, ({ letters }) => letters);
 
 const wordsByTrade = new Map(trades.map(({ id }) => [id, wordsIn(tradeNames(id).join(' '))]));
@@ -85,7 +84,7 @@ export function readTrade(query: QueryWord[]): TradeRead | undefined {
   const typed = query.map((word) => ({
     word,
     stem: stemOf(word.text),
-    slips: word.text.length > 3 || !word.known ? word.slips.flatMap((slip) => stemsByWord.get(slip) ?? []) : [],
+    slips: word.text.length > 3 || !word.known ? stemsAmong(word.slips) : [],
   }));
   const last = typed.at(-1);
   const candidates = [...new Set(typed.flatMap(({ stem, slips }) => [stem, ...slips]))];

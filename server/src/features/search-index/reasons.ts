@@ -32,10 +32,12 @@ function reasonsFor({ words, tradeIds }: Sought, passages: Reason[]): Reason[] {
   const reasons = new Map(practised.map((passage) => [passage, passage]));
 
   for (const held of practised.map(wordsOf)) for (const word of open) if (answers(word, held, true)) open.delete(word);
+  const folded: string[][] = [];
   for (const forgiving of [false, true]) {
-    for (const passage of passages) {
+    for (const [at, passage] of passages.entries()) {
       if (open.size === 0) break;
-      const held = wordsOf(passage);
+      folded[at] ??= wordsOf(passage);
+      const held = folded[at];
       const answered = [...open].filter((word) => answers(word, held, forgiving));
       const label = practised.length === 0 ? labels.find((all) => all.every((word) => held.includes(word))) : undefined;
       if (answered.length === 0 && !label) continue;

@@ -7,7 +7,7 @@ declare module '../../platform/db/database.ts' {
       id: string;
       /** The entry whose name this one borrows. */
       ownerId: string | null;
-      /** Equal matches are listed by this, highest first. */
+      /** Equal matches are listed by this, highest first. From 0 to 31. */
       standing: Generated<number>;
       position: GeneratedAlways<number>;
       /** When it last became news: created, published, or given another trade or city. */

@@ -6,18 +6,22 @@ const shares = 16;
 const alphabet = 'abcdefghijklmnopqrstuvwxyz';
 const counted = /^([\p{L}\p{N}]{3,30}|=city=\w+)$/u;
 
-/** Every spelling one slip away: a letter added, dropped or changed, or two letters swapped. */
+/** Every spelling one slip away: a letter added, dropped or changed, or two letters swapped. A few come twice. */
 export function slipsOf(word: string): string[] {
   const letters = [...word];
   const candidates = new Set([...alphabet, ...letters]);
-  const slips = new Set<string>();
+  const slips: string[] = [];
   for (let at = 0; at <= letters.length; at += 1) {
     const [head, here = '', tail] = [letters.slice(0, at).join(''), letters[at], letters.slice(at + 1).join('')];
-    slips.add(head + tail).add(head + (letters[at + 1] ?? '') + here + letters.slice(at + 2).join(''));
-    for (const letter of candidates) slips.add(head + letter + tail).add(head + letter + here + tail);
+    const next = letters[at + 1];
+    if (here) slips.push(head + tail);
+    if (next && next !== here) slips.push(head + next + here + letters.slice(at + 2).join(''));
+    for (const letter of candidates) {
+      slips.push(head + letter + here + tail);
+      if (here && letter !== here) slips.push(head + letter + tail);
+    }
   }
-  slips.delete(word);
-  return [...slips];
+  return slips;
 }
 
 /** One probe for each word, where `in` would first sort the several hundred of them. */

@@ -1,7 +1,8 @@
+import type { FoundPerson } from '@coulisses/contract/search';
 import { sql } from 'kysely';
 import type { Db, Reading } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
-import { isConfirmed } from '../projects/index-credits.ts';
+import { isConfirmed, isProjectShownTo } from '../projects/index-credits.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
 const mostOwnProjects = 20;
@@ -13,15 +14,22 @@ export type Circle = Map<string, string[]>;
 
 type Among = { ids: string[]; viewerId: string };
 
-/** The latest confirmed credits of some people, or on some projects, whose other side the viewer may see. */
-function latestCredits(db: Db, by: 'userId' | 'projectId', { ids, viewerId }: Among, limit: number) {
+/** The confirmed credits on projects that the viewer may see. */
+function confirmedCredits(db: Db, viewerId: string) {
   return db
     .selectFrom('credits')
+    .innerJoin('projects', 'projects.id', 'credits.projectId')
+    .where(isConfirmed)
+    .where(isProjectShownTo(viewerId));
+}
+
+/** Of some people, or on some projects. */
+function latestCredits(db: Db, by: 'userId' | 'projectId', { ids, viewerId }: Among, limit: number) {
+  return confirmedCredits(db, viewerId)
     .select(['projectId', 'userId'])
     .$narrowType<{ projectId: string }>()
     .where(by, 'in', ids)
-    .where(isConfirmed('credits'))
-    .where(visibleTo({ id: viewerId }, by === 'userId' ? 'credits.projectId' : 'credits.userId'))
+    .$if(by === 'projectId', (crews) => crews.where(visibleTo({ id: viewerId }, 'credits.userId')))
     .orderBy('projectId', 'desc')
     .limit(sql.lit(limit));
 }
@@ -52,4 +60,37 @@ export async function circleOf(read: Reading, { id: viewerId }: { id: string }):
   const theirs = await creditsOfCrews(read, { viewerId, ids: crews.map(({ userId }) => userId) });
   const byProject = [...Map.groupBy([...own, ...theirs], ({ projectId }) => projectId)].slice(0, mostProjects);
   return new Map(byProject.map(([projectId, credits]) => [projectId, credits.map(({ userId }) => userId)]));
+}
+
+const recordsAmong = prepared((db, { ids, viewerId, circleIds }: Among & { circleIds: string[] }) =>
+  confirmedCredits(db, viewerId)
+    .select(({ fn }) => [
+      'userId',
+      fn.count<number>('projectId').distinct().as('count'),
+      fn
+        .agg<string | null>('string_agg', ['projectId', sql.lit(' ')])
+        .filterWhere('projectId', 'in', circleIds)
+        .as('shared'),
+    ])
+    .where('userId', 'in', ids)
+    .groupBy('userId'),
+);
+
+export type TrackRecord = Pick<FoundPerson, 'confirmedCredits' | 'workedWithViewer' | 'sharedCollaborators'>;
+
+/** How many confirmed projects each person has, and whom of the viewer's circle they met on them. */
+export async function trackRecords(
+  read: Reading,
+  { id: viewerId }: { id: string },
+  circle: Circle,
+  ids: string[],
+): Promise<(id: string) => TrackRecord> {
+  const rows = await recordsAmong(read, { ids, viewerId, circleIds: [...circle.keys()] });
+  return (id) => {
+    const { count = 0, shared } = rows.find(({ userId }) => userId === id) ?? {};
+    const met = new Set(shared && id !== viewerId ? shared.split(' ').flatMap((each) => circle.get(each) ?? []) : []);
+    met.delete(id);
+    const workedWithViewer = met.delete(viewerId);
+    return { confirmedCredits: count, workedWithViewer, sharedCollaborators: met.size };
+  };
 }

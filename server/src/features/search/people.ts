@@ -1,16 +1,18 @@
 import type { Query, Reply } from '@coulisses/contract/core/endpoint';
 import type { searchPeople } from '@coulisses/contract/search';
-import type { Reason } from '@coulisses/contract/search-query';
+import type { Explained, Reason } from '@coulisses/contract/search-query';
+import type { PersonSummary } from '@coulisses/contract/summaries';
 import { sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import { availabilityOf, freeBetween } from '../availability/queries.ts';
-import { type AgreedCredit, agreedCredits, confirmedProjectIds } from '../projects/index-credits.ts';
-import { findEntries, type Search } from '../search-index/find.ts';
+import { type CreditWords, shownCredits } from '../projects/index-credits.ts';
+import { supplementWords } from '../search-index/entries.ts';
+import { type Found, findEntries, type Search } from '../search-index/find.ts';
 import { explain } from '../search-index/reasons.ts';
 import { inOrder, peopleById } from '../summaries/queries.ts';
-import { circleOf } from './circle.ts';
+import { circleOf, trackRecords } from './circle.ts';
 
 type PeopleQuery = Query<typeof searchPeople>;
 
@@ -36,33 +38,47 @@ export async function findPeople(
   const found = await findEntries(read, { ...peopleSearch(viewer, query), favoured: { project: [...circle.keys()] } });
   const ids = found.items;
   const period = periodOf(query);
-  const [people, passages, credits, availability] = await Promise.all([
+  const [people, recordOf, availability] = await Promise.all([
     peopleById(read, ids),
-    passagesOf(read, ids),
-    agreedCredits(read, ids, viewer),
+    trackRecords(read, viewer, circle, ids),
     period && availabilityOf(read, ids, period),
   ]);
-  const items = inOrder(ids, people).map((person) => {
-    const held = credits.get(person.id) ?? [];
-    const projectIds = confirmedProjectIds(held);
-    const met = new Set(person.id === viewer.id ? [] : projectIds.flatMap((id) => circle.get(id) ?? []));
-    return {
-      ...person,
-      ...explain(found, person.city.id, [
-        { kind: 'name', text: person.displayName },
-        ...(passages.get(person.id) ?? []),
-        ...held.map(creditPassage),
-      ]),
-      confirmedCredits: projectIds.length,
-      workedWithViewer: met.has(viewer.id),
-      sharedCollaborators: met.difference(new Set([viewer.id, person.id])).size,
-      availability: availability?.get(person.id) ?? null,
-    };
-  });
+  const items = (await explainPeople(read, viewer, found, inOrder(ids, people))).map((person) =>
+    Object.assign(person, recordOf(person.id), { availability: availability?.get(person.id) ?? null }),
+  );
   return { ...found, items };
 }
 
-export function creditPassage({ role, title }: AgreedCredit): Reason {
+/** A page of people has hundreds of credits. The index's words tell whose are a reason, and only those are read. */
+async function explainPeople(
+  read: Reading,
+  viewer: { id: string },
+  found: Found,
+  people: PersonSummary[],
+): Promise<(PersonSummary & Explained)[]> {
+  const [passages, creditWords] = await Promise.all([
+    passagesOf(read, found.items),
+    supplementWords(read, found.items),
+  ]);
+  const explained = ({ id, displayName, city }: PersonSummary, credits: Reason[]): Explained =>
+    explain(found, city.id, [{ kind: 'name', text: displayName }, ...(passages.get(id) ?? []), ...credits]);
+
+  const drafts = people.map((person) =>
+    Object.assign(person, explained(person, [{ kind: 'credit', text: creditWords.get(person.id) ?? '' }])),
+  );
+  const credited = drafts.filter(({ reasons }) => reasons.some(({ kind }) => kind === 'credit'));
+  if (credited.length === 0) return drafts;
+  const credits = await shownCredits(
+    read,
+    viewer,
+    credited.map(({ id }) => id),
+  );
+  for (const person of credited)
+    Object.assign(person, explained(person, (credits.get(person.id) ?? []).map(creditPassage)));
+  return drafts;
+}
+
+export function creditPassage({ role, title }: CreditWords): Reason {
   return { kind: 'credit', text: title ? `${title}, ${role}` : role };
 }
 
