@@ -1,8 +1,10 @@
 import { notAMember } from '@coulisses/contract/messages';
+import { type SqlBool, sql } from 'kysely';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
+import { needsReaching } from '../notifications/reachable.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { type SeenSide, sidesOf } from './queries.ts';
 import type { ConversationRow } from './tables.ts';
@@ -14,42 +16,57 @@ export async function ownConversation(read: Reading, viewer: Viewer, id: string)
   return side;
 }
 
-export interface LockedConversation extends Pick<ConversationRow, 'id' | 'lastSeq'> {
-  viewerName: string;
+export interface LockedConversation extends Pick<ConversationRow, 'lastSeq'> {
   /** The column that holds the viewer's read marker. */
   marker: 'firstReadSeq' | 'secondReadSeq';
   readSeq: number;
   /** Nobody, after a deletion or a block. */
   recipientId: string | null;
+  /** Given only when the recipient may need a push or a reminder. */
+  viewerName: string | null;
+  /** It heads the lists of both people already. */
+  isLatest: SqlBool;
 }
 
-const lockRow = prepared((db, { id, viewerId }: Record<'id' | 'viewerId', string>) =>
-  db
+const hasNewer = ['firstId', 'secondId'].flatMap((side) =>
+  ['own.firstId', 'own.secondId'].map(
+    (person) => sql`exists (
+      select 1 from conversations where ${sql.ref(side)} = ${sql.ref(person)} and "activityId" > own."activityId"
+    )`,
+  ),
+);
+
+const lockRow = prepared((db, { id, viewerId }: Record<'id' | 'viewerId', string>) => {
+  const own = db
     .selectFrom('conversations')
-    .select(['firstId', 'secondId', 'firstReadSeq', 'secondReadSeq', 'lastSeq'])
-    .select((eb) => [
-      eb.selectFrom('users').select('displayName').where('users.id', '=', viewerId).as('viewerName'),
-      visibleTo({ id: viewerId }, 'conversations.firstId', 'conversations.secondId').as('visible'),
-      // A socket that was open before a suspension has passed no gate since.
-      visibleTo(undefined, 'conversations.firstId', 'conversations.secondId').as('standing'),
+    .select(['firstId', 'secondId', 'lastSeq', 'activityId'])
+    .select([
+      sql<string>`case when "firstId" = ${viewerId} then "firstId" else "secondId" end`.as('viewerId'),
+      sql<string | null>`case when "firstId" = ${viewerId} then "secondId" else "firstId" end`.as('otherId'),
+      sql<number>`case when "firstId" = ${viewerId} then "firstReadSeq" else "secondReadSeq" end`.as('readSeq'),
     ])
     .where('id', '=', id)
     .where((eb) => eb('firstId', '=', viewerId).or('secondId', '=', viewerId))
-    .forNoKeyUpdate(),
-);
+    .forNoKeyUpdate();
+  // A socket that was open before a suspension has passed no gate since.
+  const isOpen = sql`${visibleTo({ id: viewerId }, 'own.otherId')} and ${visibleTo(undefined, 'own.viewerId')}`;
+  const name = sql`(select "displayName" from users where id = own."viewerId")`;
+  return db
+    .selectFrom(own.as('own'))
+    .select(['lastSeq', 'readSeq'])
+    .select([
+      sql<
+        LockedConversation['marker']
+      >`case when "firstId" = "viewerId" then 'firstReadSeq' else 'secondReadSeq' end`.as('marker'),
+      sql<string | null>`case when ${isOpen} then "otherId" end`.as('recipientId'),
+      sql<string | null>`case when ${needsReaching('own.otherId')} then ${name} end`.as('viewerName'),
+      sql<SqlBool>`"activityId" is not null and not (${sql.join(hasNewer, sql` or `)})`.as('isLatest'),
+    ]);
+});
 
 /** The lock gives each message the next sequence number, and waits for a deletion of either account. */
 export async function lockOwnConversation(tx: Transaction, viewer: Viewer, id: string): Promise<LockedConversation> {
   const [row] = await lockRow(tx, { id, viewerId: viewer.id });
   if (!row) throw new Refusal(notAMember);
-  const [marker, otherId] =
-    row.firstId === viewer.id ? (['firstReadSeq', row.secondId] as const) : (['secondReadSeq', row.firstId] as const);
-  return {
-    id,
-    lastSeq: row.lastSeq,
-    viewerName: row.viewerName ?? '',
-    marker,
-    readSeq: row[marker],
-    recipientId: row.visible && row.standing ? otherId : null,
-  };
+  return row;
 }

@@ -2,7 +2,7 @@ import type { Body } from '@coulisses/contract/core/endpoint';
 import { conversationClosed, type Message, type sendMessage } from '@coulisses/contract/messages';
 import { roomOf } from '@coulisses/contract/sockets';
 import type { Transaction } from '../../platform/db/database.ts';
-import { prepared } from '../../platform/db/prepared.ts';
+import { prepared, preparedChange } from '../../platform/db/prepared.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
@@ -12,12 +12,11 @@ import { lockOwnConversation } from './access.ts';
 import { shapeMessage } from './queries.ts';
 import type { ConversationRow, MessageRow } from './tables.ts';
 
-const insertUnlessRepeat = prepared((db, row: MessageRow) =>
+const insertUnlessRepeat = preparedChange((db, row: MessageRow) =>
   db
     .insertInto('messages')
     .values(row)
-    .onConflict((conflict) => conflict.columns(['senderId', 'id']).doNothing())
-    .returning('seq'),
+    .onConflict((conflict) => conflict.columns(['senderId', 'id']).doNothing()),
 );
 
 const advance = prepared((db, { id, ...change }: Partial<ConversationRow> & { id: string }) =>
@@ -32,20 +31,24 @@ export async function storeMessage(
   { id, text }: Body<typeof sendMessage>,
 ): Promise<Message> {
   const { now } = tx;
-  const { lastSeq, marker, readSeq, recipientId, viewerName } = await lockOwnConversation(tx, viewer, conversationId);
+  const conversation = await lockOwnConversation(tx, viewer, conversationId);
+  const { lastSeq, marker, readSeq, recipientId, viewerName, isLatest } = conversation;
   if (!recipientId) return storedEarlier(tx, viewer, id);
   const row = { conversationId, seq: lastSeq + 1, senderId: viewer.id, id, sentAt: now, text };
-  const [inserted] = await insertUnlessRepeat(tx, row);
-  if (!inserted) return storedEarlier(tx, viewer, id);
+  if (!(await insertUnlessRepeat(tx, row))) return storedEarlier(tx, viewer, id);
 
-  // Sending is not reading: a message from the offline queue must leave what arrived meanwhile unread.
-  const change = { lastSeq: row.seq, activityId: newId(now), [marker]: readSeq === lastSeq ? row.seq : readSeq };
-  await advance(tx, { id: conversationId, ...change });
+  await advance(tx, {
+    id: conversationId,
+    lastSeq: row.seq,
+    activityId: isLatest ? undefined : newId(now),
+    // Sending is not reading: a message from the offline queue must leave what arrived meanwhile unread.
+    [marker]: readSeq === lastSeq ? row.seq : readSeq,
+  });
 
   const message = shapeMessage(row);
   const inRoom = { room: roomOf(conversationId), frame: { type: 'message', message } } as const;
   sendFrame(tx, [viewer.id, recipientId], { type: 'conversation', conversationId }, inRoom);
-  await notifyInPassing(tx, [recipientId], newMessage(viewer.id, viewerName, message));
+  if (viewerName !== null) await notifyInPassing(tx, [recipientId], newMessage(viewer.id, viewerName, message));
   return message;
 }
 

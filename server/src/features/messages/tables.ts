@@ -1,7 +1,7 @@
 interface Shared {
   id: string;
   lastSeq: number;
-  /** Renewed by each message, to order the list. Null until the first. */
+  /** Orders the list. A message renews it, unless it heads both people's lists already. Null until the first. */
   activityId: string | null;
   orgId: string | null;
   opportunityId: string | null;

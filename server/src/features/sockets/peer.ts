@@ -1,4 +1,3 @@
-import type { Writable } from 'node:stream';
 import { limitReached } from '@coulisses/contract/core/problem';
 import type { Message } from '@coulisses/contract/messages';
 import {
@@ -12,6 +11,7 @@ import {
   type ServerFrame,
 } from '@coulisses/contract/sockets';
 import type { WebSocket } from '@fastify/websocket';
+import * as z from 'zod';
 import { second } from '../../platform/clock.ts';
 import { Refusal, refusalOf } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
@@ -22,6 +22,8 @@ const maxFramesPerSecond = 500;
 const maxUnanswered = 100;
 const maxRooms = 50;
 const maxUnreadBytes = 1024 * 1024;
+
+const compiledRequest = z.compile(requestFrame);
 
 /** What a higher feature does with a socket's requests. Both throw a `Refusal` to refuse. */
 export interface Rooms {
@@ -41,19 +43,18 @@ export interface Venue {
 export class Peer implements Listener {
   readonly rooms: Set<string> = new Set();
   readonly #socket: WebSocket;
-  /** What the socket writes to. */
-  readonly #stream: Writable;
   readonly #venue: Venue;
   #holder: TicketHolder | undefined;
   #turn: Promise<void> = Promise.resolve();
   #unanswered = 0;
+  /** The id of the message that it is sending. */
+  #sending: string | undefined;
   #window = { endsAt: 0, frames: 0 };
   #beats = 0;
   #heard = true;
 
-  constructor(socket: WebSocket, stream: Writable, venue: Venue) {
+  constructor(socket: WebSocket, venue: Venue) {
     this.#socket = socket;
-    this.#stream = stream;
     this.#venue = venue;
     socket.on('message', (data, isBinary) => this.#receive(isBinary ? undefined : parseJson(String(data))));
     socket.on('ping', () => this.#keepsPace());
@@ -64,6 +65,9 @@ export class Peer implements Listener {
   }
 
   tell(frame: EventFrame): void {
+    // The answer to its `send` will hold that message.
+    if (frame.type === 'message' && frame.message.id === this.#sending && frame.message.senderId === this.#holder?.id)
+      return;
     this.#write(frame).catch((error) => this.#fail(error));
   }
 
@@ -103,7 +107,7 @@ export class Peer implements Listener {
 
   async #handle(json: unknown): Promise<void> {
     if (!this.#holder) return this.#greet(json);
-    const frame = requestFrame.safeParse(json).data;
+    const frame = compiledRequest.safeParse(json).data;
     if (!frame) return this.close('malformed_frame');
     if (await this.#sessionStands()) await this.#write(await this.#answer(this.#holder, frame));
   }
@@ -121,6 +125,7 @@ export class Peer implements Listener {
   async #answer(holder: TicketHolder, frame: RequestFrame): Promise<AnswerFrame> {
     const { services, rooms } = this.#venue;
     const { ref } = frame;
+    this.#sending = frame.type === 'send' ? frame.id : undefined;
     try {
       if (frame.type === 'send') return { type: 'done', ref, message: await rooms.send(services, holder, frame) };
       if (frame.type === 'leave') this.rooms.delete(frame.room);
@@ -144,12 +149,7 @@ export class Peer implements Listener {
 
   async #write(frame: ServerFrame): Promise<void> {
     if (!(await this.#sessionStands()) || !this.#isOpen) return;
-    // Frames that passed one check, as a message and the answer to its sender do, leave in one system call.
-    if (!this.#stream.writableCorked) {
-      if (this.#socket.bufferedAmount > maxUnreadBytes) return this.close('too_slow');
-      this.#stream.cork();
-      process.nextTick(() => this.#stream.uncork());
-    }
+    if (this.#socket.bufferedAmount > maxUnreadBytes) return this.close('too_slow');
     this.#socket.send(JSON.stringify(frame));
   }
 

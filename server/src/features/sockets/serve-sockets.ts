@@ -47,7 +47,7 @@ export async function serveSockets(server: FastifyInstance, services: Services, 
   // React Native sees every refused handshake alike, so the socket is accepted and then closed with a reason.
   function accept(socket: WebSocket, request: FastifyRequest): void {
     giveReasons(socket);
-    const peer = new Peer(socket, request.raw.socket, venue);
+    const peer = new Peer(socket, venue);
     peers.set(socket, peer);
     socket.on('close', () => peers.delete(socket));
     if (!isOwnOrigin(request, config.publicUrl)) peer.close('wrong_origin');

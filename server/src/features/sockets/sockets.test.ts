@@ -78,6 +78,17 @@ describe('rooms', () => {
     expect(await stranger.drain()).toEqual([]);
   });
 
+  test('the socket that sends a message gets it once, in its answer', async ({ world }) => {
+    const { a, conversation } = await pair(world);
+    const sender = await openSocket(world, a);
+    await sender.join(conversation);
+
+    const { message } = await sender.say(conversation, 'Hello');
+
+    expect(message.text).toBe('Hello');
+    expect(await sender.drain()).toEqual([]);
+  });
+
   test('after leaving a room, only the hint arrives', async ({ world }) => {
     const { a, b, conversation } = await pair(world);
     const socket = await openSocket(world, b);

@@ -20,6 +20,21 @@ interface Compiled<Values, Row> {
 export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): Prepared<Values, Row> {
+  const queryFor = builtOnce(build);
+  return async (read, values) => (await read.db.executeQuery(queryFor(read, values))).rows;
+}
+
+/** Like `prepared`, and says whether a row changed, which costs less than returning it. */
+export function preparedChange<Values extends object>(
+  build: (db: Db, values: Values) => Compilable,
+): (tx: Reading, values: Values) => Promise<boolean> {
+  const queryFor = builtOnce(build);
+  return async (tx, values) => Boolean((await tx.db.executeQuery(queryFor(tx, values))).numAffectedRows);
+}
+
+function builtOnce<Values extends object, Row>(
+  build: (db: Db, values: Values) => Compilable<Row>,
+): (read: Reading, values: Values) => CompiledQuery<Row> {
   const variants = new Map<string, Compiled<Values, Row>>();
 
   function compile(db: Db, values: Values, names: (keyof Values & string)[]): Compiled<Values, Row> {
@@ -28,7 +43,7 @@ export function prepared<Values extends object, Row>(
     return { query, parameters: query.parameters.map((parameter) => sourceOf(parameter, names)) };
   }
 
-  return async ({ db, engine }, values) => {
+  return ({ db, engine }, values) => {
     const names = (Object.keys(values) as (keyof Values & string)[]).filter((name) => values[name] !== undefined);
     const key = engine + names;
     let variant = variants.get(key);
@@ -38,7 +53,7 @@ export function prepared<Values extends object, Row>(
     }
     const { sql, query, queryId } = variant.query;
     const parameters = variant.parameters.map((source) => source(values));
-    return (await db.executeQuery<Row>({ sql, query, queryId, parameters })).rows;
+    return { sql, query, queryId, parameters };
   };
 }
 
