@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/db/database.ts';
+import { inSlices } from '../../platform/db/slices.ts';
 import { notify } from '../notifications/notify.ts';
 import { holdOrganisation } from '../organisations/access.ts';
 import { updateAnswerRate } from './answer-rate.ts';
@@ -23,15 +24,14 @@ export async function recordDecision(
   ids: string[],
   { status, message }: Decision,
 ): Promise<string[]> {
-  const answered = await tx.db
+  const answering = tx.db
     .updateTable('applications')
     .set({ status, answer: message, answeredAt: sql`coalesce("answeredAt", ${tx.now})`, updatedAt: tx.now })
     .set({ remindedAt: null, overdueAt: null })
-    .where('id', 'in', ids)
-    .returning('applicantId')
-    .execute();
+    .returning('applicantId');
+  const answered = await inSlices(ids, (slice) => answering.where('id', 'in', slice).execute());
   await updateAnswerRate(tx, orgId);
-  return answered.flatMap(({ applicantId }) => applicantId ?? []);
+  return answered.flat().flatMap(({ applicantId }) => applicantId ?? []);
 }
 
 export async function decide(tx: Transaction, vacancy: Vacancy, ids: string[], made: Decision): Promise<void> {

@@ -1,5 +1,6 @@
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Tables, Transaction } from '../../platform/db/database.ts';
+import { deleteInSlices } from '../../platform/db/slices.ts';
 import { newId } from '../../platform/ids.ts';
 
 // Every change to follows goes through here, so that a follower count always equals its rows.
@@ -43,7 +44,7 @@ export async function deleteFollowsBy(
     .execute();
 }
 
-export async function deleteFollowsOf({ db }: Transaction, targetId: string): Promise<void> {
-  await db.deleteFrom('follows').where('targetId', '=', targetId).execute();
-  await db.deleteFrom('followerCounts').where('id', '=', targetId).execute();
+export async function deleteFollowsOf(tx: Transaction, targetId: string): Promise<void> {
+  await deleteInSlices(tx, 'follows', (eb) => eb('targetId', '=', targetId), ['followerId', 'targetId']);
+  await tx.db.deleteFrom('followerCounts').where('id', '=', targetId).execute();
 }

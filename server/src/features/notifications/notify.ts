@@ -4,14 +4,13 @@ import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Tables, Transaction } from '../../platform/db/database.ts';
 import { toJson } from '../../platform/db/json.ts';
 import { prepared } from '../../platform/db/prepared.ts';
+import { deleteInSlices, inSlices } from '../../platform/db/slices.ts';
 import { newId } from '../../platform/ids.ts';
 import { sendFrame } from '../sockets/send-frame.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { queuePushes } from './push-queue.ts';
 import { startReminders } from './reminders.ts';
 import type { News } from './tables.ts';
-
-const rowsPerInsert = 500;
 
 export interface Notice {
   type: NotificationType;
@@ -36,12 +35,16 @@ export async function notify(tx: Transaction, userIds: string[], notice: Notice)
   const recipients = await willingAmong(tx, userIds, notice);
   if (recipients.length === 0) return;
   const news = worded(notice);
-  for (let start = 0; start < recipients.length; start += rowsPerInsert) {
-    const rows = recipients
-      .slice(start, start + rowsPerInsert)
-      .map(({ id }) => ({ ...news, id: newId(tx.now), userId: id, read: 0 as const, createdAt: tx.now }));
-    await tx.db.insertInto('notifications').values(rows).execute();
-  }
+  await inSlices(recipients, (slice) => {
+    const rows = slice.map(({ id }) => ({
+      ...news,
+      id: newId(tx.now),
+      userId: id,
+      read: 0 as const,
+      createdAt: tx.now,
+    }));
+    return tx.db.insertInto('notifications').values(rows).execute();
+  });
   sendFrame(tx, idsOf(recipients), { type: 'notification' });
   await reachOut(tx, recipients, notice);
 }
@@ -52,9 +55,9 @@ export async function notifyInPassing(tx: Transaction, userIds: string[], notice
 }
 
 /** Removes the notifications about things that are being deleted. */
-export async function dropNotificationsAbout({ db }: Transaction, targetIds: string[]): Promise<void> {
-  await db.deleteFrom('notifications').where('targetId', 'in', targetIds).execute();
-  await db.deleteFrom('pushes').where('targetId', 'in', targetIds).execute();
+export async function dropNotificationsAbout(tx: Transaction, targetIds: string[]): Promise<void> {
+  await deleteInSlices(tx, 'notifications', (eb) => eb('targetId', 'in', targetIds), ['id']);
+  await tx.db.deleteFrom('pushes').where('targetId', 'in', targetIds).execute();
 }
 
 function has(table: keyof Tables, test: RawBuilder<unknown> = sql`true`): RawBuilder<SqlBool> {

@@ -1,15 +1,14 @@
 import { toInstant } from '../../platform/clock.ts';
 import { inBatches } from '../../platform/db/paging.ts';
+import { deleteInSlices } from '../../platform/db/slices.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { shapeNotification } from './queries.ts';
 import { settingsOf } from './settings.ts';
 
 export const notificationsData: PersonalData = {
-  async erase({ db }, userId) {
-    await db
-      .deleteFrom('notifications')
-      .where((eb) => eb('userId', '=', userId).or('actorId', '=', userId))
-      .execute();
+  async erase(tx, userId) {
+    const { db } = tx;
+    await deleteInSlices(tx, 'notifications', (eb) => eb('userId', '=', userId).or('actorId', '=', userId), ['id']);
     for (const table of ['notificationSettings', 'reminders', 'devices'] as const) {
       await db.deleteFrom(table).where('userId', '=', userId).execute();
     }

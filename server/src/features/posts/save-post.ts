@@ -1,6 +1,7 @@
 import type { Body } from '@coulisses/contract/core/endpoint';
 import type { createPost, replacePost } from '@coulisses/contract/posts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { deleteInSlices, inSlices } from '../../platform/db/slices.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
@@ -54,13 +55,18 @@ async function attachAndPlace(tx: Transaction, viewer: Viewer, post: PostRow, co
 }
 
 export async function removePosts(tx: Transaction, filter: { id: string } | { authorId: string }): Promise<void> {
-  const removed = await tx.db
-    .deleteFrom('posts')
+  const locked = tx.db
+    .selectFrom('posts')
+    .select('id')
     .where((eb) => eb.and(filter))
-    .returning('id')
-    .execute();
-  const ids = removed.map(({ id }) => id);
-  await removeFromTimelines(tx, ids);
-  await dropNotificationsAbout(tx, ids);
-  await dropAttachments(tx, ids);
+    .orderBy('id')
+    .forUpdate();
+  const allIds = (await locked.execute()).map(({ id }) => id);
+  await inSlices(allIds, async (ids) => {
+    await deleteInSlices(tx, 'bravos', (eb) => eb('postId', 'in', ids), ['userId', 'postId']);
+    await tx.db.deleteFrom('posts').where('id', 'in', ids).execute();
+    await removeFromTimelines(tx, ids);
+    await dropNotificationsAbout(tx, ids);
+    await dropAttachments(tx, ids);
+  });
 }

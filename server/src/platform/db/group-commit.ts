@@ -4,6 +4,10 @@ import pLimit from 'p-limit';
 
 /** A batch blocks the event loop, so it stops taking work after this long. */
 const batchBudgetMs = 10;
+/** A batch this far over its budget may have written a great deal. */
+const longOverrunMs = 200;
+
+type Step = () => Promise<void>;
 
 interface Waiting {
   /** Does the work, and returns the function that acknowledges it. */
@@ -19,10 +23,16 @@ export interface CommitQueue {
 }
 
 /** Runs waiting transactions as savepoints of one commit, so that they share its sync to disk. */
-export function groupCommit(writer: DatabaseSync, elapsedMs: () => number = () => performance.now()): CommitQueue {
+export function groupCommit(
+  writer: DatabaseSync,
+  elapsedMs: () => number = () => performance.now(),
+  /** It may give a step to take before the next batch. */
+  beforeLongCommit?: () => Promise<Step | undefined>,
+): CommitQueue {
   const waiting: Waiting[] = [];
   const alone = pLimit(1);
   let draining: Promise<void> | undefined;
+  let afterwards: Step | undefined;
 
   async function runInSavepoint(transaction: Waiting): Promise<() => void> {
     writer.exec('savepoint work');
@@ -49,6 +59,7 @@ export function groupCommit(writer: DatabaseSync, elapsedMs: () => number = () =
         answers.push(await runInSavepoint(transaction));
         if (elapsedMs() > deadline) break;
       }
+      if (elapsedMs() > deadline + longOverrunMs) afterwards = await beforeLongCommit?.();
       writer.exec('commit');
     } catch (error) {
       if (writer.isTransaction) writer.exec('rollback');
@@ -62,7 +73,8 @@ export function groupCommit(writer: DatabaseSync, elapsedMs: () => number = () =
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
       await setImmediate();
-      await alone(commitBatch);
+      await alone(() => commitBatch().then(() => afterwards?.()));
+      afterwards = undefined;
     }
     draining = undefined;
   }

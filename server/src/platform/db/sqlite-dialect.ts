@@ -13,6 +13,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from './database.ts';
+import type { Pause } from './give-way.ts';
 import { listTest } from './list-test.ts';
 
 class Compiler extends SqliteQueryCompiler {
@@ -62,9 +63,11 @@ function prepare(database: DatabaseSync, sql: string): Statement {
 
 class Driver extends DummyDriver implements DatabaseConnection {
   readonly #statements: LRUCache<string, Statement>;
+  readonly #pause: Pause | undefined;
 
-  constructor(database: DatabaseSync) {
+  constructor(database: DatabaseSync, pause: Pause | undefined) {
     super();
+    this.#pause = pause;
     this.#statements = new LRUCache({ max: 1000, memoMethod: (sql) => prepare(database, sql) });
   }
 
@@ -73,6 +76,8 @@ class Driver extends DummyDriver implements DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    const paused = this.#pause?.();
+    if (paused) await paused;
     return this.#statements.memo(sql)(parameters as SQLInputValue[]) as QueryResult<Row>;
   }
 
@@ -82,11 +87,11 @@ class Driver extends DummyDriver implements DatabaseConnection {
 }
 
 /** Kysely's own SQLite driver expects better-sqlite3, and returns no rows from `node:sqlite`. */
-export function kyselyOver(database: DatabaseSync): Db {
+export function kyselyOver(database: DatabaseSync, pause?: Pause): Db {
   return new Kysely({
     dialect: {
       createAdapter: () => new Adapter(),
-      createDriver: () => new Driver(database),
+      createDriver: () => new Driver(database, pause),
       createIntrospector: (db) => new SqliteIntrospector(db),
       createQueryCompiler: () => new Compiler(),
     },

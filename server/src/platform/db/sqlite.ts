@@ -1,7 +1,9 @@
 import { DatabaseSync } from 'node:sqlite';
 import { Outage } from '../outage.ts';
 import type { Connection } from './database.ts';
+import { givingWay } from './give-way.ts';
 import { groupCommit } from './group-commit.ts';
+import { relieveCommit } from './long-log.ts';
 import { kyselyOver } from './sqlite-dialect.ts';
 import { createScrubber } from './sqlite-scrub.ts';
 
@@ -25,14 +27,15 @@ export function connectSqlite(path: string): Connection {
   const reader = new DatabaseSync(path, { readOnly: true, timeout: 5000 });
   reader.exec('pragma cache_size = -64000');
 
-  const writerDb = kyselyOver(writer);
-  const queue = groupCommit(writer);
+  const { pause, during } = givingWay();
+  const writerDb = kyselyOver(writer, pause);
+  const queue = groupCommit(writer, undefined, () => relieveCommit(path, writer));
   const scrubber = createScrubber(path, writer, queue);
 
   return {
     engine: 'sqlite',
     reader: kyselyOver(reader),
-    transact: (work) => queue.add(() => work(writerDb)).catch(explain),
+    transact: (work) => queue.add(() => during(() => work(writerDb))).catch(explain),
     scrub: scrubber.scrub,
     async close() {
       await queue.idle();
