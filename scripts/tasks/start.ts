@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensureBuilt } from '../build/targets.ts';
-import { serverFlags } from '../lib/node.mjs';
+import { serverEnv, serverFlags } from '../lib/node.mjs';
 import { run } from '../lib/run.ts';
 import { root, say } from '../lib/terminal.mjs';
 
@@ -21,4 +21,4 @@ if (args.includes('--demo')) {
 const mode = env.PUBLIC_URL ? [] : ['--local'];
 const serve = [...serverFlags, program('cli.js'), 'serve', ...mode, ...args.filter((arg) => arg !== '--demo')];
 // The server takes this process's place, so signals reach it directly.
-process.execve?.(process.execPath, [process.execPath, ...serve], env);
+process.execve?.(process.execPath, [process.execPath, ...serve], { ...serverEnv, ...env });

@@ -15,9 +15,35 @@ interface Limits {
   waiting?: number;
 }
 
+/** A thread holds 50 to 100 MB, so only the last one to finish is kept. */
+let idle: { program: URL; worker: Worker; dismissal: NodeJS.Timeout } | undefined;
+
+function takeIdle(): Worker | undefined {
+  const taken = idle;
+  idle = undefined;
+  clearTimeout(taken?.dismissal);
+  return taken?.worker;
+}
+
+async function hire(program: URL, maxOldGenerationSizeMb: number | undefined): Promise<Worker> {
+  const isSuited = idle?.program === program;
+  const worker = takeIdle();
+  if (worker && isSuited) return worker;
+  await worker?.terminate();
+  return new Worker(program, { execArgv: [], resourceLimits: { maxOldGenerationSizeMb } });
+}
+
+function release(program: URL, worker: Worker): void {
+  const dismiss = (): void => void takeIdle()?.terminate();
+  dismiss();
+  worker.unref();
+  idle = { program, worker, dismissal: setTimeout(dismiss, minute).unref() };
+}
+
 /**
  * Runs heavy work on a thread, one call at a time, so that requests do not wait for it. The thread ends after an idle
- * minute. `name` is a file called `…-thread` beside `beside`, the caller's `import.meta.url`, that calls `serveCalls`.
+ * minute, or sooner if another is needed. `name` is a file called `…-thread` beside `beside`, the caller's
+ * `import.meta.url`, that calls `serveCalls`.
  */
 export function onThread<Input, Output>(
   name: string,
@@ -26,33 +52,15 @@ export function onThread<Input, Output>(
 ): (input: Input) => Promise<Output> {
   const program = new URL(`./${name}${extname(beside)}`, beside);
   const oneAtATime = pLimit(1);
-  let idle: { worker: Worker; dismissal: NodeJS.Timeout } | undefined;
-
-  function hire(): Worker {
-    clearTimeout(idle?.dismissal);
-    const resourceLimits = { maxOldGenerationSizeMb: heapMegabytes };
-    const worker = idle?.worker ?? new Worker(program, { execArgv: [], resourceLimits });
-    idle = undefined;
-    return worker;
-  }
-
-  function release(worker: Worker): void {
-    worker.unref();
-    const dismissal = setTimeout(() => {
-      idle = undefined;
-      void worker.terminate();
-    }, minute).unref();
-    idle = { worker, dismissal };
-  }
 
   async function call(input: Input): Promise<Output> {
-    const worker = hire();
+    const worker = await hire(program, heapMegabytes);
     worker.postMessage(input);
     const [outcome] = (await once(worker, 'message', { signal: AbortSignal.timeout(timeMs) }).catch((error) => {
       void worker.terminate();
       throw error;
     })) as [Outcome<Output>];
-    release(worker);
+    release(program, worker);
     if ('problem' in outcome) throw new Refusal(outcome.problem, outcome.details);
     return outcome.output;
   }

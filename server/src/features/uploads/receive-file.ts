@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
 import type { Problem } from '@coulisses/contract/core/problem';
 import { missingFile } from '@coulisses/contract/uploads';
 import type { FastifyRequest } from 'fastify';
@@ -15,7 +14,9 @@ export async function receiveFile(request: FastifyRequest, maxBytes: number, too
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
   const { file, filename } = (await request.file({ limits }).catch(refuseMalformed)) ?? refuseMalformed();
   // The plugin's own `toBuffer` waits for the whole body, and can return a cut file when the limit ends a chunk.
-  const bytes = await Promise.race([buffer(file), once(file, 'limit').then(() => null)]).catch(refuseMalformed);
+  const bytes = await Promise.race([file.toArray().then(Buffer.concat), once(file, 'limit').then(() => null)]).catch(
+    refuseMalformed,
+  );
   if (!bytes || file.truncated) throw new Refusal(tooLarge, { field: 'file' });
   return { name: filename ?? '', bytes };
 }
