@@ -30,7 +30,7 @@ export function accounts(schema: Schema): void {
       height: integer,
       createdAt: integer,
     },
-    { indexes: [['ownerId', 'id']] },
+    { indexes: [['ownerId', 'id', 'size']] },
   );
   schema.table(
     'attachments',

@@ -47,6 +47,7 @@ export function opportunities(schema: Schema): void {
     {
       id: primaryId,
       opportunityId: reference('opportunities'),
+      orgId: text,
       applicantId: optional(reference('users')),
       status: text,
       createdAt: integer,

@@ -29,7 +29,7 @@ function runsAndDates(schema: Schema): void {
       createdAt: integer,
       description: text,
     },
-    { indexes: [['orgId'], ['projectId'], ['cityId']] },
+    { indexes: [['orgId'], ['projectId'], ['cityId', 'id', 'field']] },
   );
   schema.table(
     'events',
@@ -46,7 +46,11 @@ function runsAndDates(schema: Schema): void {
       cancelledAt: optional(integer),
     },
     {
-      indexes: [['runId', 'startsAt'], ['endsAt']],
+      indexes: [
+        ['runId', 'startsAt'],
+        ['endsAt', 'startsAt'],
+        ['startsAt', 'id', 'endsAt', 'runId'],
+      ],
     },
   );
   schema.table(

@@ -33,13 +33,14 @@ export function hiring(schema: Schema): void {
       indexes: [
         ['userId', 'status', 'to'],
         ['hirerId', 'status', 'to'],
-        ['status', 'expiresAt'],
         ['authorId'],
         ['projectId'],
         ['applicationId'],
       ],
     },
   );
+  // Partial, so that no query about one person's options is drawn to it and reads everyone's.
+  schema.raw(`create index options_open on options ("expiresAt") where status in ('requested', 'accepted')`);
   schema.table(
     'optionFits',
     { optionId: reference('options', 'cascade'), otherId: reference('options', 'cascade') },
@@ -57,5 +58,7 @@ export function hiring(schema: Schema): void {
   schema.addColumn('applications', 'answer', withDefault(text, "''"));
   schema.addColumn('applications', 'privateNote', withDefault(text, "''"));
   schema.index('applications', ['status', 'overdueAt', 'opportunityId']);
+  schema.raw(`create index applications_judged on applications ("orgId", id, "overdueAt", "answeredAt")
+    where coalesce("answeredAt", "overdueAt") is not null`);
   schema.table('answerRates', { id: primaryId, percent: optional(integer) });
 }

@@ -17,8 +17,8 @@ export async function updateAnswerRate({ db }: Transaction, orgId: string): Prom
   const judged = await db
     .selectFrom('applications')
     .select('overdueAt')
-    .where('opportunityId', 'in', db.selectFrom('opportunities').select('id').where('orgId', '=', orgId))
-    .where((eb) => eb('answeredAt', 'is not', null).or('overdueAt', 'is not', null))
+    .where('orgId', '=', orgId)
+    .where((eb) => eb.fn.coalesce('answeredAt', 'overdueAt'), 'is not', null)
     .orderBy('id', 'desc')
     .limit(mostToJudge)
     .execute();

@@ -28,6 +28,7 @@ export async function sendApplication(
     .values({
       id,
       opportunityId,
+      orgId: opportunity.orgId,
       applicantId: viewer.id,
       note,
       status: 'sent',

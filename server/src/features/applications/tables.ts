@@ -3,6 +3,8 @@ import type { ApplicationStatus } from '@coulisses/contract/rules/application-st
 export interface ApplicationRow {
   id: string;
   opportunityId: string;
+  /** Its opportunity's, so that an index can give an organisation's latest applications. */
+  orgId: string;
   /** Null once the applicant has deleted their account. */
   applicantId: string | null;
   status: ApplicationStatus;

@@ -37,6 +37,7 @@ import { takeDown } from '../../../test/feed.ts';
 import { invite } from '../../../test/orders.ts';
 import { startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
+import { fewRuns } from './whats-on.ts';
 
 const tryToPublish = (admin, changes) =>
   admin.send(createEvent, { body: { ...eventInput, orgId: admin.orgId, ...changes } });
@@ -201,6 +202,19 @@ test('what is on comes soonest first, by city, field, organisation or project, u
 
   await admin.call(deleteProject, { params: { id: project.id } });
   expect((await admin.call(getEvent, { params: { id: dance.id } })).project).toBeNull();
+});
+
+test('a city with many runs lists them in order, from one that opened long ago', async ({ world }) => {
+  const admin = await world.admin();
+  const exhibition = await publishEvent(admin, { startsAt: '2027-01-16T10:00', endsAt: '2027-06-01T18:00' });
+  await publishEvent(admin, { startsAt: '2027-01-17T20:00', endsAt: '2027-01-17T22:00' });
+  await publishEvent(admin, { cityId: cities.paris });
+  const later = await Promise.all(Array.from({ length: fewRuns }, () => publishEvent(admin, daysLater(1))));
+  const soon = await publishEvent(admin);
+
+  world.travel('2027-01-20T12:00:00Z');
+  const pages = await pagesOf(admin, listEvents, { query: { cityId: soon.city.id } });
+  expect(pages.flat()).toEqual([exhibition.id, soon.id, ...idsOf(later).sort()]);
 });
 
 test('a date moves to the organiser’s past list when it ends', async ({ world }) => {

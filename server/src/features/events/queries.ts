@@ -1,58 +1,17 @@
 import type { Page, Query } from '@coulisses/contract/core/endpoint';
-import type { EventCard, EventDetail, listEvents, listManagedEvents, ManagedEvent } from '@coulisses/contract/events';
+import type { EventCard, EventDetail, listManagedEvents, ManagedEvent } from '@coulisses/contract/events';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { mapPage } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
 import { isAdmin } from '../organisations/access.ts';
-import { inOrder, projectsById } from '../summaries/queries.ts';
+import { projectsById } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
-import { visibleTo } from '../visibility/visible-to.ts';
-import { keepsDoor, standingDate, standingRun } from './access.ts';
+import { keepsDoor } from './access.ts';
 import { byStart } from './by-start.ts';
-import { cardsByDate, cardsByRun, datesOf, shapeDate } from './cards.ts';
+import { cardsByDate, datesOf, shapeDate } from './cards.ts';
 import type { EventWithRun } from './tables.ts';
-
-const allEvents = ({ db }: Reading) => db.selectFrom('events').innerJoin('runs', 'runs.id', 'events.runId');
-
-const stillOn = (read: Reading) =>
-  allEvents(read)
-    .where(standingDate)
-    .where(standingRun)
-    .where('events.endsAt', '>', read.now)
-    .where('events.cancelledAt', 'is', null);
-
-/** Each run once, in the order of its first date that is not over. */
-export async function whatsOn(
-  read: Reading,
-  origin: string,
-  { cursor, ...filters }: Query<typeof listEvents>,
-): Promise<Page<EventCard>> {
-  const firstDates = stillOn(read)
-    .select('runId')
-    .where((eb) => eb.and(filters))
-    .where('events.id', '=', (eb) =>
-      eb
-        .selectFrom('events as first')
-        .select('first.id')
-        .whereRef('first.runId', '=', 'events.runId')
-        .where('first.endsAt', '>', read.now)
-        .where('first.cancelledAt', 'is', null)
-        .where(visibleTo(undefined, 'first.id'))
-        .orderBy('first.startsAt')
-        .orderBy('first.id')
-        .limit(1),
-    );
-  return mapPage(await byStart(firstDates, { id: 'events.id', direction: 'asc', cursor }), async (rows) => {
-    const runIds = rows.map(({ runId }) => runId);
-    return inOrder(runIds, await cardsByRun(read, origin, runIds));
-  });
-}
-
-export async function citiesWithEvents(read: Reading): Promise<string[]> {
-  return (await stillOn(read).select('cityId').distinct().execute()).map(({ cityId }) => cityId);
-}
 
 export async function managedEvents(
   read: Reading,
@@ -60,7 +19,9 @@ export async function managedEvents(
   orgId: string,
   { when, cursor }: Query<typeof listManagedEvents>,
 ): Promise<Page<ManagedEvent>> {
-  const dates = allEvents(read)
+  const dates = read.db
+    .selectFrom('events')
+    .innerJoin('runs', 'runs.id', 'events.runId')
     .select(['events.id', 'sold', 'held'])
     .where('orgId', '=', orgId)
     .where('endsAt', when === 'past' ? '<=' : '>', read.now);

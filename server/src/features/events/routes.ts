@@ -14,9 +14,10 @@ import {
   visibleEvent,
 } from './access.ts';
 import { checkSignature, correctPlaces, recordReport, reportKeyOf, retireReportKey } from './outside-sales.ts';
-import { loadEvent, managedEvents, whatsOn } from './queries.ts';
+import { loadEvent, managedEvents } from './queries.ts';
 import { addRun } from './save-run.ts';
 import { checkCanCharge } from './sellers.ts';
+import { whatsOn } from './whats-on.ts';
 
 type Showing = Pick<Call<typeof getEvent>, 'read' | 'viewer' | 'services'>;
 

@@ -1,4 +1,5 @@
 import { openStatuses } from '@coulisses/contract/rules/option-status';
+import { type SqlBool, sql } from 'kysely';
 import { minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
@@ -58,7 +59,7 @@ export const lapseOptions: Job<null> = {
       const due = await db
         .selectFrom('options')
         .select('userId')
-        .where('status', 'in', openStatuses)
+        .where(sql<SqlBool>`status in (${sql.join(openStatuses.map(sql.lit))})`)
         .where('expiresAt', '<=', now)
         .limit(100)
         .execute();

@@ -5,7 +5,7 @@ import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { citySummary } from '../cities/gazetteer.ts';
-import { whatsOn } from '../events/queries.ts';
+import { whatsOn } from '../events/whats-on.ts';
 import { newestPublic, type PublicOpportunity } from '../opportunities/public.ts';
 import { publicPath } from '../opportunities/queries.ts';
 import { visibleOrganisation } from '../organisations/access.ts';

@@ -22,21 +22,22 @@ export async function forYou(read: Reading, user: UserRow, cursor: string = ''):
     .select('role')
     .where('userId', '=', user.id)
     .where('role', '=', 'admin');
-  const inTheirTrades = stillOpen(read, {})
+  const openToThem = stillOpen(read, {})
     .select([...cardColumns, 'publicationId'])
-    .where('tradeId', 'in', tradeIds)
     .where((eb) => eb.not(eb.exists(managed.where('orgId', '=', sql.ref<string>('opportunities.orgId')))))
     .orderBy('publicationId', 'desc');
 
   const rows = [];
   for (const zone of startZone === 'far' ? ['far'] : ['near', 'far']) {
     if (rows.length > pageSize) break;
-    const inZone = await inTheirTrades
+    const inZone = openToThem
       .where((eb) => (zone === 'near' ? near : eb.not(near)))
       .$if(zone === startZone, (rest) => rest.where('publicationId', '<', before ?? ''))
-      .limit(pageSize + 1 - rows.length)
-      .execute();
-    rows.push(...inZone.map((row) => ({ ...row, position: `${zone}_${row.publicationId}` })));
+      .limit(pageSize + 1);
+    // An index gives one trade's in order, where several trades' would all be read and sorted.
+    const byTrade = await Promise.all([...new Set(tradeIds)].map((id) => inZone.where('tradeId', '=', id).execute()));
+    const placed = byTrade.flat().map((row) => ({ ...row, position: `${zone}_${row.publicationId}` }));
+    rows.push(...placed.sort((a, b) => (a.position < b.position ? 1 : -1)));
   }
 
   const cards = await shapeCards(read, user.id, rows.slice(0, pageSize));

@@ -5,8 +5,12 @@ import type { PublicOpportunity } from '../../features/opportunities/public.ts';
 
 const applyBy = { en: 'Apply by {date}', fr: 'Jusqu’au {date}' };
 
+/** Making a format takes many times as long as using it. */
+const longDates: Partial<Record<Language, Intl.DateTimeFormat>> = {};
+
 export function longDate(date: string, language: Language): string {
-  return new Date(date).toLocaleDateString(locales[language], { dateStyle: 'long', timeZone: 'UTC' });
+  longDates[language] ??= new Intl.DateTimeFormat(locales[language], { dateStyle: 'long', timeZone: 'UTC' });
+  return longDates[language].format(new Date(date));
 }
 
 export function factsOf(
