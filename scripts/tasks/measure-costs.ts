@@ -31,13 +31,13 @@ async function spent(): Promise<[node: number, database: number]> {
   return [msOf(false), msOf(true)];
 }
 
-async function costOf({ endpoint, next }: Case, { population, as }: BenchServer): Promise<number[]> {
-  const turns = [];
-  while (turns.length < requests) turns.push(await next({ ...population, random, as }));
+async function costOf({ route, prepare }: Case, server: BenchServer): Promise<number[]> {
+  const prepared = [];
+  while (prepared.length < requests) prepared.push(await prepare({ ...server, ...server.population, random }));
   const before = await spent();
-  await pLimit(8).map(turns, async ({ caller = random.below(population.people.count), ...request }) => {
-    const { status } = await as(caller).send(endpoint, request);
-    if (status >= 400) throw new Error(`${endpoint.path} gave ${status}`);
+  await pLimit(8).map(prepared, async (send) => {
+    const { status } = await send();
+    if (status >= 400) throw new Error(`${route} gave ${status}`);
   });
   return (await spent()).map((ms, at) => Number(((ms - (before[at] ?? 0)) / requests).toFixed(1)));
 }
@@ -66,7 +66,7 @@ console.table(rows);
 
 const costs = [];
 for (const each of (await loadFeatures()).flatMap(({ cases }) => cases)) {
-  const route = `${each.endpoint.method} ${each.endpoint.path}`;
+  const route = each.route.replace('/api', '');
   if (!new RegExp(only).test(route)) continue;
   // The first round warms the code and the caches.
   await costOf(each, server);
