@@ -18,3 +18,8 @@ export function watchConnectivity(): () => void {
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
+
+/** Calls the listener each time the app comes to the front. Returns how to stop. */
+export function onForeground(listener: () => unknown): () => void {
+  return focusManager.subscribe((focused) => focused && listener());
+}

@@ -1,10 +1,13 @@
+import { mdiClose } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useTranslate } from '@/platform/language';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { type Action, Tappable } from './Tappable';
 import { Text, type Tone } from './Text';
 import { radius, themedStyles, touchTarget, useColors } from './theme';
+import { words } from './words';
 
 interface Props extends Action {
   /** A view or a card has one filled button at most. */
@@ -68,6 +71,12 @@ export function IconButton({ label, icon, tone, badge, ...props }: IconButtonPro
       <Badge count={badge} style={styles.badge} />
     </Tappable>
   );
+}
+
+/** The cross at the end of a row. */
+export function RemoveButton({ name, onPress }: { name: string; onPress(): unknown }): ReactNode {
+  const label = useTranslate()(words.removeNamed, { name });
+  return <IconButton icon={mdiClose} tone="muted" label={label} onPress={onPress} />;
 }
 
 const useStyles = themedStyles((colors) => ({

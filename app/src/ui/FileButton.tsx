@@ -1,16 +1,13 @@
 import type { Problem } from '@coulisses/contract/core/problem';
 import { mdiFileImportOutline } from '@mdi/js';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { messageFor } from '@/platform/api/api-error';
+import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
 import { pickFile } from '@/platform/native/pick-file';
 import type { PickedFile } from '@/platform/native/picked-file';
 import { Button } from './Button';
 import { Column } from './layout';
-import { ErrorText } from './states';
 import { Text } from './Text';
+import { useTransfer } from './use-transfer';
 
 const phrases = {
   choose: { en: 'Choose a file', fr: 'Choisir un fichier' },
@@ -27,22 +24,14 @@ interface Props {
 /** Picks a file for the server to read, and shows the progress or the refusal. */
 export function FileButton({ hint, maxBytes, tooLarge, send }: Props): ReactNode {
   const t = useTranslate();
-  const [progress, setProgress] = useState<number>();
-  const [failure, setFailure] = useState<string>();
+  const { run, refuse, busy, status } = useTransfer(phrases.reading);
 
-  async function choose(): Promise<void> {
-    setFailure(undefined);
-    try {
-      const file = await pickFile();
-      if (!file) return;
-      if (file.size > maxBytes) return setFailure(t(tooLarge.message));
-      setProgress(0);
-      await send(file, setProgress);
-    } catch (error) {
-      setFailure(messageFor(error, t));
-    } finally {
-      setProgress(undefined);
-    }
+  async function choose(onProgress: (share: number) => void): Promise<void> {
+    const file = await pickFile();
+    if (!file) return;
+    if (file.size > maxBytes) return refuse(t(tooLarge.message));
+    onProgress(0);
+    await send(file, onProgress);
   }
 
   return (
@@ -51,15 +40,10 @@ export function FileButton({ hint, maxBytes, tooLarge, send }: Props): ReactNode
         kind="filled"
         icon={mdiFileImportOutline}
         label={t(phrases.choose)}
-        busy={progress !== undefined}
-        onPress={choose}
+        busy={busy}
+        onPress={() => run(choose)}
       />
-      {progress !== undefined && (
-        <View style={{ height: 4 }}>
-          <ProgressBar aria-label={t(phrases.reading)} progress={progress} />
-        </View>
-      )}
-      <ErrorText message={failure} />
+      {status}
       <Text kind="small" tone="muted">
         {hint}
       </Text>

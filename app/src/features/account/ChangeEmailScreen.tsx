@@ -1,7 +1,7 @@
 import { confirmEmailChange, requestEmailChange } from '@coulisses/contract/account';
 import { type ReactNode, useState } from 'react';
 import { AddressField, CodeFields, type CodeRequest } from '@/features/sessions/code-fields';
-import { signInPhrases } from '@/features/sessions/phrases';
+import { signInPhrases } from '@/features/sessions/wording';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { FormBody } from '@/ui/form/FormBody';
@@ -9,7 +9,7 @@ import { useForm } from '@/ui/form/use-form';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
-import { accountPhrases } from './phrases';
+import { words } from '@/ui/words';
 
 const phrases = {
   intro: {
@@ -25,7 +25,7 @@ export function ChangeEmailScreen(): ReactNode {
   const t = useTranslate();
   const [{ email, requestId }, setRequest] = useState<{ email: string; requestId?: string }>({ email: '' });
   return (
-    <Screen title={t(accountPhrases.email)}>
+    <Screen title={t(words.email)}>
       {requestId ? (
         <ConfirmStep email={email} requestId={requestId} onRestart={() => setRequest({ email })} />
       ) : (

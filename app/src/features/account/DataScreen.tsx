@@ -10,7 +10,7 @@ import { Body, Screen } from '@/ui/Screen';
 import { Fact } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
-import { accountPhrases } from './phrases';
+import { accountPhrases } from './wording';
 
 const phrases = {
   intro: {

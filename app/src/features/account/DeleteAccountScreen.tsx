@@ -10,8 +10,8 @@ import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { accountPhrases } from './phrases';
 import { SoleCharges } from './SoleCharges';
+import { accountPhrases } from './wording';
 
 const phrases = {
   goes: { en: 'What is erased', fr: 'Ce qui est effacé' },

@@ -12,7 +12,7 @@ import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Status } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
-import { accountPhrases } from './phrases';
+import { accountPhrases } from './wording';
 
 const phrases = {
   intro: {

@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { openLegalPage } from '@/features/legal/open-legal-page';
 import { NotificationSettings } from '@/features/notifications/NotificationSettings';
 import { SafetySettings } from '@/features/safety/SafetySettings';
-import { signInPhrases } from '@/features/sessions/phrases';
+import { signInPhrases } from '@/features/sessions/wording';
 import { chooseLanguage, languageNames, useLanguage, useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { Choices } from '@/ui/Choices';
@@ -25,8 +25,8 @@ import { Body, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { accountPhrases } from './phrases';
 import { useSignOut } from './use-sign-out';
+import { accountPhrases } from './wording';
 
 const phrases = {
   ...accountPhrases,
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactNode {
         <SafetySettings />
         <Section title={t(phrases.account)}>
           <Column>
-            <ActionRow icon={mdiEmailOutline} label={t(phrases.email)} detail={email} href="/settings/email" />
+            <ActionRow icon={mdiEmailOutline} label={t(words.email)} detail={email} href="/settings/email" />
             <ActionRow icon={mdiDevices} label={t(phrases.devices)} href="/settings/devices" />
             <ActionRow icon={mdiTrayArrowDown} label={t(phrases.data)} href="/settings/data" />
             <ActionRow icon={mdiLogout} label={t(signInPhrases.signOut)} onPress={signOut} />

@@ -1,6 +1,6 @@
 import { unreportedEntries } from '@/features/door/saved-door';
 import { useUnsent } from '@/features/messages/hooks';
-import { signInPhrases } from '@/features/sessions/phrases';
+import { signInPhrases } from '@/features/sessions/wording';
 import { useTranslate } from '@/platform/language';
 import { unsentStorage } from '@/platform/session/account-storage';
 import { currentSession, signOut } from '@/platform/session/session';

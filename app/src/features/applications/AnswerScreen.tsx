@@ -11,6 +11,8 @@ import { Column } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
+import { words } from '@/ui/words';
+import type { Decision } from './answers';
 
 const phrases = {
   title: { en: 'Answer', fr: 'Répondre' },
@@ -26,7 +28,6 @@ const phrases = {
     en: '{toReview} to review and {shortlisted} shortlisted. Those who hold an offer or are hired are left out.',
     fr: '{toReview} à étudier et {shortlisted} en présélection. Les personnes embauchées ou qui ont une proposition ne sont pas concernées.',
   },
-  message: { en: 'Message', fr: 'Message' },
   hint: { en: 'Each person reads it with their application.', fr: 'Chaque personne le lira avec sa candidature.' },
   regrets: {
     en: 'Thank you for your application, and for the time that you gave it. We will not take it further this time.',
@@ -38,13 +39,6 @@ const phrases = {
     fr: '{count, plural, =0 {Plus personne n’attendait de réponse} one {# réponse envoyée} other {# réponses envoyées}}',
   },
 };
-
-type Decision = 'shortlisted' | 'declined';
-
-/** Without ids, it declines everyone left. */
-export function answerHref(opportunityId: string, status: Decision = 'declined', ids?: string[]): string {
-  return `/opportunities/${opportunityId}/answer?status=${status}${ids ? `&ids=${ids.join(',')}` : ''}`;
-}
 
 export function AnswerScreen(): ReactNode {
   const t = useTranslate();
@@ -69,7 +63,7 @@ export function AnswerScreen(): ReactNode {
           <Text kind="name">{count === undefined ? ' ' : t(phrases[status], { count })}</Text>
           {!ids && left && <Text tone="muted">{t(phrases.among, left)}</Text>}
         </Column>
-        <TextField optional form={form} name="message" label={t(phrases.message)} hint={t(phrases.hint)} lines={6} />
+        <TextField optional form={form} name="message" label={t(words.message)} hint={t(phrases.hint)} lines={6} />
       </FormBody>
     </Screen>
   );

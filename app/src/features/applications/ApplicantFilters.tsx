@@ -14,8 +14,6 @@ import { words } from '@/ui/words';
 
 export type Filters = Omit<QueryInput<typeof listApplicants>, 'cursor'>;
 
-const statusName = { en: 'Status', fr: 'Statut' };
-
 const onlyLabels = {
   free: { en: 'Free on the dates', fr: 'Libres aux dates' },
   document: { en: 'With a CV', fr: 'Avec un CV' },
@@ -37,7 +35,7 @@ export function ApplicantFilters({ filters, dated, onChange }: Props): ReactNode
   return (
     <ChipBar>
       <FilterChip<ApplicationStatus>
-        name={t(statusName)}
+        name={t(words.status)}
         shown={status && t(statusLabelsForAdmin[status])}
         onChange={(status) => change({ status })}
         picker={(props) => <OptionPicker {...props} options={optionsFrom(statusLabelsForAdmin, t)} />}

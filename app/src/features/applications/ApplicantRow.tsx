@@ -11,10 +11,7 @@ import { Text } from '@/ui/Text';
 import { margin, useColors } from '@/ui/theme';
 import { words } from '@/ui/words';
 import { ApplicationStatus } from './ApplicationStatus';
-
-export function isDecidable({ applicant, status, offerId }: Application): boolean {
-  return applicant !== null && offerId === null && status !== 'withdrawn' && status !== 'hired';
-}
+import { isDecidable } from './answers';
 
 interface Props {
   application: Application;

@@ -17,22 +17,21 @@ import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
 import { useDownload } from '@/ui/use-download';
 import { words } from '@/ui/words';
-import { answerHref } from './AnswerScreen';
 import { ApplicantFilters, type Filters } from './ApplicantFilters';
-import { ApplicantRow, isDecidable } from './ApplicantRow';
+import { ApplicantRow } from './ApplicantRow';
 import { ApplicationDetail } from './ApplicationDetail';
-import { applicationPhrases } from './phrases';
+import type { Decision } from './answers';
+import { answerHref, isDecidable } from './answers';
+import { applicationPhrases } from './wording';
 
 const phrases = {
   ...applicationPhrases,
   title: { en: 'Applicants', fr: 'Candidatures' },
   none: { en: 'No applicants here yet', fr: 'Aucune candidature ici pour l’instant' },
-  find: { en: 'Search for people', fr: 'Chercher des profils' },
   due: { en: '{count} to review, by {date}', fr: '{count} à étudier, d’ici le {date}' },
   select: { en: 'Select several', fr: 'En sélectionner plusieurs' },
   all: { en: 'Select all shown', fr: 'Sélectionner celles affichées' },
   selected: { en: '{count} selected', fr: '{count, plural, one {# sélectionnée} other {# sélectionnées}}' },
-  export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
   fileName: { en: 'applicants.csv', fr: 'candidatures.csv' },
 };
 
@@ -79,7 +78,7 @@ export function ApplicantsScreen(): ReactNode {
         title: t(phrases.none),
         action: Object.values(filters).some(Boolean)
           ? { label: t(words.clearFilters), onPress: () => filter({}) }
-          : { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
+          : { label: t(words.findPeople), onPress: () => router.dismissTo('/search') },
       }}
     />
   );
@@ -92,7 +91,11 @@ export function ApplicantsScreen(): ReactNode {
       items={[
         { icon: mdiCheckboxMultipleOutline, label: t(phrases.select), onPress: () => setSelection([]) },
         anyLeft && { icon: mdiReplyAllOutline, label: t(phrases.answerLeft), href: answerHref(params.id) },
-        { icon: mdiTableArrowDown, label: t(phrases.export), onPress: () => download.run(params, t(phrases.fileName)) },
+        {
+          icon: mdiTableArrowDown,
+          label: t(words.exportCsv),
+          onPress: () => download.run(params, t(phrases.fileName)),
+        },
       ]}
     />
   );
@@ -133,7 +136,7 @@ interface BarProps {
 function SelectionBar({ opportunityId, selection, shown, onChange }: BarProps): ReactNode {
   const t = useTranslate();
   const disabled = selection.length === 0;
-  function answer(status: 'shortlisted' | 'declined'): void {
+  function answer(status: Decision): void {
     onChange(undefined);
     router.push(answerHref(opportunityId, status, selection));
   }
@@ -144,7 +147,7 @@ function SelectionBar({ opportunityId, selection, shown, onChange }: BarProps): 
         <Button kind="text" label={t(phrases.all)} onPress={() => onChange(shown.slice(0, answersAtOnce))} />
       </Row>
       <Row>
-        <Button fill label={t(phrases.decline)} disabled={disabled} onPress={() => answer('declined')} />
+        <Button fill label={t(words.decline)} disabled={disabled} onPress={() => answer('declined')} />
         <Button
           fill
           kind="filled"

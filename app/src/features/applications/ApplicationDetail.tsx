@@ -7,7 +7,7 @@ import {
 import { canMove } from '@coulisses/contract/rules/application-status';
 import { mdiFilePdfBox } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { hiringPhrases } from '@/features/hiring/phrases';
+import { hiringPhrases } from '@/features/hiring/wording';
 import { MessageButton } from '@/features/messages/MessageButton';
 import { useRead } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
@@ -25,10 +25,10 @@ import { Body, Loaded } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { isDecidable } from './ApplicantRow';
 import { ApplicationStatus } from './ApplicationStatus';
+import { isDecidable } from './answers';
 import { PrivateNoteRow } from './PrivateNote';
-import { applicationPhrases } from './phrases';
+import { applicationPhrases } from './wording';
 
 const phrases = {
   ...applicationPhrases,
@@ -132,7 +132,7 @@ function Decisions({ application, side }: { application: Application; side: 'app
   const moves = [
     {
       status: 'declined',
-      label: t(phrases.decline),
+      label: t(words.decline),
       question: { title: t(phrases.declineQuestion), text: t(phrases.declineText, { name }) },
     },
     { status: 'shortlisted', label: t(phrases.shortlist), question: undefined },

@@ -3,7 +3,7 @@ import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
 import { Screen } from '@/ui/Screen';
 import { ApplicationDetail } from './ApplicationDetail';
-import { applicationPhrases } from './phrases';
+import { applicationPhrases } from './wording';
 
 export function ApplicationScreen(): ReactNode {
   return (

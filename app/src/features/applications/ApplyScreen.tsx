@@ -14,7 +14,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { applicationPhrases } from './phrases';
+import { applicationPhrases } from './wording';
 
 const phrases = {
   ...applicationPhrases,

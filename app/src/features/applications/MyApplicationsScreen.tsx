@@ -13,7 +13,7 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin } from '@/ui/theme';
 import { ApplicationStatus } from './ApplicationStatus';
-import { applicationPhrases } from './phrases';
+import { applicationPhrases } from './wording';
 
 const phrases = {
   none: { en: 'You have not applied yet', fr: 'Vous n’avez pas encore postulé' },

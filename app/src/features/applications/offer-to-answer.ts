@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { call } from '@/platform/api/client';
 import type { Translate } from '@/platform/language';
 import { confirm } from '@/ui/confirm';
-import { answerHref } from './AnswerScreen';
-import { applicationPhrases } from './phrases';
+import { answerHref } from './answers';
+import { applicationPhrases } from './wording';
 
 const phrases = {
   waiting: {

@@ -1,19 +1,18 @@
 import { getMyAvailability, type OwnAvailability, setMyAvailability } from '@coulisses/contract/availability';
 import { includesDay, mergePeriods, type Period, withoutPeriods } from '@coulisses/contract/rules/periods';
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useRead } from '@/platform/api/hooks';
 import { localDate, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Choices, optionsFrom } from '@/ui/Choices';
-import { Toggle } from '@/ui/form/ChoiceField';
+import { ToggleField } from '@/ui/form/ChoiceField';
 import { Field, useField } from '@/ui/form/Field';
 import { FormBody } from '@/ui/form/FormBody';
 import { useForm } from '@/ui/form/use-form';
 import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { MonthCalendar } from './MonthCalendar';
-import { availabilityPhrases } from './phrases';
+import { availabilityPhrases } from './wording';
 
 const modes = {
   day: { en: 'Day by day', fr: 'Jour par jour' },
@@ -48,7 +47,6 @@ function Editor({ saved }: { saved: OwnAvailability }): ReactNode {
     defaults: { findable: saved.findable, busy: saved.busy.filter(({ to }) => to >= today) },
     onSaved: goBack,
   });
-  const findable = useWatch({ control: form.fields.control, name: 'findable' });
   const busy = useField<Period[], { findable: boolean; busy: Period[] }>(form, 'busy');
   const [mode, setMode] = useState<keyof typeof modes>('day');
   const [first, setFirst] = useState<string>();
@@ -64,12 +62,7 @@ function Editor({ saved }: { saved: OwnAvailability }): ReactNode {
 
   return (
     <FormBody form={form}>
-      <Toggle
-        label={t(phrases.findable)}
-        hint={t(phrases.privacy)}
-        value={findable}
-        onChange={(next) => form.fields.setValue('findable', next, { shouldDirty: true })}
-      />
+      <ToggleField form={form} name="findable" label={t(phrases.findable)} hint={t(phrases.privacy)} />
       <Field label={t(phrases.busy)} error={busy.error}>
         <Choices
           label={t(phrases.busy)}

@@ -1,14 +1,14 @@
 import { getAvailability } from '@coulisses/contract/availability';
 import type { ReactNode } from 'react';
 import { holdHref, useCanHire } from '@/features/hiring/hold';
-import { hiringPhrases } from '@/features/hiring/phrases';
+import { hiringPhrases } from '@/features/hiring/wording';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { MonthCalendar } from './MonthCalendar';
-import { availabilityPhrases } from './phrases';
+import { availabilityPhrases } from './wording';
 
 const phrases = {
   prompt: {

@@ -10,7 +10,7 @@ import { Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/Tappable';
 import { Text, type Tone } from '@/ui/Text';
 import { themedStyles, touchTarget } from '@/ui/theme';
-import { stateLabels } from './phrases';
+import { stateLabels } from './wording';
 
 /** Where they overlap, the first shows. */
 const marks = ['booked', 'busy', 'option'] as const;

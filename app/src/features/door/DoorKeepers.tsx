@@ -1,9 +1,9 @@
 import { addDoorKeeper, listDoorKeepers, removeDoorKeeper } from '@coulisses/contract/door';
-import { mdiAccountPlusOutline, mdiClose } from '@mdi/js';
+import { mdiAccountPlusOutline } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
-import { Button, IconButton } from '@/ui/Button';
+import { Button, RemoveButton } from '@/ui/Button';
 import { PersonRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
 import { PersonPicker } from '@/ui/pickers/PersonPicker';
@@ -51,14 +51,7 @@ export function DoorKeepers({ eventId: id }: { eventId: string }): ReactNode {
               <PersonRow
                 key={person.id}
                 person={person}
-                end={
-                  <IconButton
-                    icon={mdiClose}
-                    tone="muted"
-                    label={t(words.removeNamed, { name: person.displayName })}
-                    onPress={() => takeBack(person.id, person.displayName)}
-                  />
-                }
+                end={<RemoveButton name={person.displayName} onPress={() => takeBack(person.id, person.displayName)} />}
               />
             ))}
             <Button

@@ -18,10 +18,10 @@ import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Status } from '@/ui/Status';
 import { ErrorText, Gone } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { words } from '@/ui/words';
 
 const phrases = {
   title: { en: 'Sell at the door', fr: 'Vente sur place' },
-  name: { en: 'Name', fr: 'Nom' },
   take: { en: 'Take {amount} and admit', fr: 'Encaisser {amount} et faire entrer' },
   admit: { en: 'Admit', fr: 'Faire entrer' },
   sold: {
@@ -76,7 +76,7 @@ function Sale({ event }: { event: EventDetail }): ReactNode {
         ))}
         <ErrorText message={(fieldState.error?.root ?? fieldState.error)?.message} />
       </Column>
-      <TextField optional form={form} name="name" label={t(phrases.name)} autoCapitalize="words" />
+      <TextField optional form={form} name="name" label={t(words.name)} autoCapitalize="words" />
     </FormBody>
   );
 }

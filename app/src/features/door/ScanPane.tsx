@@ -6,6 +6,7 @@ import { useTranslate } from '@/platform/language';
 import { prepareScanner, Scanner } from '@/platform/native/scanner';
 import { Empty } from '@/ui/states';
 import { margin, radius } from '@/ui/theme';
+import { words } from '@/ui/words';
 
 const phrases = {
   off: { en: 'Scan the tickets', fr: 'Scanner les billets' },
@@ -16,7 +17,6 @@ const phrases = {
     fr: 'Vous pouvez aussi chercher chaque personne par son nom ou son numéro de billet.',
   },
   start: { en: 'Start the camera', fr: 'Allumer l’appareil photo' },
-  settings: { en: 'Open system settings', fr: 'Ouvrir les réglages' },
 };
 
 export type CameraState = 'off' | 'ready' | 'denied' | 'failed';
@@ -63,7 +63,7 @@ export function ScanPane({ camera, onCamera, onScan }: Props): ReactNode {
   }
   const action =
     camera === 'denied' && Platform.OS !== 'web'
-      ? { label: t(phrases.settings), onPress: openSettings }
+      ? { label: t(words.systemSettings), onPress: openSettings }
       : { label: t(phrases.start), onPress: () => prepareScanner().then(onCamera, () => onCamera('failed')) };
   return (
     <ScrollView>

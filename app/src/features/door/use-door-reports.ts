@@ -1,8 +1,7 @@
 import { maxOfflineScans, reportOfflineScans } from '@coulisses/contract/door';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '@/platform/api/client';
-import { useIsOnline } from '@/platform/connectivity';
+import { onForeground, useIsOnline } from '@/platform/connectivity';
 import { unsentStorage } from '@/platform/session/account-storage';
 import { currentSession, type Session } from '@/platform/session/session';
 import { unreportedEntries } from './saved-door';
@@ -29,6 +28,6 @@ export function useDoorReports(): void {
     if (!online) return;
     const session = currentSession();
     void reportAll(session);
-    return focusManager.subscribe((inFront) => inFront && void reportAll(session));
+    return onForeground(() => reportAll(session));
   }, [online]);
 }

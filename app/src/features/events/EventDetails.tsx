@@ -33,15 +33,14 @@ import { Fact, Headline, Section } from '@/ui/Section';
 import { Status } from '@/ui/Status';
 import { Text } from '@/ui/Text';
 import { useShare } from '@/ui/use-share';
+import { words } from '@/ui/words';
 import { eventPhrases, useVenueTime } from './wording';
 
 const phrases = {
   ...eventPhrases,
   calendar: { en: 'Add to calendar', fr: 'Ajouter à l’agenda' },
   maps: { en: 'Map', fr: 'Plan' },
-  share: { en: 'Share', fr: 'Partager' },
   otherDates: { en: 'Other dates', fr: 'Autres dates' },
-  team: { en: 'Team', fr: 'Équipe' },
   organiser: { en: 'Presented by', fr: 'Proposé par' },
 };
 
@@ -95,7 +94,7 @@ function Shortcuts({ event }: Props): ReactNode {
         />
       )}
       <Chip icon={mdiMapOutline} label={t(phrases.maps)} onPress={() => openInMaps(fullAddress(event))} />
-      <Chip icon={mdiExportVariant} label={t(phrases.share)} onPress={() => share(event.title, event.url)} />
+      <Chip icon={mdiExportVariant} label={t(words.share)} onPress={() => share(event.title, event.url)} />
     </Row>
   );
 }
@@ -117,7 +116,7 @@ function Team({ projectId }: { projectId: string }): ReactNode {
   const agreed = credits.filter(({ status }) => agreedStatuses.includes(status));
   if (agreed.length === 0) return null;
   return (
-    <Section title={t(phrases.team)}>
+    <Section title={t(words.team)}>
       {agreed.map(({ id, role, person }) => (
         <Text key={id} tone="muted">
           {dotted(role, person.displayName)}

@@ -11,7 +11,6 @@ import { eventPhrases } from './wording';
 
 const phrases = {
   none: { en: 'No date to come.', fr: 'Aucune date à venir.' },
-  manage: { en: 'Manage', fr: 'Gérer' },
 };
 
 export function OrganisationEvents({ orgId, admin }: { orgId: string; admin: boolean }): ReactNode {
@@ -19,7 +18,7 @@ export function OrganisationEvents({ orgId, admin }: { orgId: string; admin: boo
   return (
     <PagedSection
       title={t(eventPhrases.events)}
-      action={admin && { label: t(phrases.manage), href: `/organisations/${orgId}/events` }}
+      action={admin && { label: t(words.manage), href: `/organisations/${orgId}/events` }}
       pages={usePages(listEvents, { query: { orgId } })}
       empty={admin && t(phrases.none)}
       renderItem={(event) => <EventRow withCity event={event} />}

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { WhatsOnButton } from '@/features/events/WhatsOnButton';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { PostCard } from '@/features/posts/PostCard';
-import { postWords } from '@/features/posts/phrases';
+import { postPhrases } from '@/features/posts/wording';
 import { usePages, useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
@@ -39,7 +39,7 @@ export function FeedScreen(): ReactNode {
     <>
       <WhatsOnButton />
       <NotificationBell />
-      <IconButton icon={mdiSquareEditOutline} label={t(postWords.write)} href="/posts/new" />
+      <IconButton icon={mdiSquareEditOutline} label={t(postPhrases.write)} href="/posts/new" />
     </>
   );
   return (

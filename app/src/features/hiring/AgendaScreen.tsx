@@ -3,7 +3,7 @@ import type { OptionSide } from '@coulisses/contract/rules/option-status';
 import { mdiCalendarBlankOutline, mdiCalendarEditOutline, mdiCalendarSyncOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { availabilityPhrases } from '@/features/availability/phrases';
+import { availabilityPhrases } from '@/features/availability/wording';
 import { usePages, useRead } from '@/platform/api/hooks';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -18,10 +18,10 @@ import { Segments } from '@/ui/Segments';
 import { Status } from '@/ui/Status';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { words } from '@/ui/words';
 import { useCanHire } from './hold';
 import { awaitsViewer, NextStep } from './NextStep';
-import { hiringPhrases } from './phrases';
-import { nameOf, useOptionWording } from './wording';
+import { hiringPhrases, nameOf, useOptionWording } from './wording';
 
 const sides = {
   person: { en: 'My dates', fr: 'Mes dates' },
@@ -45,17 +45,7 @@ const phrases = {
     fr: 'Cherchez qui est libre, puis posez une option.',
   },
   mark: { en: 'Mark my availability', fr: 'Indiquer mes disponibilités' },
-  find: { en: 'Search for people', fr: 'Chercher des profils' },
-  awaited: { en: 'Agenda, {count} to answer', fr: 'Agenda, {count} en attente de réponse' },
 };
-
-/** For the header of one's own profile. */
-export function AgendaButton(): ReactNode {
-  const t = useTranslate();
-  const count = useRead(countAwaitedAnswers).data?.count;
-  const label = count ? t(phrases.awaited, { count }) : t(hiringPhrases.agenda);
-  return <IconButton icon={mdiCalendarBlankOutline} label={label} badge={count} href="/agenda" />;
-}
 
 export function AgendaScreen(): ReactNode {
   const t = useTranslate();
@@ -65,7 +55,7 @@ export function AgendaScreen(): ReactNode {
   const [when, setWhen] = useState<keyof typeof times>('current');
   const action = {
     person: { label: t(phrases.mark), href: '/availability' },
-    hirer: { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
+    hirer: { label: t(words.findPeople), onPress: () => router.dismissTo('/search') },
   }[side];
   return (
     <Screen

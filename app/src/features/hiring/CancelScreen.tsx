@@ -7,7 +7,7 @@ import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { hiringPhrases } from './phrases';
+import { hiringPhrases } from './wording';
 
 const phrases = {
   effect: {

@@ -2,14 +2,14 @@ import type { AvailabilityState } from '@coulisses/contract/availability';
 import type { Period } from '@coulisses/contract/rules/periods';
 import { mdiCalendarCheckOutline, mdiCalendarClockOutline, mdiCalendarRemoveOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { stateLabels } from '@/features/availability/phrases';
+import { stateLabels } from '@/features/availability/wording';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Status } from '@/ui/Status';
 import { holdHref, useCanHire } from './hold';
-import { hiringPhrases } from './phrases';
+import { hiringPhrases } from './wording';
 
 const looks = {
   free: { icon: mdiCalendarCheckOutline, tone: 'confirmed' },

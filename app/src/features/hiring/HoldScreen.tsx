@@ -9,13 +9,13 @@ import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
-import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
+import { OrganisationField } from '@/ui/form/OrganisationFields';
 import { useForm } from '@/ui/form/use-form';
 import { PersonRow } from '@/ui/ListRow';
 import { Fresh, Screen } from '@/ui/Screen';
-import { hiringPhrases } from './phrases';
 import { TermsFields, type TermsForm, usualExpiry } from './TermsFields';
+import { hiringPhrases } from './wording';
 
 const phrases = {
   hirer: { en: 'In the name of', fr: 'Au nom de' },
@@ -51,11 +51,10 @@ function Request({ person }: { person: Profile }): ReactNode {
       void offerPush();
     },
   });
-  const hirers = managed.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <FormBody form={form} submitLabel={t(phrases.send)}>
       <PersonRow person={person} />
-      {hirers.length > 0 && <ChoiceField optional form={form} name="orgId" label={t(phrases.hirer)} options={hirers} />}
+      {managed.length > 0 && <OrganisationField optional form={form} name="orgId" label={t(phrases.hirer)} />}
       <ProjectField onlyRun form={form} name="projectId" />
       <TermsFields form={form as unknown as TermsForm} kind="option" />
     </FormBody>

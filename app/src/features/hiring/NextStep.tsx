@@ -5,10 +5,10 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { useAction } from '@/ui/use-action';
-import { hiringPhrases } from './phrases';
+import { words } from '@/ui/words';
+import { hiringPhrases } from './wording';
 
 const phrases = {
-  accept: { en: 'Accept', fr: 'Accepter' },
   refuse: { en: 'Refuse', fr: 'Refuser' },
   confirm: { en: 'Confirm the booking', fr: 'Confirmer l’engagement' },
   refuseOffer: { en: 'Refuse this offer?', fr: 'Refuser cette proposition ?' },
@@ -53,7 +53,7 @@ export function NextStep({ option }: { option: Option }): ReactNode {
       <Button
         fill
         kind="filled"
-        label={t(phrases.accept)}
+        label={t(words.accept)}
         disabled={busy}
         onPress={() => run(acceptance, names ? bothFit : undefined)}
       />

@@ -12,8 +12,8 @@ import { useForm } from '@/ui/form/use-form';
 import { PersonRow } from '@/ui/ListRow';
 import { Fresh, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
-import { hiringPhrases } from './phrases';
 import { TermsFields, usualExpiry } from './TermsFields';
+import { hiringPhrases } from './wording';
 
 const send = { en: 'Send the offer', fr: 'Envoyer la proposition' };
 

@@ -19,8 +19,7 @@ import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { awaitsViewer, NextStep } from './NextStep';
-import { hiringPhrases } from './phrases';
-import { nameOf, useOptionWording } from './wording';
+import { hiringPhrases, nameOf, useOptionWording } from './wording';
 
 const phrases = {
   ...hiringPhrases,

@@ -16,7 +16,7 @@ import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
-import { hiringPhrases } from './phrases';
+import { hiringPhrases } from './wording';
 
 const phrases = {
   about: {

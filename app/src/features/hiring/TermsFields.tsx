@@ -12,6 +12,7 @@ import { TextField } from '@/ui/form/TextField';
 import type { FormFor } from '@/ui/form/use-form';
 import { Columns } from '@/ui/layout';
 import { DatePicker } from '@/ui/pickers/DatePicker';
+import { words } from '@/ui/words';
 
 export type TermsForm = FormFor<typeof makeOffer>;
 
@@ -20,7 +21,6 @@ const phrases = {
   from: { en: 'First day', fr: 'Premier jour' },
   to: { en: 'Last day', fr: 'Dernier jour' },
   pay: { en: 'State the pay', fr: 'Préciser la rémunération' },
-  message: { en: 'Message', fr: 'Message' },
   expiry: { en: 'Valid until', fr: 'Valable jusqu’au' },
   option: {
     en: 'It lapses then, unless you have confirmed it.',
@@ -59,7 +59,7 @@ export function TermsFields({ form, kind }: { form: TermsForm; kind: 'option' | 
           <DatePicker {...sheet} chosen={chosen && localDate(new Date(chosen))} onPick={(day) => onPick(endOf(day))} />
         )}
       />
-      <TextField optional form={form} name="message" label={t(phrases.message)} lines={3} />
+      <TextField optional form={form} name="message" label={t(words.message)} lines={3} />
     </>
   );
 }

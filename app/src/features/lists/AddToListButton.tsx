@@ -13,7 +13,7 @@ import { Sheet } from '@/ui/Sheet';
 import { follow } from '@/ui/Tappable';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
-import { listPhrases } from './phrases';
+import { listPhrases } from './wording';
 
 const phrases = {
   add: { en: 'Add to a private list', fr: 'Ajouter à une liste privée' },

@@ -33,7 +33,7 @@ import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { useDownload } from '@/ui/use-download';
 import { words } from '@/ui/words';
-import { listPhrases } from './phrases';
+import { listPhrases } from './wording';
 
 const phrases = {
   add: { en: 'Add a person', fr: 'Ajouter une personne' },
@@ -47,7 +47,6 @@ const phrases = {
   takeOff: { en: 'Remove from the list', fr: 'Retirer de la liste' },
   takeOffQuestion: { en: 'Remove {name}?', fr: 'Retirer {name} ?' },
   takeOffText: { en: 'The note goes too.', fr: 'La note sera supprimée aussi.' },
-  export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
   fileName: { en: 'list.csv', fr: 'liste.csv' },
   deleteQuestion: { en: 'Delete “{name}”?', fr: 'Supprimer « {name} » ?' },
   deleteText: {
@@ -76,7 +75,11 @@ function ListMenu({ list: { id, name } }: { list: TalentList }): ReactNode {
       title={name}
       items={[
         { icon: mdiPencilOutline, label: t(listPhrases.rename), href: `/lists/${id}/rename` },
-        { icon: mdiTableArrowDown, label: t(phrases.export), onPress: () => download.run({ id }, t(phrases.fileName)) },
+        {
+          icon: mdiTableArrowDown,
+          label: t(words.exportCsv),
+          onPress: () => download.run({ id }, t(phrases.fileName)),
+        },
         {
           icon: mdiTrashCanOutline,
           label: t(words.delete),

@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/Button';
 import { ActionRow } from '@/ui/ListRow';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
-import { listPhrases } from './phrases';
+import { listPhrases } from './wording';
 
 const phrases = {
   none: { en: 'Keep the people you would call again', fr: 'Gardez les personnes que vous rappelleriez' },

@@ -13,17 +13,17 @@ import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
-import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
+import { OrganisationField } from '@/ui/form/OrganisationFields';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Fresh, goBack, Screen } from '@/ui/Screen';
-import { listPhrases } from './phrases';
+import { words } from '@/ui/words';
+import { listPhrases } from './wording';
 
 const phrases = {
   name: { en: 'Name of the list', fr: 'Nom de la liste' },
   example: { en: 'Touring crew', fr: 'Équipe de tournée' },
-  organisation: { en: 'Organisation', fr: 'Structure' },
   note: { en: 'Note', fr: 'Note' },
 };
 
@@ -46,14 +46,7 @@ export function NewListScreen(): ReactNode {
           placeholder={t(phrases.example)}
           hint={t(listPhrases.privacy)}
         />
-        {managed.length !== 1 && (
-          <ChoiceField
-            form={form}
-            name="orgId"
-            label={t(phrases.organisation)}
-            options={managed.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )}
+        {managed.length !== 1 && <OrganisationField form={form} name="orgId" label={t(words.organisation)} />}
       </FormBody>
     </Screen>
   );

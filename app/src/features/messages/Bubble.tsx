@@ -14,7 +14,7 @@ import { themedStyles } from '@/ui/theme';
 import { words } from '@/ui/words';
 import { useChat } from './ChatProvider';
 import type { Line } from './lines';
-import { messagePhrases } from './phrases';
+import { messagePhrases } from './wording';
 
 const phrases = {
   today: { en: 'Today', fr: 'Aujourd’hui' },

@@ -1,24 +1,22 @@
 import { issueMessages } from '@coulisses/contract/core/problem';
 import { maxMessageLength, sendMessage } from '@coulisses/contract/messages';
-import { textLength } from '@coulisses/contract/rules/text-length';
 import { mdiArrowUp } from '@mdi/js';
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { offerPush } from '@/features/notifications/push-permission';
 import { useLanguage, useTranslate } from '@/platform/language';
+import { LengthCount } from '@/ui/form/TextField';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
 import { ErrorText } from '@/ui/states';
 import { Tappable } from '@/ui/Tappable';
-import { Text } from '@/ui/Text';
 import { themedStyles, touchTarget, typography, useColors, useIsWide } from '@/ui/theme';
+import { words } from '@/ui/words';
 import { useChat } from './ChatProvider';
-import { messagePhrases } from './phrases';
 import { useMessageDraft } from './use-message-draft';
 
 const phrases = {
   placeholder: { en: 'Write a message', fr: 'Votre message' },
-  send: { en: 'Send', fr: 'Envoyer' },
   unsaved: {
     en: 'This device could not save the message. Free some space and try again.',
     fr: 'L’appareil n’a pas pu enregistrer le message. Libérez de l’espace et réessayez.',
@@ -41,7 +39,6 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const saving = useRef(false);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const blank = text.trim() === '';
-  const length = text.length > maxMessageLength * 0.8 ? textLength(text) : 0;
 
   async function send(): Promise<void> {
     if (blank || saving.current) return;
@@ -71,11 +68,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   return (
     <>
       <ErrorText message={error} />
-      {length > maxMessageLength * 0.8 && (
-        <Text kind="small" tone={length > maxMessageLength ? 'accent' : 'muted'}>
-          {`${length} / ${maxMessageLength}`}
-        </Text>
-      )}
+      <LengthCount text={text} limit={maxMessageLength} />
       <Row style={{ alignItems: 'flex-end' }}>
         <TextInput
           ref={input}
@@ -83,13 +76,13 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           value={text}
           onChangeText={setText}
           onKeyPress={atDesk ? sendOnEnter : undefined}
-          aria-label={t(messagePhrases.message)}
+          aria-label={t(words.message)}
           aria-invalid={Boolean(error)}
           placeholder={t(phrases.placeholder)}
           placeholderTextColor={muted}
           style={[styles.input, growing]}
         />
-        <Tappable aria-label={t(phrases.send)} disabled={blank} onPress={send} style={styles.send}>
+        <Tappable aria-label={t(words.send)} disabled={blank} onPress={send} style={styles.send}>
           <Icon path={mdiArrowUp} tone="onAccent" />
         </Tappable>
       </Row>

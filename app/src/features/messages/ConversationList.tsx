@@ -6,6 +6,7 @@ import { itemsOf, usePages, useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
+import { words } from '@/ui/words';
 import { ConversationRow, type RowChoice } from './ConversationRow';
 import { usePolling, useUnsent } from './hooks';
 
@@ -16,7 +17,6 @@ const phrases = {
     en: 'Write to someone from their profile, or to an organisation from its page.',
     fr: 'Écrivez à une personne depuis son profil, ou à une structure depuis sa page.',
   },
-  find: { en: 'Search for people', fr: 'Chercher des profils' },
 };
 
 export function ConversationList(choice: RowChoice): ReactNode {
@@ -39,7 +39,7 @@ export function ConversationList(choice: RowChoice): ReactNode {
         icon: mdiMessageOutline,
         title: t(unlisted.size > 0 ? phrases.noOther : phrases.none),
         text: t(phrases.how),
-        action: { label: t(phrases.find), onPress: () => router.dismissTo('/search') },
+        action: { label: t(words.findPeople), onPress: () => router.dismissTo('/search') },
       }}
     />
   );

@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { margin, themedStyles } from '@/ui/theme';
 import { words } from '@/ui/words';
 import { useUnsent } from './hooks';
-import { messagePhrases } from './phrases';
+import { messagePhrases } from './wording';
 
 const unreadCount = { en: '{count, number} unread', fr: '{count, plural, one {# non lu} other {# non lus}}' };
 

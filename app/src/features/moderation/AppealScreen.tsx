@@ -7,6 +7,7 @@ import { FormBody } from '@/ui/form/FormBody';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Screen } from '@/ui/Screen';
+import { words } from '@/ui/words';
 import { moderationPhrases } from './wording';
 
 const phrases = {
@@ -15,7 +16,6 @@ const phrases = {
     en: 'A moderator will look again. You can contest each decision once.',
     fr: 'La modération réexaminera le dossier. Chaque décision peut être contestée une fois.',
   },
-  send: { en: 'Send', fr: 'Envoyer' },
 };
 
 export function AppealScreen(): ReactNode {
@@ -27,7 +27,7 @@ export function AppealScreen(): ReactNode {
   });
   return (
     <Screen title={t(moderationPhrases.contest)}>
-      <FormBody form={form} submitLabel={t(phrases.send)}>
+      <FormBody form={form} submitLabel={t(words.send)}>
         <TextField form={form} name="note" label={t(phrases.note)} hint={t(phrases.once)} lines={6} />
       </FormBody>
     </Screen>

@@ -9,8 +9,9 @@ import {
 } from '@coulisses/contract/moderation';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { safetyPhrases } from '@/features/safety/phrases';
+import { useWatch } from 'react-hook-form';
 import { Quote } from '@/features/safety/Quote';
+import { safetyPhrases } from '@/features/safety/wording';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { optionsFrom } from '@/ui/Choices';
@@ -52,7 +53,8 @@ function DecisionForm({ judged, decision }: { judged: ModerationCase; decision: 
     defaults: { decision, reason: (takesDown(decision) && reported) || null, note: '' },
     onSaved: () => router.dismissTo('/moderation'),
   });
-  const needsNote = decision === 'uphold' || form.fields.watch('reason') === 'other';
+  const reason = useWatch({ control: form.fields.control, name: 'reason' });
+  const needsNote = decision === 'uphold' || reason === 'other';
   const note =
     decision === 'dismiss' ? { label: t(phrases.toTeam) } : { label: t(phrases.toAuthor), hint: t(phrases.unsigned) };
   return (

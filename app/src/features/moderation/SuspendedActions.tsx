@@ -1,10 +1,10 @@
 import { legalTitles } from '@coulisses/contract/legal';
 import { mdiLifebuoy, mdiLogout, mdiTrashCanOutline, mdiTrayArrowDown } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { accountPhrases } from '@/features/account/phrases';
 import { useSignOut } from '@/features/account/use-sign-out';
+import { accountPhrases } from '@/features/account/wording';
 import { openLegalPage } from '@/features/legal/open-legal-page';
-import { signInPhrases } from '@/features/sessions/phrases';
+import { signInPhrases } from '@/features/sessions/wording';
 import { useTranslate } from '@/platform/language';
 import { ActionRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';

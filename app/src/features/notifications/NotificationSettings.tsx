@@ -12,6 +12,7 @@ import { Column } from '@/ui/layout';
 import { Loaded } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { words } from '@/ui/words';
 import { turnOnLabel, turnOnPush, usePushPermission } from './push-permission';
 import { useNotificationSettings } from './use-notification-settings';
 
@@ -48,7 +49,6 @@ const phrases = {
     en: 'Notifications are off in system settings',
     fr: 'Les notifications sont désactivées dans les réglages du système',
   },
-  openSettings: { en: 'Open system settings', fr: 'Ouvrir les réglages du système' },
   onThisPhone: { en: 'This phone is not notified yet', fr: 'Ce téléphone n’est pas encore prévenu' },
 };
 
@@ -114,7 +114,7 @@ function PermissionRow(): ReactNode {
       <ActionRow
         icon={mdiBellOffOutline}
         label={t(phrases.off)}
-        detail={t(phrases.openSettings)}
+        detail={t(words.systemSettings)}
         onPress={openSettings}
       />
     );

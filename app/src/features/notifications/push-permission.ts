@@ -1,7 +1,7 @@
 import { type Phrase, translate } from '@coulisses/contract/core/language';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { onForeground } from '@/platform/connectivity';
 import { currentLanguage } from '@/platform/language';
 import { askPushPermission, type PushPermission, readPushPermission } from '@/platform/native/push';
 import { accountStorage } from '@/platform/session/account-storage';
@@ -31,8 +31,7 @@ async function learn(asking: Promise<PushPermission>): Promise<void> {
 export function usePushPermission(): PushPermission | undefined {
   useEffect(() => {
     void learn(readPushPermission());
-    const focus = AppState.addEventListener('change', (state) => state === 'active' && learn(readPushPermission()));
-    return () => focus.remove();
+    return onForeground(() => learn(readPushPermission()));
   }, []);
   return useStore(({ permission }) => permission);
 }

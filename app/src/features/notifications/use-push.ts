@@ -1,9 +1,8 @@
 import { registerDevice, unregisterDevice } from '@coulisses/contract/notifications';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { call } from '@/platform/api/client';
-import { useIsOnline } from '@/platform/connectivity';
+import { onForeground, useIsOnline } from '@/platform/connectivity';
 import { clearPushes, onPushTap, readPushDevice, setIconBadge } from '@/platform/native/push';
 import { useSession } from '@/platform/session/session';
 import { usePushPermission } from './push-permission';
@@ -36,15 +35,15 @@ function useDeviceRegistration(): void {
     async function tell(): Promise<void> {
       const device = permission === 'granted' ? await readPushDevice() : undefined;
       if (!outdated) await (device ? call(registerDevice, { body: device }) : call(unregisterDevice));
-      focus.remove();
+      stopTrying();
     }
     // Until it succeeds, it is tried again whenever the app comes to the front.
     const attempt = (): unknown => Promise.allSettled([tell()]);
-    const focus = AppState.addEventListener('change', (state) => state === 'active' && attempt());
+    const stopTrying = onForeground(attempt);
     attempt();
     return () => {
       outdated = true;
-      focus.remove();
+      stopTrying();
     };
   }, [permission, online]);
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { openLegalPage } from '@/features/legal/open-legal-page';
 import { organisationPhrases } from '@/features/organisations/wording';
 import { IdentityFields } from '@/features/profiles/editors/IdentityFields';
-import { signInPhrases } from '@/features/sessions/phrases';
+import { signInPhrases } from '@/features/sessions/wording';
 import { useTranslate } from '@/platform/language';
 import { signOut } from '@/platform/session/session';
 import { useOptionalMe } from '@/platform/session/use-me';

@@ -3,7 +3,7 @@ import type { Opportunity } from '@coulisses/contract/opportunities';
 import { mdiOpenInNew } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { ApplicationStatus } from '@/features/applications/ApplicationStatus';
-import { applicationPhrases } from '@/features/applications/phrases';
+import { applicationPhrases } from '@/features/applications/wording';
 import { useIsOnline } from '@/platform/connectivity';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { PagedSection } from '@/ui/PagedSection';
+import { words } from '@/ui/words';
 import { OpportunityRow } from './OpportunityRow';
 
 const phrases = {
   title: { en: 'Open opportunities', fr: 'Offres en cours' },
   none: { en: 'None at the moment.', fr: 'Aucune pour le moment.' },
   recruit: { en: 'Recruit', fr: 'Recruter' },
-  manage: { en: 'Manage', fr: 'Gérer' },
 };
 
 export function OpenOpportunities({ orgId, admin }: { orgId: string; admin: boolean }): ReactNode {
@@ -18,7 +18,7 @@ export function OpenOpportunities({ orgId, admin }: { orgId: string; admin: bool
   return (
     <PagedSection
       title={t(phrases.title)}
-      action={admin && { label: t(phrases.manage), href: `/organisations/${orgId}/opportunities` }}
+      action={admin && { label: t(words.manage), href: `/organisations/${orgId}/opportunities` }}
       pages={usePages(listOpportunities, { query: { orgId } })}
       empty={t(phrases.none)}
       renderItem={(opportunity) => <OpportunityRow opportunity={opportunity} />}

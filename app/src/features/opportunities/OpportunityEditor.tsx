@@ -19,7 +19,7 @@ import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { optionsFrom } from '@/ui/Choices';
-import { ChoiceField, Toggle } from '@/ui/form/ChoiceField';
+import { ChoiceField, ToggleField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
 import { CityField, DateField, SelectField, TradeField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
@@ -45,7 +45,6 @@ const phrases = {
     fr: 'Par défaut, trois semaines après la date limite.',
   },
   usualReplyOn: { en: 'By default, {date}.', fr: 'Par défaut, le {date}.' },
-  status: { en: 'Status', fr: 'Statut' },
 };
 
 export function NewOpportunityScreen(): ReactNode {
@@ -135,9 +134,9 @@ interface FieldsProps {
 function Fields({ form, lead, published, gathered }: FieldsProps): ReactNode {
   const t = useTranslate();
   const format = useFormat();
-  const [contractType, status, deadline, isPublic] = useWatch({
+  const [contractType, status, deadline] = useWatch({
     control: form.fields.control,
-    name: ['contractType', 'status', 'deadline', 'isPublic'],
+    name: ['contractType', 'status', 'deadline'],
   });
   const statuses = (['open', published ? 'closed' : 'draft'] as const).map((value) => ({
     value,
@@ -185,13 +184,8 @@ function Fields({ form, lead, published, gathered }: FieldsProps): ReactNode {
           deadline ? t(phrases.usualReplyOn, { date: format.date(defaultReplyBy(deadline)) }) : t(phrases.usualReply)
         }
       />
-      <Toggle
-        label={t(phrases.publicPage)}
-        hint={t(phrases.publicPageHint)}
-        value={Boolean(isPublic)}
-        onChange={(on) => form.fields.setValue('isPublic', on, { shouldDirty: true })}
-      />
-      <ChoiceField form={form} name="status" label={t(phrases.status)} options={statuses} />
+      <ToggleField form={form} name="isPublic" label={t(phrases.publicPage)} hint={t(phrases.publicPageHint)} />
+      <ChoiceField form={form} name="status" label={t(words.status)} options={statuses} />
     </FormBody>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { AnswerRate } from '@/features/applications/AnswerRate';
+import { publicPage } from '@/features/portfolios/wording';
 import { ProjectRow } from '@/features/projects/ProjectRow';
 import { projectPhrases } from '@/features/projects/wording';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
@@ -41,7 +42,6 @@ const phrases = {
   replyBy: { en: 'An answer by {date}', fr: 'Réponse d’ici le {date}' },
   fromFile: { en: 'Imported from a file', fr: 'Importée depuis un fichier' },
   original: { en: 'Original page on {site}', fr: 'Page d’origine sur {site}' },
-  public: { en: 'Public page', fr: 'Page publique' },
 };
 
 export function OpportunityScreen(): ReactNode {
@@ -129,7 +129,7 @@ function Details({ opportunity }: { opportunity: Opportunity }): ReactNode {
       <Column>
         {source && <SourceRow source={source} />}
         {publicUrl !== null && (
-          <ActionRow icon={mdiWeb} label={t(phrases.public)} detail={publicUrl} onPress={() => openPage(publicUrl)} />
+          <ActionRow icon={mdiWeb} label={t(publicPage)} detail={publicUrl} onPress={() => openPage(publicUrl)} />
         )}
       </Column>
     </Body>

@@ -8,13 +8,13 @@ import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations } from '@/platform/session/use-me';
 import { Button } from '@/ui/Button';
-import { ChoiceField } from '@/ui/form/ChoiceField';
+import { OrganisationField } from '@/ui/form/OrganisationFields';
 import { Hairline } from '@/ui/layout';
 import { useAction } from '@/ui/use-action';
+import { words } from '@/ui/words';
 import type { OpportunityForm } from './PayFields';
 
 const phrases = {
-  organisation: { en: 'Organisation', fr: 'Structure' },
   needed: {
     en: 'An opportunity is published by an organisation. Your project can become one in a tap.',
     fr: 'Une offre est publiée par une structure. Votre projet peut en devenir une d’un geste.',
@@ -35,12 +35,11 @@ export function RecruiterFields({ form }: { form: OpportunityForm }): ReactNode 
   return (
     <>
       <ProjectField onlyRun form={form} name="projectId" linked={project} />
-      <ChoiceField
+      <OrganisationField
         form={form}
         name="orgId"
-        label={t(phrases.organisation)}
+        label={t(words.organisation)}
         hint={managed.length === 0 ? t(phrases.needed) : undefined}
-        options={managed.map(({ id, name }) => ({ value: id, label: name }))}
       />
       {personal && (
         <Button

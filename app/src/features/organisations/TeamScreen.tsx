@@ -12,6 +12,7 @@ import { Column, Hairline } from '@/ui/layout';
 import { PagedSection } from '@/ui/PagedSection';
 import { Body, Loaded, Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/use-action';
+import { words } from '@/ui/words';
 import { MemberMenu } from './MemberMenu';
 import { organisationPhrases, roleLabels } from './wording';
 
@@ -24,7 +25,7 @@ const phrases = {
 export function TeamScreen(): ReactNode {
   const query = useRead(getOrganisation, { params: useRouteId() });
   return (
-    <Screen title={useTranslate()(phrases.team)}>
+    <Screen title={useTranslate()(words.team)}>
       <Loaded query={query}>{(organisation) => <TeamPage organisation={organisation} />}</Loaded>
     </Screen>
   );

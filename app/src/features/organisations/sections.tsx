@@ -1,11 +1,10 @@
 import { deleteDiploma, listAlumni } from '@coulisses/contract/diplomas';
 import { listMembers } from '@coulisses/contract/memberships';
-import { mdiClose } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { usePages } from '@/platform/api/hooks';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
-import { IconButton } from '@/ui/Button';
+import { RemoveButton } from '@/ui/Button';
 import { PersonRow } from '@/ui/ListRow';
 import { PagedSection } from '@/ui/PagedSection';
 import { useAction } from '@/ui/use-action';
@@ -30,8 +29,8 @@ export function Team({ orgId, admin }: Props): ReactNode {
   const t = useTranslate();
   return (
     <PagedSection
-      title={t(phrases.team)}
-      action={admin && { label: t(phrases.manage), href: `/organisations/${orgId}/team` }}
+      title={t(words.team)}
+      action={admin && { label: t(words.manage), href: `/organisations/${orgId}/team` }}
       pages={usePages(listMembers, { params: { id: orgId } })}
       renderItem={(member) => <PersonRow person={member} />}
     />
@@ -53,10 +52,8 @@ export function Alumni({ orgId, admin }: Props): ReactNode {
           detail={dotted(diploma.title, courseYears(diploma, t))}
           end={
             admin && (
-              <IconButton
-                icon={mdiClose}
-                tone="muted"
-                label={t(words.removeNamed, { name: diploma.person.displayName })}
+              <RemoveButton
+                name={diploma.person.displayName}
                 onPress={() => takeBack.run({ params: { id: diploma.id } }, question)}
               />
             )

@@ -15,8 +15,6 @@ export const organisationPhrases = {
   name: { en: 'Organisation name', fr: 'Nom de la structure' },
   type: { en: 'Type', fr: 'Type' },
   edit: { en: 'Edit the page', fr: 'Modifier la page' },
-  team: { en: 'Team', fr: 'Équipe' },
-  manage: { en: 'Manage', fr: 'Gérer' },
   invite: { en: 'Invite someone', fr: 'Inviter quelqu’un' },
   contact: { en: 'Contact', fr: 'Contact' },
   takeBack: { en: 'Take back this confirmation?', fr: 'Retirer cette confirmation ?' },

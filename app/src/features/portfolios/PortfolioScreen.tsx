@@ -1,12 +1,13 @@
 import { getPortfolio, type Portfolio, setPortfolio } from '@coulisses/contract/portfolios';
 import { mdiEarth, mdiLockOutline, mdiOpenInNew, mdiShareVariantOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { Button } from '@/ui/Button';
-import { Toggle } from '@/ui/form/ChoiceField';
+import { ToggleField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
 import { TextField, webAddressInput } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
@@ -15,6 +16,7 @@ import { Fresh, Screen } from '@/ui/Screen';
 import { Fact } from '@/ui/Section';
 import { toast } from '@/ui/toast';
 import { useShare } from '@/ui/use-share';
+import { words } from '@/ui/words';
 import { publicPage } from './wording';
 
 const phrases = {
@@ -25,7 +27,6 @@ const phrases = {
     fr: 'Seuls les membres de Coulisses voient le profil.',
   },
   open: { en: 'Open', fr: 'Ouvrir' },
-  share: { en: 'Share', fr: 'Partager' },
   switch: { en: 'Visible to anyone', fr: 'Visible de tous' },
   person: {
     en: 'Your photo, bio, works, credits, career, skills, links and CV, open without an account and to search engines. Never your posts or availability.',
@@ -35,7 +36,6 @@ const phrases = {
     en: 'The description, every project, events and public opportunities, open without an account and to search engines. Never the team or the posts.',
     fr: 'La présentation, tous les projets, les événements et les offres publiques, visibles sans compte et par les moteurs de recherche. Jamais l’équipe ni les publications.',
   },
-  name: { en: 'Address', fr: 'Adresse' },
   moves: {
     en: '{url}. Links already sent will stop working.',
     fr: '{url}. Les liens déjà envoyés ne fonctionneront plus.',
@@ -70,7 +70,7 @@ function PortfolioForm({ id, saved }: { id: string; saved: Portfolio }): ReactNo
   const kind = useMe().id === id ? 'person' : 'organisation';
   const { url, ...defaults } = saved;
   const form = useForm(setPortfolio, { params: { id }, defaults, onSaved: () => toast(t(phrases.saved)) });
-  const [name, isPublic] = form.fields.watch(['name', 'isPublic']);
+  const name = useWatch({ control: form.fields.control, name: 'name' });
   const address = withoutScheme(url.slice(0, url.lastIndexOf('@') + 1)) + name.trim().toLowerCase().replace(/^@/, '');
   const moves = saved.isPublic && address !== withoutScheme(url);
   return (
@@ -82,7 +82,7 @@ function PortfolioForm({ id, saved }: { id: string; saved: Portfolio }): ReactNo
             <Button
               fill
               icon={mdiShareVariantOutline}
-              label={t(phrases.share)}
+              label={t(words.share)}
               onPress={() => share(withoutScheme(url), url)}
             />
             <Button fill icon={mdiOpenInNew} label={t(phrases.open)} href={url} />
@@ -93,17 +93,12 @@ function PortfolioForm({ id, saved }: { id: string; saved: Portfolio }): ReactNo
       )}
       <Column>
         <Hairline />
-        <Toggle
-          label={t(phrases.switch)}
-          hint={t(phrases[kind])}
-          value={isPublic ?? false}
-          onChange={(value) => form.fields.setValue('isPublic', value, { shouldDirty: true })}
-        />
+        <ToggleField form={form} name="isPublic" label={t(phrases.switch)} hint={t(phrases[kind])} />
       </Column>
       <TextField
         form={form}
         name="name"
-        label={t(phrases.name)}
+        label={t(words.address)}
         hint={moves ? t(phrases.moves, { url: address }) : address}
         {...webAddressInput}
       />

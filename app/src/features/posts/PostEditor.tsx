@@ -1,4 +1,3 @@
-import type { BodyInput } from '@coulisses/contract/core/endpoint';
 import { createPost, getPost, maxPostImages, type Post, replacePost } from '@coulisses/contract/posts';
 import { getProject } from '@coulisses/contract/projects';
 import { useLocalSearchParams } from 'expo-router';
@@ -6,14 +5,13 @@ import { type ReactNode, useEffect } from 'react';
 import { ProjectField } from '@/features/projects/ProjectField';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
-import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
+import { useManagedOrganisations } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { Button } from '@/ui/Button';
-import { Choices } from '@/ui/Choices';
 import { confirm } from '@/ui/confirm';
-import { Field, useField } from '@/ui/form/Field';
 import { FormBody } from '@/ui/form/FormBody';
 import { ImagesField, imageDefaults } from '@/ui/form/ImageFields';
+import { ActingAsField } from '@/ui/form/OrganisationFields';
 import { TextField } from '@/ui/form/TextField';
 import { type FormFor, useForm } from '@/ui/form/use-form';
 import { Row } from '@/ui/layout';
@@ -38,7 +36,7 @@ const blank: Draft = { text: '', ...imageDefaults(), projectId: null, orgId: nul
 
 type PostForm = FormFor<typeof createPost>;
 
-export function NewPost(): ReactNode {
+export function NewPostScreen(): ReactNode {
   const { found, keep } = useDraft();
   const { orgId = null, projectId = null } = useLocalSearchParams<{ orgId?: string; projectId?: string }>();
   const draft = { ...blank, ...found, ...((orgId || projectId) && { orgId, projectId }) };
@@ -69,7 +67,7 @@ function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): v
 
   return (
     <FormBody disposable form={form} submitLabel={t(words.publish)}>
-      <AuthorField form={form} />
+      <ActingAsField form={form} name="orgId" label={t(phrases.as)} />
       <ContentFields form={form} linked={linked} />
       {hasSubstance(watch() as Draft) && (
         <Row spread>
@@ -83,7 +81,7 @@ function DraftForm({ draft, keep }: { draft: Draft; keep(draft: Draft | null): v
   );
 }
 
-export function EditPost(): ReactNode {
+export function EditPostScreen(): ReactNode {
   const post = useRead(getPost, { params: useRouteId() });
   return (
     <Screen title={useTranslate()(phrases.edit)}>
@@ -99,28 +97,6 @@ function RewriteForm({ post: { id, text, images, project } }: { post: Post }): R
     <FormBody form={form}>
       <ContentFields form={form as PostForm} linked={project} />
     </FormBody>
-  );
-}
-
-function AuthorField({ form }: { form: PostForm }): ReactNode {
-  const t = useTranslate();
-  const { id: ownId, profile } = useMe();
-  const organisations = useManagedOrganisations();
-  const { value, set, error } = useField<string | null, BodyInput<typeof createPost>>(form, 'orgId');
-  if (organisations.length === 0) return null;
-  const options = [
-    { value: ownId, label: profile.displayName },
-    ...organisations.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return (
-    <Field label={t(phrases.as)} error={error}>
-      <Choices
-        label={t(phrases.as)}
-        options={options}
-        chosen={value ?? ownId}
-        onPick={(id) => set(id === ownId ? null : id)}
-      />
-    </Field>
   );
 }
 

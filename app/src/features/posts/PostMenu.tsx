@@ -6,7 +6,7 @@ import { useTranslate } from '@/platform/language';
 import { goBack } from '@/ui/Screen';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { postWords } from './phrases';
+import { postPhrases } from './wording';
 
 const phrases = {
   open: { en: 'See the post and its Bravos', fr: 'Voir la publication et ses Bravos' },
@@ -23,7 +23,7 @@ export function PostMenu({ post: { id, author, viewerIsAuthor }, alone }: { post
       report={!viewerIsAuthor && { kind: 'post', id }}
       person={!viewerIsAuthor && author.kind === 'person' && author}
       onBlocked={alone ? goBack : undefined}
-      title={t(postWords.post)}
+      title={t(postPhrases.post)}
       items={[
         !alone && { icon: mdiHandClap, label: t(phrases.open), href: `/posts/${id}` },
         viewerIsAuthor && { icon: mdiPencilOutline, label: t(words.edit), href: `/posts/${id}/edit` },

@@ -10,7 +10,7 @@ import { PagedList } from '@/ui/PagedList';
 import { Loaded, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { PostCard } from './PostCard';
-import { postWords } from './phrases';
+import { postPhrases } from './wording';
 
 const phrases = {
   givers: { en: 'Who gave a Bravo', fr: 'Qui a dit Bravo' },
@@ -20,7 +20,7 @@ const phrases = {
 export function PostScreen(): ReactNode {
   const post = useRead(getPost, { params: useRouteId() });
   return (
-    <Screen title={useTranslate()(postWords.post)}>
+    <Screen title={useTranslate()(postPhrases.post)}>
       <Loaded query={post}>{(loaded) => <PostPage post={loaded} />}</Loaded>
     </Screen>
   );

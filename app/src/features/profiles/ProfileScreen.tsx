@@ -5,14 +5,14 @@ import { AvailabilitySection } from '@/features/availability/AvailabilitySection
 import { eventPhrases } from '@/features/events/wording';
 import { FollowButton } from '@/features/follows/FollowButton';
 import { FollowCounts } from '@/features/follows/FollowCounts';
-import { AgendaButton } from '@/features/hiring/AgendaScreen';
+import { AgendaButton } from '@/features/hiring/AgendaButton';
 import { AddToListButton } from '@/features/lists/AddToListButton';
 import { MessageButton } from '@/features/messages/MessageButton';
 import { ProfileOutlets } from '@/features/portfolios/ProfileOutlets';
 import { PostsSection } from '@/features/posts/SourcePosts';
 import { OwnedProjects } from '@/features/projects/OwnedProjects';
 import { ProfileCredits, WorkedWith } from '@/features/projects/ProfileCredits';
-import { RequestsButton } from '@/features/projects/RequestsScreen';
+import { RequestsButton } from '@/features/projects/RequestsButton';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { dotted, useFormat } from '@/platform/format';
@@ -25,9 +25,9 @@ import { Masthead } from '@/ui/Masthead';
 import { Body, goBack, Loaded, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
-import { sectionTitles } from './phrases';
 import { Bio, Career, FurtherTrades, Links, Organisations, Skills } from './sections';
 import { Works } from './Works';
+import { sectionTitles } from './wording';
 
 export function OwnProfileScreen(): ReactNode {
   const t = useTranslate();

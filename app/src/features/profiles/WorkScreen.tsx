@@ -18,7 +18,7 @@ import { Headline } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { sectionTitles } from './phrases';
+import { sectionTitles } from './wording';
 
 const phrases = {
   open: { en: 'Open on {host}', fr: 'Ouvrir sur {host}' },

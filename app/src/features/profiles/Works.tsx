@@ -4,7 +4,7 @@ import { Button } from '@/ui/Button';
 import { Posters } from '@/ui/Posters';
 import { words } from '@/ui/words';
 import { ProfileSection, type SectionProps } from './ProfileSection';
-import { sectionTitles } from './phrases';
+import { sectionTitles } from './wording';
 
 const prompt = {
   en: 'Show a film, a show, a record, a book or a building that you worked on.',

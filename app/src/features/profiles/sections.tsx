@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { YearRow } from '@/ui/YearRow';
 import { ProfileSection, type SectionProps } from './ProfileSection';
-import { sectionTitles } from './phrases';
+import { sectionTitles } from './wording';
 
 const prompts = {
   bio: { en: 'Say what you do, and for whom.', fr: 'Dites ce que vous faites, et pour qui.' },

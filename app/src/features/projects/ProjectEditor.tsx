@@ -1,4 +1,3 @@
-import type { BodyInput } from '@coulisses/contract/core/endpoint';
 import { fieldLabels } from '@coulisses/contract/fields';
 import { createProject, getProject, type Project, projectLimits, replaceProject } from '@coulisses/contract/projects';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -7,11 +6,11 @@ import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
-import { Choices, optionsFrom } from '@/ui/Choices';
+import { optionsFrom } from '@/ui/Choices';
 import { ChoiceField } from '@/ui/form/ChoiceField';
-import { Field, useField } from '@/ui/form/Field';
 import { FormBody } from '@/ui/form/FormBody';
-import { ImagesField, imageDefaults } from '@/ui/form/ImageFields';
+import { ImagesField, imageDefaults, PictureField } from '@/ui/form/ImageFields';
+import { ActingAsField } from '@/ui/form/OrganisationFields';
 import { DateField, SelectField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { type FormFor, useForm } from '@/ui/form/use-form';
@@ -19,7 +18,6 @@ import { Hairline } from '@/ui/layout';
 import { Fresh, goBack, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
 import { words } from '@/ui/words';
-import { CoverField } from './CoverField';
 import { projectPhrases, statusLabels } from './wording';
 
 const phrases = {
@@ -30,6 +28,13 @@ const phrases = {
   startsOn: { en: 'Start', fr: 'Début' },
   endsOn: { en: 'End', fr: 'Fin' },
   gallery: { en: 'Gallery', fr: 'Galerie' },
+};
+
+const coverWording = {
+  label: { en: 'Cover', fr: 'Couverture' },
+  choose: { en: 'Choose a cover', fr: 'Choisir une couverture' },
+  describe: { en: 'What the cover shows', fr: 'Ce que montre la couverture' },
+  remove: { en: 'Remove the cover', fr: 'Retirer la couverture' },
 };
 
 type ProjectForm = FormFor<typeof createProject>;
@@ -53,28 +58,10 @@ export function NewProjectScreen(): ReactNode {
   });
   return (
     <Screen title={t(projectPhrases.create)}>
-      <Fields form={form}>{managed.length > 0 && <OwnerField form={form} />}</Fields>
+      <Fields form={form}>
+        <ActingAsField form={form} name="orgId" label={t(phrases.owner)} />
+      </Fields>
     </Screen>
-  );
-}
-
-function OwnerField({ form }: { form: ProjectForm }): ReactNode {
-  const label = useTranslate()(phrases.owner);
-  const { profile } = useMe();
-  const { value, set, error } = useField<string | null, BodyInput<typeof createProject>>(form, 'orgId');
-  const options = [
-    { value: profile.id, label: profile.displayName },
-    ...useManagedOrganisations().map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return (
-    <Field label={label} error={error}>
-      <Choices
-        label={label}
-        options={options}
-        chosen={value ?? profile.id}
-        onPick={(id) => set(id === profile.id ? null : id)}
-      />
-    </Field>
   );
 }
 
@@ -109,7 +96,12 @@ function Fields({ form, children }: PropsWithChildren<{ form: ProjectForm }>): R
       <DateField optional form={form} name="startsOn" label={t(phrases.startsOn)} />
       <DateField optional form={form} name="endsOn" label={t(phrases.endsOn)} />
       <Hairline />
-      <CoverField form={form} />
+      <PictureField
+        form={form}
+        name="coverId"
+        wording={coverWording}
+        describedAt={(id) => `imageDescriptions.${id}` as const}
+      />
       <ImagesField optional form={form} most={projectLimits.gallery} label={t(phrases.gallery)} />
     </FormBody>
   );

@@ -10,12 +10,12 @@ import { Loaded } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { words } from '@/ui/words';
 import { CreditMark } from './CreditMark';
 import { CreditRequest } from './requests';
 import { projectPhrases, standingOf } from './wording';
 
 const phrases = {
-  team: { en: 'Team', fr: 'Équipe' },
   none: { en: 'No one is credited yet.', fr: 'Personne n’est encore crédité.' },
 };
 
@@ -26,7 +26,7 @@ export function ProjectTeam({ project: { id, viewerRuns } }: { project: Project 
   const query = useRead(listProjectCredits, { params: { id } });
   return (
     <Section
-      title={t(phrases.team)}
+      title={t(words.team)}
       action={viewerRuns && { label: t(projectPhrases.invite), href: `/projects/${id}/invite` }}
     >
       <Loaded query={query}>

@@ -4,11 +4,11 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { radius, themedStyles } from '@/ui/theme';
+import { words } from '@/ui/words';
 
 const phrases = {
   accept: { en: 'Accept', fr: 'Accepter' },
   confirm: { en: 'Confirm', fr: 'Confirmer' },
-  decline: { en: 'Decline', fr: 'Refuser' },
 };
 
 interface Props extends PropsWithChildren {
@@ -29,7 +29,7 @@ export function RequestCard({ question, yes, busy, onYes, onNo, children }: Prop
       <Text style={{ marginBottom: 12 }}>{question}</Text>
       <Row>
         <Button fill kind="filled" label={t(phrases[yes])} disabled={busy} onPress={onYes} />
-        <Button fill label={t(phrases.decline)} disabled={busy} onPress={onNo} />
+        <Button fill label={t(words.decline)} disabled={busy} onPress={onNo} />
       </Row>
     </Column>
   );

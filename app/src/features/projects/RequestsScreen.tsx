@@ -3,15 +3,13 @@ import { mdiInboxOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
-import { IconButton } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Body, Loaded, Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/states';
 import { CreditRequest, DiplomaRequest, InvitationRequest } from './requests';
+import { projectPhrases } from './wording';
 
 const phrases = {
-  title: { en: 'Requests', fr: 'Demandes' },
-  waiting: { en: 'Requests, {count, number} waiting', fr: 'Demandes, {count, number} en attente' },
   none: { en: 'Nothing waits for your answer', fr: 'Rien n’attend votre réponse' },
   about: {
     en: 'Invitations to a team, and credits to accept or confirm, arrive here.',
@@ -19,25 +17,12 @@ const phrases = {
   },
 };
 
-export function RequestsButton(): ReactNode {
-  const t = useTranslate();
-  const count = Object.values(useRead(getRequests).data ?? {}).flat().length;
-  return (
-    <IconButton
-      icon={mdiInboxOutline}
-      label={t(count ? phrases.waiting : phrases.title, { count })}
-      badge={count}
-      href="/requests"
-    />
-  );
-}
-
 export function RequestsScreen(): ReactNode {
   const t = useTranslate();
   // Someone who comes from a notification must not be shown a cached list without it.
   const query = useRead(getRequests, { staleTime: 0 });
   return (
-    <Screen title={t(phrases.title)}>
+    <Screen title={t(projectPhrases.requests)}>
       <Loaded query={query}>
         {({ invitations, credits, diplomas }) =>
           invitations.length + credits.length + diplomas.length === 0 ? (

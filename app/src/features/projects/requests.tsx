@@ -7,6 +7,7 @@ import { useTranslate } from '@/platform/language';
 import type { Question } from '@/ui/confirm';
 import { OrganisationRow, PersonRow } from '@/ui/ListRow';
 import { useAction } from '@/ui/use-action';
+import { words } from '@/ui/words';
 import { ProjectRow } from './ProjectRow';
 import { RequestCard } from './RequestCard';
 import { ownerName } from './wording';
@@ -30,12 +31,11 @@ const phrases = {
   },
   decline: { en: 'Decline this request?', fr: 'Refuser cette demande ?' },
   declined: { en: 'It is deleted, but can be sent again.', fr: 'Elle sera supprimée, mais pourra être renvoyée.' },
-  action: { en: 'Decline', fr: 'Refuser' },
 };
 
 function useDeclining(): Question {
   const t = useTranslate();
-  return { title: t(phrases.decline), text: t(phrases.declined), action: t(phrases.action) };
+  return { title: t(phrases.decline), text: t(phrases.declined), action: t(words.decline) };
 }
 
 export function InvitationRequest({

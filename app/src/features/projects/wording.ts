@@ -13,6 +13,7 @@ export const statusLabels: Record<ProjectStatus, Phrase> = {
 export const projectPhrases = {
   project: { en: 'Project', fr: 'Projet' },
   projects: { en: 'Projects', fr: 'Projets' },
+  requests: { en: 'Requests', fr: 'Demandes' },
   create: { en: 'New project', fr: 'Nouveau projet' },
   invite: { en: 'Credit someone', fr: 'Créditer quelqu’un' },
   claim: { en: 'Add my credit', fr: 'Ajouter mon crédit' },

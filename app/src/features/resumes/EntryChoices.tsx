@@ -2,7 +2,7 @@ import type { BodyInput } from '@coulisses/contract/core/endpoint';
 import type { importResume, ResumePreview, ResumeSection } from '@coulisses/contract/resumes';
 import { mdiCheck } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { sectionTitles } from '@/features/profiles/phrases';
+import { sectionTitles } from '@/features/profiles/wording';
 import { dotted, hostOf } from '@/platform/format';
 import { type Translate, useTranslate } from '@/platform/language';
 import { Chip } from '@/ui/Chip';

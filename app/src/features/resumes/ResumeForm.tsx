@@ -1,6 +1,6 @@
 import { importResume, type ResumePreview, type ResumeSection, resumeSections } from '@coulisses/contract/resumes';
 import type { ReactNode } from 'react';
-import { sectionTitles } from '@/features/profiles/phrases';
+import { sectionTitles } from '@/features/profiles/wording';
 import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { FormBody } from '@/ui/form/FormBody';

@@ -10,8 +10,8 @@ import { Row } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/use-action';
-import { safetyPhrases } from './phrases';
 import { SafetyMenu } from './SafetyMenu';
+import { safetyPhrases } from './wording';
 
 const phrases = {
   none: { en: 'You have blocked no one', fr: 'Vous n’avez bloqué personne' },

@@ -3,6 +3,7 @@ import { createReport, reasonLabels, type SubjectKind, subjectKinds } from '@cou
 import { mdiChatOutline } from '@mdi/js';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { itemsOf, usePages } from '@/platform/api/hooks';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -19,8 +20,8 @@ import { Empty, Gone, hasContent, Placeholder } from '@/ui/states';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { toast } from '@/ui/toast';
-import { reportLabels, safetyPhrases } from './phrases';
 import { Quote } from './Quote';
+import { reportLabels, safetyPhrases } from './wording';
 
 const phrases = {
   report: { en: 'Report', fr: 'Signaler' },
@@ -92,7 +93,7 @@ function ReportForm({ kind, id, message }: { kind: SubjectKind; id: string; mess
       toast(t(phrases.sent));
     },
   });
-  const optional = form.fields.watch('reason') !== 'other';
+  const optional = useWatch({ control: form.fields.control, name: 'reason' }) !== 'other';
   return (
     <FormBody form={form} submitLabel={t(phrases.send)}>
       {message && <Quote text={message.text} lines={6} />}

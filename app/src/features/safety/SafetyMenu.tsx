@@ -7,7 +7,7 @@ import { useTranslate } from '@/platform/language';
 import { Menu } from '@/ui/Menu';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
-import { reportLabels } from './phrases';
+import { reportLabels } from './wording';
 
 const phrases = {
   block: { en: 'Block', fr: 'Bloquer' },

@@ -6,7 +6,7 @@ import { useMe } from '@/platform/session/use-me';
 import { ActionRow } from '@/ui/ListRow';
 import { Column } from '@/ui/layout';
 import { Section } from '@/ui/Section';
-import { safetyPhrases } from './phrases';
+import { safetyPhrases } from './wording';
 
 const title = { en: 'Safety', fr: 'Sécurité' };
 

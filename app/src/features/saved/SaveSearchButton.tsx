@@ -6,7 +6,7 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { useAction } from '@/ui/use-action';
-import { savedPhrases } from './phrases';
+import { savedPhrases } from './wording';
 
 const saved = {
   en: 'Saved. You will be told of new matches.',

@@ -12,7 +12,7 @@ import { Column, Hairline } from '@/ui/layout';
 import { goBack, Loaded, Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { savedPhrases } from './phrases';
+import { savedPhrases } from './wording';
 
 const phrases = {
   alerts: { en: 'Tell me of new matches', fr: 'Me signaler les nouveautés' },

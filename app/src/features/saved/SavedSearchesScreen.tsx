@@ -1,7 +1,7 @@
 import { listSavedSearches } from '@coulisses/contract/saved';
 import { mdiBellOffOutline, mdiBellOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { kindLabels } from '@/features/search/phrases';
+import { kindLabels } from '@/features/search/wording';
 import { usePages } from '@/platform/api/hooks';
 import { dotted } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -9,7 +9,7 @@ import { ActionRow } from '@/ui/ListRow';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
-import { savedPhrases } from './phrases';
+import { savedPhrases } from './wording';
 
 const phrases = {
   none: { en: 'No saved searches', fr: 'Aucune recherche enregistrée' },

@@ -10,7 +10,7 @@ import { ActionRow } from '@/ui/ListRow';
 import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { Text } from '@/ui/Text';
-import { savedPhrases } from './phrases';
+import { savedPhrases } from './wording';
 
 const phrases = {
   order: {

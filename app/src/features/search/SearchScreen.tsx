@@ -1,7 +1,7 @@
 import { mdiBookmarkMultipleOutline, mdiFormatListBulleted } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
-import { listPhrases } from '@/features/lists/phrases';
-import { savedPhrases } from '@/features/saved/phrases';
+import { listPhrases } from '@/features/lists/wording';
+import { savedPhrases } from '@/features/saved/wording';
 import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations } from '@/platform/session/use-me';
 import { IconButton } from '@/ui/Button';
@@ -10,9 +10,9 @@ import { Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 import { Segments } from '@/ui/Segments';
 import { words } from '@/ui/words';
-import { kindLabels } from './phrases';
 import { SearchPane } from './SearchPane';
 import { useSearch } from './use-search';
+import { kindLabels } from './wording';
 
 const { opportunities: _, ...kinds } = kindLabels;
 

@@ -11,7 +11,7 @@ import { Button } from '@/ui/Button';
 import { Body, Screen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { signInPhrases } from './phrases';
+import { signInPhrases } from './wording';
 
 const phrases = {
   ...signInPhrases,

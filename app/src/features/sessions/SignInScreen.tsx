@@ -7,8 +7,9 @@ import { FormBody } from '@/ui/form/FormBody';
 import { useForm } from '@/ui/form/use-form';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { words } from '@/ui/words';
 import { AddressField, CodeFields, type CodeRequest } from './code-fields';
-import { signInPhrases } from './phrases';
+import { signInPhrases } from './wording';
 
 const phrases = {
   ...signInPhrases,
@@ -16,7 +17,6 @@ const phrases = {
     en: 'New here or coming back, there is no password: we e-mail you a code.',
     fr: 'Première visite ou retour, pas de mot de passe : nous vous envoyons un code par e-mail.',
   },
-  email: { en: 'E-mail address', fr: 'Adresse e-mail' },
 };
 
 export function SignInScreen(): ReactNode {
@@ -43,7 +43,7 @@ function EmailStep({ email, onSent }: { email: string; onSent(request: CodeReque
   return (
     <FormBody disposable form={form} submitLabel={t(phrases.send)}>
       <Text tone="muted">{t(phrases.intro)}</Text>
-      <AddressField form={form} label={t(phrases.email)} />
+      <AddressField form={form} label={t(words.email)} />
     </FormBody>
   );
 }

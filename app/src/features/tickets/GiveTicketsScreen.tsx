@@ -8,13 +8,13 @@ import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { goBack, Screen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/states';
+import { words } from '@/ui/words';
 import { Quantity } from './Quantity';
 import { ticketPhrases } from './wording';
 
 const phrases = {
   title: { en: 'Complimentary tickets', fr: 'Invitations' },
   name: { en: 'Guest’s name', fr: 'Nom de la personne invitée' },
-  email: { en: 'E-mail address', fr: 'Adresse e-mail' },
   emailHint: {
     en: 'The tickets are sent there. Without one, the door finds them by name.',
     fr: 'Les billets y sont envoyés. Sans adresse, on les retrouve par le nom à l’entrée.',
@@ -39,7 +39,7 @@ export function GiveTicketsScreen(): ReactNode {
           nullable
           form={form}
           name="email"
-          label={t(phrases.email)}
+          label={t(words.email)}
           hint={t(phrases.emailHint)}
           inputMode="email"
           autoCapitalize="none"

@@ -21,7 +21,6 @@ import { cancellationOf, ticketPhrases } from './wording';
 
 const phrases = {
   search: { en: 'Name or e-mail address', fr: 'Nom ou adresse e-mail' },
-  export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
   fileName: { en: 'guests-{day}.csv', fr: 'public-{day}.csv' },
   none: { en: 'No booking yet', fr: 'Aucune réservation pour l’instant' },
   noMatch: { en: 'No booking by that name', fr: 'Aucune réservation à ce nom' },
@@ -58,7 +57,7 @@ export function GuestList({ event }: { event: EventDetail }): ReactNode {
         <Button
           kind="text"
           icon={mdiTrayArrowDown}
-          label={t(phrases.export)}
+          label={t(words.exportCsv)}
           busy={download.busy}
           onPress={() => download.run({ id: event.id }, t(phrases.fileName, { day }))}
         />

@@ -31,7 +31,6 @@ const phrases = {
     fr: 'Votre billetterie peut signaler chaque réservation à l’adresse de cette date, signée avec la clé secrète de la série.',
   },
   show: { en: 'Show the address and the key', fr: 'Afficher l’adresse et la clé' },
-  address: { en: 'Address', fr: 'Adresse' },
   key: { en: 'Secret key', fr: 'Clé secrète' },
   copy: { en: 'Copy: {name}', fr: 'Copier : {name}' },
   copied: { en: 'Copied', fr: 'Copié' },
@@ -99,7 +98,7 @@ function ReportKey({ id }: { id: string }): ReactNode {
       </Text>
       {secret ? (
         <>
-          <Copyable name={t(phrases.address)} text={secret.reportUrl} />
+          <Copyable name={t(words.address)} text={secret.reportUrl} />
           <Copyable name={t(phrases.key)} text={secret.key} />
           <Button label={t(phrases.renew)} busy={renew.busy} onPress={() => renew.run({ params }, question)} />
         </>

@@ -1,5 +1,4 @@
 import { createSocketTicket, type EventFrame, socketPath } from '@coulisses/contract/sockets';
-import { focusManager } from '@tanstack/react-query';
 import {
   createContext,
   type PropsWithChildren,
@@ -11,7 +10,7 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 import { call } from '../api/client';
-import { useIsOnline } from '../connectivity';
+import { onForeground, useIsOnline } from '../connectivity';
 import { useLanguage } from '../language';
 import { serverOrigin } from '../native/server-origin';
 import { LiveSocket } from './live-socket';
@@ -34,7 +33,7 @@ export function SocketProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!online) return;
     socket.start();
-    const stopWatchingFocus = focusManager.subscribe((focused) => focused && socket.start());
+    const stopWatchingFocus = onForeground(() => socket.start());
     return () => {
       stopWatchingFocus();
       socket.stop();

@@ -80,3 +80,8 @@ export function Toggle({
     <ListRow title={label} detail={hint} end={<Switch aria-label={label} value={value} onValueChange={onChange} />} />
   );
 }
+
+export function ToggleField<Values extends FieldValues>({ form, name, ...labels }: FieldProps<Values>): ReactNode {
+  const { value, set } = useField<boolean | undefined, Values>(form, name);
+  return <Toggle {...labels} value={value ?? false} onChange={set} />;
+}

@@ -1,15 +1,14 @@
 import { type DocumentSummary, documentTooLarge, isPdf, maxUploadBytes, notPdf } from '@coulisses/contract/uploads';
-import { mdiClose, mdiFilePdfBox, mdiPaperclip } from '@mdi/js';
+import { mdiFilePdfBox, mdiPaperclip } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { pickFile } from '@/platform/native/pick-file';
 import type { PickedFile } from '@/platform/native/picked-file';
-import { Button, IconButton } from '../Button';
+import { Button, RemoveButton } from '../Button';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
-import { words } from '../words';
 import { Field, type FieldProps, useField } from './Field';
 import { useUpload } from './use-upload';
 
@@ -44,14 +43,7 @@ export function DocumentField<Values extends FieldValues>({ form, name, offer, .
           title={chosen.name}
           detail={format.fileSize(chosen.size)}
           start={<Icon path={mdiFilePdfBox} size={32} tone="accent" />}
-          end={
-            <IconButton
-              icon={mdiClose}
-              tone="muted"
-              label={t(words.removeNamed, { name: chosen.name })}
-              onPress={() => set(null)}
-            />
-          }
+          end={<RemoveButton name={chosen.name} onPress={() => set(null)} />}
         />
       ) : (
         <>

@@ -1,5 +1,6 @@
+import type { Phrase } from '@coulisses/contract/core/language';
 import type { Image } from '@coulisses/contract/uploads';
-import { mdiCameraOutline, mdiClose, mdiImagePlusOutline } from '@mdi/js';
+import { mdiCameraOutline, mdiClose, mdiImageOutline, mdiImagePlusOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslate } from '@/platform/language';
@@ -37,6 +38,54 @@ export function AvatarField<Values extends FieldValues>({
         <Button icon={mdiCameraOutline} label={t(phrases.choose)} busy={busy} onPress={() => addPhotos(1, set)} />
         {value ? <Button kind="text" label={t(words.remove)} onPress={() => set(null)} /> : null}
       </Row>
+      {status}
+    </Field>
+  );
+}
+
+interface PictureProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'form' | 'name'> {
+  wording: Record<'label' | 'choose' | 'describe' | 'remove', Phrase>;
+  /** The field that says what this image shows. */
+  describedAt(imageId: string): Path<Values>;
+}
+
+/** One optional wide picture, such as a poster or a cover. */
+export function PictureField<Values extends FieldValues>({
+  form,
+  name,
+  wording,
+  describedAt,
+}: PictureProps<Values>): ReactNode {
+  const t = useTranslate();
+  const { value: id, set, error } = useField<string | null, Values>(form, name);
+  const { addPhotos, busy, status } = useUpload(form);
+
+  function change(described: string, next: string | null): void {
+    form.fields.setValue(describedAt(described), '' as never);
+    set(next);
+  }
+
+  return (
+    <Field optional label={t(wording.label)} error={error}>
+      {id ? (
+        <>
+          <Picture
+            id={id}
+            size="medium"
+            description=""
+            style={{ width: '100%', aspectRatio: 3 / 2, borderRadius: radius }}
+          />
+          <TextField key={id} form={form} name={describedAt(id)} label={t(wording.describe)} />
+          <Button kind="text" label={t(wording.remove)} onPress={() => change(id, null)} />
+        </>
+      ) : (
+        <Button
+          icon={mdiImageOutline}
+          label={t(wording.choose)}
+          busy={busy}
+          onPress={() => addPhotos(1, (next) => change(next, next))}
+        />
+      )}
       {status}
     </Field>
   );

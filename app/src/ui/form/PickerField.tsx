@@ -1,10 +1,10 @@
 import type { TradeForm } from '@coulisses/contract/trades/catalogue';
-import { mdiCalendarBlankOutline, mdiChevronDown, mdiClose } from '@mdi/js';
+import { mdiCalendarBlankOutline, mdiChevronDown } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
-import { IconButton } from '../Button';
+import { RemoveButton } from '../Button';
 import type { Option } from '../Choices';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
@@ -14,7 +14,6 @@ import { OptionPicker, type PickerProps } from '../pickers/OptionList';
 import { TradePicker } from '../pickers/TradePicker';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { words } from '../words';
 import { Field, type FieldProps, useControlStyles, useField } from './Field';
 
 const choose = { en: 'Choose', fr: 'Choisir' };
@@ -56,14 +55,7 @@ export function PickerField<Values extends FieldValues>({
             <Icon path={icon} size={20} tone="muted" />
           </Row>
         </Tappable>
-        {frame.optional && value ? (
-          <IconButton
-            icon={mdiClose}
-            tone="muted"
-            label={t(words.removeNamed, { name: shown })}
-            onPress={() => set(null)}
-          />
-        ) : null}
+        {frame.optional && value ? <RemoveButton name={shown} onPress={() => set(null)} /> : null}
       </Row>
       {open && picker({ title: frame.label, chosen: value, onPick: pick, onClose: () => setOpen(false) })}
     </Field>

@@ -34,14 +34,18 @@ interface InputProps extends Labelled, InputOptions {
   inputRef?(input: unknown): void;
 }
 
+/** Shows only near the limit. */
+export function LengthCount({ text, limit }: { text: string; limit: number }): ReactNode {
+  const near = limit * 0.8;
+  const length = text.length > near ? textLength(text) : 0;
+  return length > near && <Text kind="small" tone={length > limit ? 'accent' : 'muted'}>{`${length} / ${limit}`}</Text>;
+}
+
 /** A labelled text box. It counts characters near the limit and never cuts what is typed or pasted. */
 export function Input({ label, hint, optional, error, limit, lines, inputRef, ...input }: InputProps): ReactNode {
   const styles = useControlStyles();
   const { muted } = useColors();
-  const length = limit && input.value.length > limit * 0.8 ? textLength(input.value) : 0;
-  const count = limit && length > limit * 0.8 && (
-    <Text kind="small" tone={length > limit ? 'accent' : 'muted'}>{`${length} / ${limit}`}</Text>
-  );
+  const count = limit ? <LengthCount text={input.value} limit={limit} /> : null;
   return (
     <Field label={label} hint={hint} optional={optional} error={error} aside={count}>
       <TextInput

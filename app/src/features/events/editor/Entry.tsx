@@ -1,11 +1,8 @@
-import { mdiClose } from '@mdi/js';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslate } from '@/platform/language';
-import { IconButton } from '@/ui/Button';
+import { RemoveButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { radius, themedStyles } from '@/ui/theme';
-import { words } from '@/ui/words';
 
 /** The fields of one date, or of one ticket type, among several. */
 export function Entry({
@@ -13,16 +10,13 @@ export function Entry({
   onRemove,
   children,
 }: PropsWithChildren<{ title: string; onRemove?(): void }>): ReactNode {
-  const t = useTranslate();
   return (
     <Column role="group" aria-label={title} style={useStyles().entry}>
       <Row spread style={{ minHeight: 44, marginRight: -12 }}>
         <Text kind="eyebrow" tone="muted">
           {title}
         </Text>
-        {onRemove && (
-          <IconButton icon={mdiClose} tone="muted" label={t(words.removeNamed, { name: title })} onPress={onRemove} />
-        )}
+        {onRemove && <RemoveButton name={title} onPress={onRemove} />}
       </Row>
       <Column gap={12}>{children}</Column>
     </Column>

@@ -11,8 +11,9 @@ import { useTranslate } from '@/platform/language';
 import { useManagedOrganisations, useMe } from '@/platform/session/use-me';
 import { useRouteId } from '@/platform/use-route-id';
 import { optionsFrom } from '@/ui/Choices';
-import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
+import { PictureField } from '@/ui/form/ImageFields';
+import { OrganisationField } from '@/ui/form/OrganisationFields';
 import { CityField, SelectField } from '@/ui/form/PickerField';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
@@ -24,18 +25,22 @@ import { words } from '@/ui/words';
 import { eventPhrases } from '../wording';
 import { DateFields } from './DateFields';
 import { type EventForm, valuesOf } from './event-form';
-import { PosterField } from './PosterField';
 import { TicketFields } from './TicketFields';
 
 const phrases = {
   edit: { en: 'Edit the event', fr: 'Modifier l’événement' },
-  organisation: { en: 'Organisation', fr: 'Structure' },
   venue: { en: 'Venue', fr: 'Lieu' },
-  address: { en: 'Address', fr: 'Adresse' },
   holdersTold: {
     en: 'A new time or venue is mailed to those who hold tickets.',
     fr: 'Tout changement d’horaire ou de lieu est envoyé par e-mail au public qui a réservé.',
   },
+};
+
+const poster = {
+  label: { en: 'Image', fr: 'Visuel' },
+  choose: { en: 'Choose an image', fr: 'Choisir un visuel' },
+  describe: { en: 'What the image shows', fr: 'Ce que montre le visuel' },
+  remove: { en: 'Remove the image', fr: 'Retirer le visuel' },
 };
 
 export function NewEventScreen(): ReactNode {
@@ -71,14 +76,7 @@ export function NewEventScreen(): ReactNode {
     <Screen title={t(eventPhrases.create)}>
       {organisation ? (
         <FormBody form={form} submitLabel={t(words.publish)}>
-          {managed.length > 1 && (
-            <ChoiceField
-              form={form}
-              name="orgId"
-              label={t(phrases.organisation)}
-              options={managed.map(({ id, name }) => ({ value: id, label: name }))}
-            />
-          )}
+          {managed.length > 1 && <OrganisationField form={form} name="orgId" label={t(words.organisation)} />}
           <Fields form={form} orgId={organiserId} project={project} />
         </FormBody>
       ) : (
@@ -119,13 +117,13 @@ function Fields({ form, orgId, project }: FieldsProps): ReactNode {
   return (
     <>
       <TextField form={form} name="title" label={t(words.title)} />
-      <PosterField form={form} />
+      <PictureField form={form} name="imageId" wording={poster} describedAt={() => 'imageDescription' as const} />
       <TextField optional form={form} name="description" label={t(words.description)} lines={4} />
       <SelectField form={form} name="field" label={t(words.field)} options={optionsFrom(fieldLabels, t)} />
       <ProjectField form={form} name="projectId" linked={project} />
       <Hairline />
       <TextField form={form} name="venueName" label={t(phrases.venue)} />
-      <TextField form={form} name="address" label={t(phrases.address)} />
+      <TextField form={form} name="address" label={t(words.address)} />
       <CityField form={form} name="cityId" label={t(words.city)} />
       <Hairline />
       <TicketFields form={form} orgId={orgId} />

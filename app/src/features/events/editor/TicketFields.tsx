@@ -14,6 +14,7 @@ import { NumberField, TextField, webAddressInput } from '@/ui/form/TextField';
 import { Column, Columns } from '@/ui/layout';
 import { Section } from '@/ui/Section';
 import { ErrorText } from '@/ui/states';
+import { words } from '@/ui/words';
 import { CardPayments } from '../CardPayments';
 import { Entry } from './Entry';
 import type { EventForm, EventValues } from './event-form';
@@ -21,7 +22,6 @@ import type { EventForm, EventValues } from './event-form';
 const phrases = {
   tickets: { en: 'Tickets', fr: 'Billets' },
   type: { en: 'Ticket type {number}', fr: 'Tarif {number}' },
-  name: { en: 'Name', fr: 'Nom' },
   price: { en: 'Price', fr: 'Prix' },
   atDoor: { en: 'Paid at the door', fr: 'Payable sur place' },
   currency: { en: 'Currency', fr: 'Devise' },
@@ -97,7 +97,7 @@ export function TicketFields({ form, orgId }: { form: EventForm; orgId: string |
             onRemove={types.fields.length > 1 ? () => types.remove(at) : undefined}
           >
             <Columns>
-              <TextField form={form} name={`ticketTypes.${at}.name`} label={t(phrases.name)} />
+              <TextField form={form} name={`ticketTypes.${at}.name`} label={t(words.name)} />
               <NumberField money form={form} name={`ticketTypes.${at}.price`} label={t(phrases.price)} />
             </Columns>
             <CheckField form={form} name={`ticketTypes.${at}.payAtDoor`} label={t(phrases.atDoor)} />

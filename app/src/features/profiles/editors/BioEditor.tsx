@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
 import { TextField } from '@/ui/form/TextField';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 import { ProfileEditor } from './ProfileEditor';
 
 const label = { en: 'What you do, in a few lines', fr: 'Ce que vous faites, en quelques lignes' };

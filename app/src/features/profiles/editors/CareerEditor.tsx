@@ -23,7 +23,7 @@ import { Gone } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 
 const labels = {
   work: {
@@ -47,7 +47,7 @@ const phrases = {
   delete: { en: 'Delete this entry?', fr: 'Supprimer cette ligne ?' },
 };
 
-export function NewCareerEntry(): ReactNode {
+export function NewCareerEntryScreen(): ReactNode {
   const t = useTranslate();
   const kind = useLocalSearchParams().kind === 'education' ? 'education' : 'work';
   return (
@@ -57,7 +57,7 @@ export function NewCareerEntry(): ReactNode {
   );
 }
 
-export function EditCareerEntry(): ReactNode {
+export function EditCareerEntryScreen(): ReactNode {
   const t = useTranslate();
   const { id } = useRouteId();
   const profile = useRead(getProfile, { params: { id: useMe().id } });

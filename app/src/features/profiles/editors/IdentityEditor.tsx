@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
 import { useMe } from '@/platform/session/use-me';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 import { IdentityFields } from './IdentityFields';
 import { ProfileEditor } from './ProfileEditor';
 

@@ -6,7 +6,7 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { TextField, webAddressInput } from '@/ui/form/TextField';
 import { Column, Hairline } from '@/ui/layout';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 import { ProfileEditor, type ProfileForm } from './ProfileEditor';
 
 const phrases = {

@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { Input } from '@/ui/form/TextField';
 import { RemovableChips } from '@/ui/RemovableChips';
 import { words } from '@/ui/words';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 import { ProfileEditor, type ProfileForm } from './ProfileEditor';
 
 const phrases = {

@@ -9,7 +9,7 @@ import { Button } from '@/ui/Button';
 import { TradePicker } from '@/ui/pickers/TradePicker';
 import { RemovableChips } from '@/ui/RemovableChips';
 import { Text } from '@/ui/Text';
-import { sectionTitles } from '../phrases';
+import { sectionTitles } from '../wording';
 import { ProfileEditor, type ProfileForm } from './ProfileEditor';
 
 const phrases = {

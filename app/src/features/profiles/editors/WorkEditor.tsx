@@ -20,7 +20,7 @@ const phrases = {
   link: { en: 'Link to watch, hear or read it', fr: 'Lien pour la voir, l’écouter ou la lire' },
 };
 
-export function NewWork(): ReactNode {
+export function NewWorkScreen(): ReactNode {
   return (
     <Screen title={useTranslate()(phrases.add)}>
       <WorkForm />
@@ -28,7 +28,7 @@ export function NewWork(): ReactNode {
   );
 }
 
-export function EditWork(): ReactNode {
+export function EditWorkScreen(): ReactNode {
   const work = useRead(getWork, { params: useRouteId() });
   return (
     <Screen title={useTranslate()(phrases.edit)}>

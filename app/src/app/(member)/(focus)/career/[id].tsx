@@ -1,1 +1,1 @@
-export { EditCareerEntry as default } from '@/features/profiles/editors/CareerEditor';
+export { EditCareerEntryScreen as default } from '@/features/profiles/editors/CareerEditor';

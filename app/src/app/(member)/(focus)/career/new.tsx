@@ -1,1 +1,1 @@
-export { NewCareerEntry as default } from '@/features/profiles/editors/CareerEditor';
+export { NewCareerEntryScreen as default } from '@/features/profiles/editors/CareerEditor';

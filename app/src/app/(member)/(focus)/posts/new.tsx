@@ -1,1 +1,1 @@
-export { NewPost as default } from '@/features/posts/PostEditor';
+export { NewPostScreen as default } from '@/features/posts/PostEditor';

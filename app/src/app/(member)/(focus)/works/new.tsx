@@ -1,1 +1,1 @@
-export { NewWork as default } from '@/features/profiles/editors/WorkEditor';
+export { NewWorkScreen as default } from '@/features/profiles/editors/WorkEditor';

@@ -1,1 +1,1 @@
-export { EditPost as default } from '@/features/posts/PostEditor';
+export { EditPostScreen as default } from '@/features/posts/PostEditor';

@@ -1,1 +1,1 @@
-export { EditWork as default } from '@/features/profiles/editors/WorkEditor';
+export { EditWorkScreen as default } from '@/features/profiles/editors/WorkEditor';

@@ -1,7 +1,6 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 
 export const messagePhrases = {
-  message: { en: 'Message', fr: 'Message' },
   pending: { en: 'Pending', fr: 'En attente' },
   failed: { en: 'Not sent', fr: 'Non envoyé' },
   removed: { en: 'Removed by a moderator', fr: 'Retiré par la modération' },

@@ -1,5 +1,4 @@
 export const accountPhrases = {
-  email: { en: 'E-mail address', fr: 'Adresse e-mail' },
   devices: { en: 'Devices', fr: 'Appareils' },
   data: { en: 'Your data', fr: 'Vos données' },
   deleteAccount: { en: 'Delete account', fr: 'Supprimer le compte' },

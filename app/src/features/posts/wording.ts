@@ -1,4 +1,4 @@
-export const postWords = {
+export const postPhrases = {
   post: { en: 'Post', fr: 'Publication' },
   write: { en: 'Write a post', fr: 'Écrire une publication' },
 };

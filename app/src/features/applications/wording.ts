@@ -3,7 +3,6 @@ export const applicationPhrases = {
   application: { en: 'Application', fr: 'Candidature' },
   note: { en: 'Cover note', fr: 'Message de candidature' },
   shortlist: { en: 'Shortlist', fr: 'Présélectionner' },
-  decline: { en: 'Decline', fr: 'Refuser' },
   answerLeft: { en: 'Answer everyone left', fr: 'Répondre aux candidatures restantes' },
   sentOn: { en: 'Sent on {date}', fr: 'Envoyée le {date}' },
 };
