@@ -6,12 +6,13 @@ import { date } from './core/values.ts';
 export const availabilityState = z.enum(['free', 'option', 'busy']);
 export type AvailabilityState = z.infer<typeof availabilityState>;
 
-export const lastDayTooEarly = {
-  path: ['to'],
-  ...saying({ en: 'The last day cannot be before the first.', fr: 'Le dernier jour ne peut pas précéder le premier.' }),
+export const lastDayBeforeFirst = {
+  en: 'The last day cannot be before the first.',
+  fr: 'Le dernier jour ne peut pas précéder le premier.',
 };
+export const lastDayTooEarly = { path: ['to'], ...saying(lastDayBeforeFirst) };
 
-export const period = z.object({ from: date, to: date }).refine(({ from, to }) => from <= to, lastDayTooEarly);
+const period = z.object({ from: date, to: date }).refine(({ from, to }) => from <= to, lastDayTooEarly);
 
 const periods = z.array(z.object({ from: z.string(), to: z.string() }));
 

@@ -6,7 +6,7 @@ import { searchText } from './core/values.ts';
 export const citySummary = z.object({ id: z.string(), name: z.string() });
 export type CitySummary = z.infer<typeof citySummary>;
 
-export const city = citySummary.extend({
+const city = citySummary.extend({
   region: z.string(),
   country: z.string(),
   countryCode: z.string(),

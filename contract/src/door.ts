@@ -27,7 +27,7 @@ const doorList = z.object({
 });
 export type DoorList = z.infer<typeof doorList>;
 
-export const scanOutcomes = ['admitted', 'already-used', 'cancelled', 'other-date', 'unknown'] as const;
+const scanOutcomes = ['admitted', 'already-used', 'cancelled', 'other-date', 'unknown'] as const;
 export type ScanOutcome = (typeof scanOutcomes)[number];
 
 const scan = z.object({

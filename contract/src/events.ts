@@ -14,11 +14,11 @@ export const maxDatesPerRun = 100;
 export const maxTicketTypes = 12;
 
 /** Where its tickets are sold. */
-export const boxOffices = ['none', 'website', 'outside'] as const;
+const boxOffices = ['none', 'website', 'outside'] as const;
 export type BoxOffice = (typeof boxOffices)[number];
 
 /** Sales end when a date has `started`. */
-export const eventStatuses = ['upcoming', 'started', 'over', 'cancelled'] as const;
+const eventStatuses = ['upcoming', 'started', 'over', 'cancelled'] as const;
 export type EventStatus = (typeof eventStatuses)[number];
 
 export const ticketType = z.object({
@@ -129,7 +129,7 @@ const ticketTypeInput = z
     ...saying(phrases.tooCheap),
   });
 
-export const eventInput = dateInput
+const eventInput = dateInput
   .extend({
     title: line({ min: 2, max: 120 }),
     description: paragraphs({ max: 8000 }).default(''),

@@ -7,7 +7,7 @@ import { knownPerson, organisationSummary } from './summaries.ts';
 export const maxMessageLength = 4000;
 export const messagesPerPage = 50;
 
-export const message = z.object({
+const message = z.object({
   /** Chosen by the sender's device, and unique for that sender alone. */
   id: z.string(),
   conversationId: z.string(),

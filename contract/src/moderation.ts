@@ -18,7 +18,7 @@ export const subjectLabels: Record<SubjectKind, Phrase> = {
   message: { en: 'Message', fr: 'Message' },
 };
 
-export const reasons = ['scam', 'harassment', 'sexual', 'hate', 'impersonation', 'copyright', 'spam', 'other'] as const;
+const reasons = ['scam', 'harassment', 'sexual', 'hate', 'impersonation', 'copyright', 'spam', 'other'] as const;
 export type Reason = (typeof reasons)[number];
 
 export const reasonLabels: Record<Reason, Phrase> = {
@@ -35,7 +35,7 @@ export const reasonLabels: Record<Reason, Phrase> = {
 export const decisions = ['dismiss', 'remove', 'suspend', 'uphold', 'restore'] as const;
 export type Decision = (typeof decisions)[number];
 
-export const caseStatuses = ['open', 'dismissed', 'removed', 'suspended', 'restored'] as const;
+const caseStatuses = ['open', 'dismissed', 'removed', 'suspended', 'restored'] as const;
 export type CaseStatus = (typeof caseStatuses)[number];
 
 const appeal = z.enum(['pending', 'rejected']).nullable();

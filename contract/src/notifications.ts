@@ -74,7 +74,7 @@ export const changeNotificationSettings = endpoint({
   reply: notificationSettings,
 });
 
-export const devicePlatforms = ['ios', 'android'] as const;
+const devicePlatforms = ['ios', 'android'] as const;
 export type DevicePlatform = (typeof devicePlatforms)[number];
 
 export const registerDevice = endpoint({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { lastDayBeforeFirst } from './availability.ts';
 import { citySummary } from './cities.ts';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
-import type { Phrase } from './core/language.ts';
 import { problem, saying } from './core/problem.ts';
 import { amount, currency, date, id, instant, line, paragraphs } from './core/values.ts';
 import { field } from './fields.ts';
@@ -21,10 +21,10 @@ export const contractTypes = [
 ] as const;
 export type ContractType = (typeof contractTypes)[number];
 
-export const employmentKinds = ['permanent', 'fixed-term', 'cddu'] as const;
+const employmentKinds = ['permanent', 'fixed-term', 'cddu'] as const;
 export type EmploymentKind = (typeof employmentKinds)[number];
 
-export const payUnits = ['hour', 'day', 'performance', 'week', 'month', 'year', 'page', 'total'] as const;
+const payUnits = ['hour', 'day', 'performance', 'week', 'month', 'year', 'page', 'total'] as const;
 export type PayUnit = (typeof payUnits)[number];
 
 const payBy = <Unit extends z.ZodType<PayUnit | null>>(unit: Unit) =>
@@ -46,11 +46,11 @@ export type Pay = z.infer<typeof pay>;
 export const statedPay = payBy(z.enum(payUnits));
 export type StatedPay = z.infer<typeof statedPay>;
 
-export const entryFee = z.object({ amount, currency });
+const entryFee = z.object({ amount, currency });
 export type EntryFee = z.infer<typeof entryFee>;
 
 /** `archived` is what a deleted opportunity becomes when people have applied: only they still see it. */
-export const opportunityStatuses = ['draft', 'open', 'closed', 'archived'] as const;
+const opportunityStatuses = ['draft', 'open', 'closed', 'archived'] as const;
 export type OpportunityStatus = (typeof opportunityStatuses)[number];
 
 /** Where a gathered listing comes from. */
@@ -136,11 +136,6 @@ export const listingContent = z.object({
 });
 export type ListingContent = z.infer<typeof listingContent>;
 
-export const endsBeforeStart: Phrase = {
-  en: 'The last day cannot be before the first.',
-  fr: 'Le dernier jour ne peut pas précéder le premier.',
-};
-
 const anyOpportunityInput = listingContent
   .extend({
     projectId: id.nullable().default(null),
@@ -151,7 +146,7 @@ const anyOpportunityInput = listingContent
   })
   .refine(({ startsOn, endsOn }) => !startsOn || !endsOn || endsOn >= startsOn, {
     path: ['endsOn'],
-    ...saying(endsBeforeStart),
+    ...saying(lastDayBeforeFirst),
   })
   .refine(({ deadline, replyBy }) => !deadline || !replyBy || replyBy >= deadline, {
     path: ['replyBy'],

@@ -8,13 +8,13 @@ export const maxPlacesPerOrder = 10;
 export const holdMinutes = 15;
 
 /** A `held` order becomes `confirmed` by payment or from its mail, or else has `lapsed`. */
-export const orderStatuses = ['held', 'confirmed', 'lapsed', 'cancelled'] as const;
+const orderStatuses = ['held', 'confirmed', 'lapsed', 'cancelled'] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
-export const orderChannels = ['website', 'complimentary', 'door'] as const;
+const orderChannels = ['website', 'complimentary', 'door'] as const;
 export type OrderChannel = (typeof orderChannels)[number];
 
-export const refundStatuses = ['pending', 'done', 'failed'] as const;
+const refundStatuses = ['pending', 'done', 'failed'] as const;
 export type RefundStatus = (typeof refundStatuses)[number];
 
 export const ticket = z.object({
@@ -83,10 +83,10 @@ const sales = z.object({
 export type Sales = z.infer<typeof sales>;
 
 /** `test`: a local server, where every organisation sells at once. `unavailable`: the server has no Stripe keys. */
-export const sellerStatuses = ['test', 'unavailable', 'none', 'incomplete', 'ready'] as const;
+const sellerStatuses = ['test', 'unavailable', 'none', 'incomplete', 'ready'] as const;
 export type SellerStatus = (typeof sellerStatuses)[number];
 
-export const buyerName = line({ min: 1, max: 100 });
+const buyerName = line({ min: 1, max: 100 });
 
 const placesIn = (tickets: { quantity: number }[]): number => tickets.reduce((sum, { quantity }) => sum + quantity, 0);
 

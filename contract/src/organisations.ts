@@ -16,7 +16,7 @@ export const organisationBasics = z.object({
   description: paragraphs({ max: 2000 }).default(''),
 });
 
-export const organisationInput = organisationBasics.extend({
+const organisationInput = organisationBasics.extend({
   cityId: id,
   fields: fieldChoice,
   logoId: id.nullable().default(null),

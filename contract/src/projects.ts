@@ -29,7 +29,7 @@ const project = projectCard.extend({
 });
 export type Project = z.infer<typeof project>;
 
-export const projectInput = z
+const projectInput = z
   .object({
     title: line({ min: 2, max: 100 }),
     summary: paragraphs({ max: 2000 }).default(''),

@@ -7,7 +7,7 @@ import { tradeId } from './trades.ts';
 
 export const maxRadiusKm = 250;
 
-export const radiusKm = z.coerce.number<number | string>().int().min(0).max(maxRadiusKm);
+const radiusKm = z.coerce.number<number | string>().int().min(0).max(maxRadiusKm);
 
 export const searchQuery = pageQuery.extend({
   q: searchText.default(''),

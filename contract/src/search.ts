@@ -6,7 +6,7 @@ import { projectCard } from './projects.ts';
 import { explained, resultsOf, searchQuery } from './search-query.ts';
 import { organisationSummary, organisationTypes, personSummary } from './summaries.ts';
 
-export const foundPerson = personSummary.extend({
+const foundPerson = personSummary.extend({
   ...explained,
   confirmedCredits: z.number(),
   workedWithViewer: z.boolean(),

@@ -57,3 +57,7 @@ export const projectSummary = z.object({
   year: z.number(),
 });
 export type ProjectSummary = z.infer<typeof projectSummary>;
+
+export function nameOf(party: KnownPerson | OrganisationSummary): string {
+  return 'displayName' in party ? party.displayName : party.name;
+}

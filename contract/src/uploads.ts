@@ -3,7 +3,7 @@ import { endpoint } from './core/endpoint.ts';
 import { problem } from './core/problem.ts';
 import { id, line } from './core/values.ts';
 
-export const uploadKinds = ['image', 'document'] as const;
+const uploadKinds = ['image', 'document'] as const;
 export type UploadKind = (typeof uploadKinds)[number];
 
 export const maxUploadBytes: Record<UploadKind, number> = { image: 20 * 1024 * 1024, document: 10 * 1024 * 1024 };

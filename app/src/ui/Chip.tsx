@@ -13,7 +13,7 @@ interface Look {
 }
 
 /** A pill that only says something. */
-export function Tag({ label, selected, icon, endIcon }: Look): ReactNode {
+function Tag({ label, selected, icon, endIcon }: Look): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'background' : 'ink';
   return (

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** `account` is anyone signed in; `member` has also completed their profile, and is not suspended. */
-export type Audience = 'public' | 'account' | 'member';
+type Audience = 'public' | 'account' | 'member';
 
 /** One HTTP route. The server's routes, the app's client, its forms and the OpenAPI page all derive from it. */
 export interface Endpoint {

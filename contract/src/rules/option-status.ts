@@ -11,7 +11,7 @@ export type OptionStatus = (typeof optionStatuses)[number];
 
 /** Those that lapse at the expiry. */
 export const openStatuses: OptionStatus[] = ['requested', 'accepted'];
-export const liveStatuses: OptionStatus[] = [...openStatuses, 'confirmed'];
+const liveStatuses: OptionStatus[] = [...openStatuses, 'confirmed'];
 
 /** The person whose days they are, and whoever asks for them. */
 export const optionSides = ['person', 'hirer'] as const;

@@ -4,16 +4,14 @@ export interface Period {
   to: string;
 }
 
+export const dayMs = 86_400_000;
+
 export function addDays(date: string, days: number): string {
-  return new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + days * dayMs).toISOString().slice(0, 10);
 }
 
 export function overlap(one: Period, other: Period): boolean {
   return one.from <= other.to && other.from <= one.to;
-}
-
-export function covers(outer: Period, inner: Period): boolean {
-  return outer.from <= inner.from && inner.to <= outer.to;
 }
 
 export function includesDay(periods: Period[], day: string): boolean {

@@ -2,7 +2,7 @@ import { type Language, translate } from '../core/language.ts';
 import type { EventStatus } from '../events.ts';
 
 /** The count shows only from this many places down. */
-export const fewPlaces = 15;
+const fewPlaces = 15;
 
 interface Places {
   ticketed: boolean;
@@ -26,6 +26,9 @@ export function placesLeftLabel({ ticketed, placesRemaining }: Places, language:
   if (placesRemaining === 0) return translate(phrases.soldOut, language);
   return translate(phrases.few, language, { count: placesRemaining });
 }
+
+/** Neither over nor cancelled. */
+export const isOn = (status: EventStatus): boolean => status === 'upcoming' || status === 'started';
 
 type Dated = Places & { status: EventStatus };
 

@@ -1,4 +1,5 @@
 import { type Language, locales, translate } from '../core/language.ts';
+import { dayMs } from './periods.ts';
 
 // Hermes has no Temporal, and on iOS no `formatToParts`: everything here is `DateTimeFormat.format`.
 
@@ -67,7 +68,7 @@ export function venueTime(event: Scheduled, language: Language, readerZone?: str
   const zone = readerZone && wallTime(startsAt, readerZone) === starts ? '' : `, ${zoneName(event, language)}`;
   const words = (instant: string, style: keyof typeof styles): string =>
     format(instant, timeZone, style, language).replace(',', '');
-  const spansDays = Date.parse(endsAt) - Date.parse(startsAt) >= 24 * 3_600_000;
+  const spansDays = Date.parse(endsAt) - Date.parse(startsAt) >= dayMs;
   const until = spansDays ? ` – ${words(endsAt, 'shortDay')}, ${ends.slice(11)}` : `–${ends.slice(11)}`;
   const day = words(startsAt, 'day');
   return {

@@ -19,7 +19,7 @@ export interface Validators {
   lastModified?: string;
 }
 
-export interface Fetched {
+interface Fetched {
   bytes: Uint8Array;
   charset: string | undefined;
   /** After redirects. */

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 
-export type Claims = Record<string, string>;
+type Claims = Record<string, string>;
 
 /** Everything derived from the server's secret. A purpose keeps one kind of token from passing as another. */
 export interface Keys {

@@ -7,7 +7,7 @@ import { pageLanguage } from '../platform/pages/language.ts';
 import { Refusal } from '../platform/refusal.ts';
 import type { Services } from '../platform/services.ts';
 
-export type Say = (phrase: Phrase, values?: PhraseValues) => string;
+type Say = (phrase: Phrase, values?: PhraseValues) => string;
 export type Fields = Record<string, string | undefined>;
 
 /** One request to the website. */

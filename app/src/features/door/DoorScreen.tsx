@@ -1,4 +1,5 @@
 import type { DoorList, DoorTicket } from '@coulisses/contract/door';
+import { isOn } from '@coulisses/contract/rules/places-left';
 import { clockTime } from '@coulisses/contract/rules/venue-time';
 import { mdiAlertOutline, mdiCloudOffOutline } from '@mdi/js';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
@@ -63,8 +64,7 @@ export function DoorScreen(): ReactNode {
   const online = useIsOnline();
   // Fetched while there is a network. A failure shows when the camera is started.
   useEffect(() => void loadQrDecoder().catch(() => {}), []);
-  const sells =
-    list && list.ticketTypes.length > 0 && !list.event.removed && ['upcoming', 'started'].includes(list.event.status);
+  const sells = list && list.ticketTypes.length > 0 && !list.event.removed && isOn(list.event.status);
   return (
     <Screen
       title={t(eventPhrases.door)}

@@ -1,4 +1,5 @@
 import { cancelEvent, deleteEvent, type EventDetail } from '@coulisses/contract/events';
+import { isOn } from '@coulisses/contract/rules/places-left';
 import { mdiCalendarRemoveOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
@@ -33,7 +34,7 @@ export function EventMenu({ event }: { event: EventDetail }): ReactNode {
   const remove = useAction(deleteEvent, goBack);
   const { id, title, status, boxOffice } = event;
   const params = { id };
-  const open = status === 'upcoming' || status === 'started';
+  const open = isOn(status);
   const cancelling = {
     title: t(phrases.cancelQuestion, { day }),
     text: t(consequences[boxOffice]),

@@ -1,5 +1,6 @@
 import { countAwaitedAnswers, listAgenda, type Option } from '@coulisses/contract/hiring';
 import type { OptionSide } from '@coulisses/contract/rules/option-status';
+import { nameOf } from '@coulisses/contract/summaries';
 import { mdiCalendarBlankOutline, mdiCalendarEditOutline, mdiCalendarSyncOutline } from '@mdi/js';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -21,7 +22,7 @@ import { Text } from '@/ui/Text';
 import { words } from '@/ui/words';
 import { useCanHire } from './hold';
 import { awaitsViewer, NextStep } from './NextStep';
-import { hiringPhrases, nameOf, useOptionWording } from './wording';
+import { hiringPhrases, useOptionWording } from './wording';
 
 const sides = {
   person: { en: 'My dates', fr: 'Mes dates' },

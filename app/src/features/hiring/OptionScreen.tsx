@@ -1,5 +1,6 @@
 import { type Clash, getOption, type Option, setOptionStatus } from '@coulisses/contract/hiring';
 import { movesFrom } from '@coulisses/contract/rules/option-status';
+import { nameOf } from '@coulisses/contract/summaries';
 import { mdiCalendarBlankOutline, mdiCashMultiple } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { MessageButton } from '@/features/messages/MessageButton';
@@ -19,7 +20,7 @@ import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { awaitsViewer, NextStep } from './NextStep';
-import { hiringPhrases, nameOf, useOptionWording } from './wording';
+import { hiringPhrases, useOptionWording } from './wording';
 
 const phrases = {
   ...hiringPhrases,

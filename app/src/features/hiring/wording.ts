@@ -1,6 +1,7 @@
 import type { Option } from '@coulisses/contract/hiring';
 import { payText } from '@coulisses/contract/rules/opportunity-wording';
 import { openStatuses } from '@coulisses/contract/rules/option-status';
+import { nameOf } from '@coulisses/contract/summaries';
 import { mdiCalendarClockOutline, mdiCheck, mdiCheckDecagram, mdiClockOutline, mdiClose } from '@mdi/js';
 import { useFormat } from '@/platform/format';
 import { useLanguage, useTranslate } from '@/platform/language';
@@ -45,10 +46,6 @@ interface Wording {
   pay: string | undefined;
   expiry: string | undefined;
   standing: { label: string; icon: string; tone: Tone };
-}
-
-export function nameOf(party: Option['hirer']): string {
-  return 'displayName' in party ? party.displayName : party.name;
 }
 
 export function useOptionWording(option: Option): Wording {

@@ -1,4 +1,5 @@
 import { type Language, locales } from '@coulisses/contract/core/language';
+import { dayMs } from '@coulisses/contract/rules/periods';
 import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -93,7 +94,7 @@ function DaySeparator({ day }: { day: Date }): ReactNode {
   const t = useTranslate();
   const format = useFormat();
   const date = localDate(day);
-  const daysAgo = (Date.parse(localDate(new Date())) - Date.parse(date)) / 86_400_000;
+  const daysAgo = (Date.parse(localDate(new Date())) - Date.parse(date)) / dayMs;
   const recent = [phrases.today, phrases.yesterday][daysAgo];
   const rule = (
     <Column fill>

@@ -1,5 +1,6 @@
 import type { OpportunityCard } from '@coulisses/contract/opportunities';
 import { entryFeeText, kindText, notStated, payText } from '@coulisses/contract/rules/opportunity-wording';
+import { dayMs } from '@coulisses/contract/rules/periods';
 import { useFormat } from '@/platform/format';
 import { useLanguage, useTranslate } from '@/platform/language';
 
@@ -55,7 +56,7 @@ export function useWording(opportunity: Listing): Wording {
   const format = useFormat();
   const language = useLanguage();
   const { pay, startsOn, endsOn, entryFee, status, deadline } = opportunity;
-  const daysLeft = (Date.parse(opportunity.closesAt) - Date.now()) / (24 * 60 * 60 * 1000);
+  const daysLeft = (Date.parse(opportunity.closesAt) - Date.now()) / dayMs;
 
   function standing(): string {
     if (status !== 'open') return t(opportunityPhrases[status]);

@@ -1,5 +1,6 @@
 import type { EventDetail } from '@coulisses/contract/events';
 import { exportGuests, type GuestOrder, listGuests, refundOrder } from '@coulisses/contract/orders';
+import { isOn } from '@coulisses/contract/rules/places-left';
 import { wallTime } from '@coulisses/contract/rules/venue-time';
 import { mdiAccountGroupOutline, mdiGiftOutline, mdiTrayArrowDown } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
@@ -46,7 +47,7 @@ export function GuestList({ event }: { event: EventDetail }): ReactNode {
   const pages = usePages(listGuests, { params: { id: event.id }, query: { q }, keepPrevious: true });
   const download = useDownload(exportGuests);
   const day = wallTime(event.startsAt, event.timeZone).slice(0, 10);
-  const open = !event.removed && (event.status === 'upcoming' || event.status === 'started');
+  const open = !event.removed && isOn(event.status);
   return (
     <Column fill>
       <SearchBox label={t(phrases.search)} value={typed} onChange={setTyped} />

@@ -22,7 +22,7 @@ import { lockCalendar } from './settle.ts';
 import type { OptionRow } from './tables.ts';
 
 const requestsPerDay: Limit = { name: 'options', max: 500, windowMs: day };
-export const openPerHirerAndPerson = 50;
+const openPerHirerAndPerson = 50;
 
 type Parties = Pick<OptionRow, 'userId' | 'hirerId' | 'projectId' | 'applicationId'>;
 

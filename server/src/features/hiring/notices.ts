@@ -1,12 +1,13 @@
 import { type Language, locales, type PhraseValues } from '@coulisses/contract/core/language';
 import type { OptionSide } from '@coulisses/contract/rules/option-status';
+import { nameOf } from '@coulisses/contract/summaries';
 import type { Transaction } from '../../platform/db/database.ts';
 import { type Notice, notify } from '../notifications/notify.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
 import { visiblePeopleById } from '../summaries/queries.ts';
 import { isVisibleTo } from '../visibility/visible-to.ts';
 import { departures, type News, namelessCancellation, newsWording } from './news.ts';
-import { nameOf, partiesById } from './parties.ts';
+import { partiesById } from './parties.ts';
 import type { OptionRow } from './tables.ts';
 
 export function kindOf({ applicationId }: OptionRow): 'option' | 'offer' {

@@ -24,7 +24,3 @@ export async function partiesSeenBy(read: Reading, viewer: { id: string }, ids: 
     ]),
   );
 }
-
-export function nameOf(party: Party): string {
-  return 'displayName' in party ? party.displayName : party.name;
-}

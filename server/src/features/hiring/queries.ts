@@ -1,13 +1,14 @@
 import type { Clash, Option } from '@coulisses/contract/hiring';
 import { type OptionStatus, openStatuses } from '@coulisses/contract/rules/option-status';
 import { overlap } from '@coulisses/contract/rules/periods';
+import { nameOf } from '@coulisses/contract/summaries';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { markedPeriods } from '../availability/queries.ts';
 import { reachableOrgIds } from '../organisations/queries.ts';
 import { projectsById } from '../summaries/queries.ts';
-import { nameOf, partiesById, partiesSeenBy } from './parties.ts';
+import { partiesById, partiesSeenBy } from './parties.ts';
 import { commitmentsOf, isDated, sharingDays } from './ranks.ts';
 import type { OptionRow } from './tables.ts';
 

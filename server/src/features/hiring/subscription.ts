@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { translate } from '@coulisses/contract/core/language';
 import { readCalendar } from '@coulisses/contract/hiring';
 import { addDays } from '@coulisses/contract/rules/periods';
+import { nameOf } from '@coulisses/contract/summaries';
 import { ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 import { type CalendarEntry, calendarText } from '../../platform/calendar-text.ts';
 import { day, hour, second, toInstant } from '../../platform/clock.ts';
@@ -9,7 +10,7 @@ import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Download } from '../../platform/http/route.ts';
 import { unguessableId } from '../../platform/ids.ts';
 import { hirerIdsOf, type Options, optionsBy, optionsOn } from './access.ts';
-import { nameOf, partiesById } from './parties.ts';
+import { partiesById } from './parties.ts';
 import { type Dated, isDated } from './ranks.ts';
 
 const entriesOfEachSide = 1000;

@@ -12,7 +12,7 @@ import { readPay } from './guess/pay.ts';
 import { cityEnding, cityIn, namesNoCity, saysMoreThan } from './guess/place.ts';
 import { fieldsIn, guessContract, statedContract, tradeIn } from './guess/work.ts';
 
-export const dateNames = ['deadline', 'startsOn', 'endsOn'] as const;
+const dateNames = ['deadline', 'startsOn', 'endsOn'] as const;
 type DateName = (typeof dateNames)[number];
 type Dates = Partial<Record<DateName, WrittenDate>>;
 

@@ -30,7 +30,7 @@ import { refresh } from './refresh.ts';
 import { forgetSource, shapeSources, sourcesOf } from './sources.ts';
 
 /** Each read costs this server some work, and an address costs its site a request. */
-export const readsPerAccount: Limit = { name: 'imports-per-account', max: 300, windowMs: hour };
+const readsPerAccount: Limit = { name: 'imports-per-account', max: 300, windowMs: hour };
 
 async function spendRead(write: Write, viewer: Viewer): Promise<void> {
   if ((await write((tx) => spend(tx, readsPerAccount, viewer.id))) < 0) throw new Refusal(tooManyRequests);

@@ -1,6 +1,7 @@
+import { lastDayBeforeFirst } from '@coulisses/contract/availability';
 import type { Phrase } from '@coulisses/contract/core/language';
 import type { Correction, DateOrder } from '@coulisses/contract/imports';
-import { endsBeforeStart, type ListingContent } from '@coulisses/contract/opportunities';
+import type { ListingContent } from '@coulisses/contract/opportunities';
 import { cityById } from '../cities/gazetteer.ts';
 import { endOfDay, lastUndatedDay } from '../opportunities/deadline.ts';
 import type { ListingsDocument, Row } from './document.ts';
@@ -57,7 +58,7 @@ export function settle(row: Row, { leftOut: _, ...correction }: Correction, { or
   if (ambiguous) return refused(worded(phrases.ambiguous, { written: ambiguous.written }));
   if (!city)
     return refused(worded(row.unknownPlace ? phrases.unknownPlace : phrases.noCity, { place: row.unknownPlace ?? '' }));
-  if (shown.startsOn && shown.endsOn && shown.endsOn < shown.startsOn) return refused(endsBeforeStart);
+  if (shown.startsOn && shown.endsOn && shown.endsOn < shown.startsOn) return refused(lastDayBeforeFirst);
   if (!orgId && !row.url) return refused(phrases.noLink);
   return {
     shown,

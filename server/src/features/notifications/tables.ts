@@ -30,7 +30,7 @@ interface SettingsTable extends Record<NotificationType | 'email', Generated<0 |
   followedFields: Json<Field[]> | null;
 }
 
-export interface ReminderRow {
+interface ReminderRow {
   userId: string;
   /** When the first news came that no mail has covered. */
   since: number;

@@ -39,7 +39,7 @@ export interface OrderRow {
   createdAt: number;
 }
 
-export interface TicketRow {
+interface TicketRow {
   id: string;
   orderId: string;
   eventId: string;
@@ -67,7 +67,7 @@ export interface PaymentRow {
 }
 
 /** What accounting needs of a paid order whose organiser is gone. A sale at the door keeps no name or address. */
-export interface ArchivedOrderRow
+interface ArchivedOrderRow
   extends Pick<OrderRow, 'id' | 'name' | 'email' | 'lines' | 'places' | 'currency' | 'disowned' | 'createdAt'> {
   orgId: string;
   seller: string;

@@ -1,7 +1,7 @@
 import type { Dossier } from './dossier.ts';
 
 /** For each chapter, and several times what a long CV has. */
-export const cvLimits = { entries: 100, characters: 15_000 };
+const cvLimits = { entries: 100, characters: 15_000 };
 
 /** A paragraph takes a whole line, however short it is. */
 const charactersPerLine = 80;

@@ -13,7 +13,7 @@ import type { Resume } from './check-drafts.ts';
 import { compareWithProfile, mergeIntoProfile } from './merge.ts';
 import type { ResumeFile } from './read-resume.ts';
 
-export const resumesPerAccount: Limit = { name: 'resumes-per-account', max: 300, windowMs: hour };
+const resumesPerAccount: Limit = { name: 'resumes-per-account', max: 300, windowMs: hour };
 
 const readResume = boundedReader<ResumeFile, Resume>('resume-thread', import.meta.url);
 

@@ -1,10 +1,11 @@
+import { notFound } from '@coulisses/contract/core/problem';
 import { id } from '@coulisses/contract/core/values';
 import { type ImageSize, imagePath, imageSides } from '@coulisses/contract/uploads';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { hour } from '../../platform/clock.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import type { Keys } from '../../platform/keys.ts';
-import { found } from '../../platform/refusal.ts';
+import { found, Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import { fileKey } from './stored-files.ts';
@@ -41,6 +42,19 @@ export function evidenceImagePath(keys: Keys, imageId: string, now: number): str
   return `${imagePath(imageId, 'medium')}?pass=${pass}`;
 }
 
+export async function sendImage(
+  reply: FastifyReply,
+  files: Services['files'],
+  key: string,
+  headers: Record<string, string>,
+): Promise<FastifyReply> {
+  const { size, stream } = found(await files.open(key));
+  return reply
+    .type('image/jpeg')
+    .headers({ 'content-length': size, 'cache-control': 'private, max-age=86400', ...headers })
+    .send(stream);
+}
+
 /** An image tag cannot send a token, so knowing the unguessable address is the permission. */
 export function serveImages(server: FastifyInstance, { database, files, keys }: Services): void {
   async function isShown(imageId: string, pass: unknown): Promise<boolean> {
@@ -56,16 +70,8 @@ export function serveImages(server: FastifyInstance, { database, files, keys }: 
       `/images/:id/${size}.jpg`,
       async (request, reply) => {
         const imageId = found(id.safeParse(request.params.id).data);
-        const shown = await isShown(imageId, request.query.pass);
-        const file = found(shown ? await files.open(fileKey(imageId, size)) : undefined);
-        return reply
-          .type('image/jpeg')
-          .headers({
-            'content-length': file.size,
-            'cache-control': 'private, max-age=86400',
-            'x-robots-tag': 'noindex',
-          })
-          .send(file.stream);
+        if (!(await isShown(imageId, request.query.pass))) throw new Refusal(notFound);
+        return sendImage(reply, files, fileKey(imageId, size), { 'x-robots-tag': 'noindex' });
       },
     );
   }

@@ -8,7 +8,7 @@ export interface SellerAccount {
   canCharge: boolean;
 }
 
-export interface CheckoutRequest {
+interface CheckoutRequest {
   orderId: string;
   email: string;
   language: Language;

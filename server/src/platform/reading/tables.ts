@@ -36,7 +36,7 @@ export async function readTables(bytes: Uint8Array, score: HeaderScore, charset?
 }
 
 /** The separator is the one that gives the best header: a title above it would mislead a count. */
-export function readCsv(text: string, score: HeaderScore): Table {
+function readCsv(text: string, score: HeaderScore): Table {
   const lines = text.replace(/\r+\n|\r/g, '\n');
   const parse = (delimiter: string, preview = 0) => Papa.parse<string[]>(lines, { delimiter, newline: '\n', preview });
   const scores = separators.map((separator) =>

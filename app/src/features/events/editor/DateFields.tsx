@@ -1,4 +1,5 @@
 import { maxDatesPerRun } from '@coulisses/contract/events';
+import { dayMs } from '@coulisses/contract/rules/periods';
 import { mdiPlus } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -12,7 +13,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { eventPhrases } from '../wording';
 import { Entry } from './Entry';
-import { between, dayMs, type EventForm, type EventValues, shifted } from './event-form';
+import { between, type EventForm, type EventValues, shifted } from './event-form';
 import { MomentField } from './MomentField';
 
 const phrases = {

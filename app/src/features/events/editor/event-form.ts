@@ -6,8 +6,6 @@ import type { FormFor } from '@/ui/form/use-form';
 export type EventForm = FormFor<typeof createEvent>;
 export type EventValues = BodyInput<typeof createEvent>;
 
-export const dayMs = 24 * 3_600_000;
-
 /** Arithmetic on the face of a clock, `YYYY-MM-DDTHH:mm`: 20:00 a day later is 20:00, whatever the clocks do that night. */
 export function shifted(time: string, ms: number): string {
   return new Date(Date.parse(`${time}Z`) + ms).toISOString().slice(0, 16);

@@ -3,7 +3,7 @@ import type { ListingContent } from '@coulisses/contract/opportunities';
 import type { Topic } from './headings.ts';
 
 /** Something that a source says, with its own name for it, such as a column's heading. */
-export interface Statement {
+interface Statement {
   label: string;
   text: string;
   /** It was found in the description, and so is not lost if it cannot be understood. */
