@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { call } from '@/platform/api/client';
 import { onForeground, useIsOnline } from '@/platform/connectivity';
-import { clearPushes, onPushTap, readPushDevice, setIconBadge } from '@/platform/native/push';
+import { clearPushes, onPushTap, readPushDevice, readPushPermission, setIconBadge } from '@/platform/native/push';
 import { useSession } from '@/platform/session/session';
 import { usePushPermission } from './push-permission';
 
@@ -33,7 +33,8 @@ function useDeviceRegistration(): void {
     if (!online || !permission || permission === 'unsupported') return;
     let outdated = false;
     async function tell(): Promise<void> {
-      const device = permission === 'granted' ? await readPushDevice() : undefined;
+      // Read again: what is remembered may date from before a sign-out, during which no one was watching.
+      const device = (await readPushPermission()) === 'granted' ? await readPushDevice() : undefined;
       if (!outdated) await (device ? call(registerDevice, { body: device }) : call(unregisterDevice));
       stopTrying();
     }
