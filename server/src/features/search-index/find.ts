@@ -71,15 +71,16 @@ function tierReader(read: Reading, search: Search): ReadTier {
       .where('listedAt', '<', listed.before);
     filters.push({ all: [], where: [sql`matches.position in ${positions}`] });
   }
-  // The tier that proves a plan is also one of those that its page reads.
-  const starts = new Map<Tier, Promise<Hit[]>>();
+  // Plans have tiers in common, and the tier that proves one is among those that its page reads.
+  const starts = new Map<string, Promise<Hit[]>>();
   const filter = both(...filters);
   return (tier, but = [], after) => {
     const all = filteredBy(filter.all, tier.all);
     const { where = [] } = both(tier, filter);
     if (but.length > 0 || after !== undefined) return readHits(read, viewer, { all, but }, where, after);
-    const hits = starts.get(tier) ?? readHits(read, viewer, { all }, where);
-    starts.set(tier, hits);
+    const key = JSON.stringify([tier.all, tier.where?.map((condition) => condition.toOperationNode()) ?? []]);
+    const hits = starts.get(key) ?? readHits(read, viewer, { all }, where);
+    starts.set(key, hits);
     return hits;
   };
 }

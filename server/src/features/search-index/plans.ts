@@ -93,9 +93,9 @@ function literal({ words }: ReadQuery, forgives: Forgives): Plan {
 
 /** Its labels in either language and gender, or the words typed, anywhere: a skill, a credit, a neighbouring trade. */
 function mentions({ tradeIds, words }: TradeRead): Tier {
-  const labels = tradeIds.flatMap(labelsOf);
-  const typed = words.map(({ text }) => text);
-  return { all: [{ any: [typed, ...labels].map((all) => ({ all })) }] };
+  const wordings = [words.map(({ text }) => text), ...tradeIds.flatMap(labelsOf)];
+  const distinct = new Set(wordings.map((wording) => wording.join(' ')));
+  return { all: [{ any: [...distinct].map((wording) => ({ all: wording.split(' ') })) }] };
 }
 
 function restOf({ words, trade, place }: ReadQuery): QueryWord[] {

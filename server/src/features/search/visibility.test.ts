@@ -17,7 +17,7 @@ import { idsOf, pagesOf, times } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity, uploadDocument } from '../../../test/cast.ts';
 import { takeDown } from '../../../test/feed.ts';
 import { workInput } from '../../../test/inputs.ts';
-import { recruit, startProject } from '../../../test/teams.ts';
+import { creditOn, recruit, startProject } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 
 const statusOf = async (person, endpoint, id, body) => (await person.send(endpoint, { params: { id }, body })).status;
@@ -85,4 +85,20 @@ test('a removed organisation is hidden with all that it shows, yet can be withdr
   expect(idsOf((await applicant.call(listMyApplications)).items)).toEqual([application.id]);
   expect(await statusOf(applicant, setApplicationStatus, application.id, { status: 'withdrawn' })).toBe(200);
   expect(await statusOf(admin, deleteOrganisation, admin.orgId)).toBe(204);
+});
+
+test('a credit is neither counted nor quoted when its project is removed or its owner blocked', async ({ world }) => {
+  const [reader, person, lead] = await times(3, () => world.member());
+  const project = await startProject(lead);
+  await creditOn(lead, project, person, 'Poursuite');
+  const shownTo = async (viewer) => (await viewer.call(searchPeople, { query: { q: 'poursuite' } })).items;
+  const hidden = [{ id: person.id, confirmedCredits: 0, reasons: [] }];
+  expect(await shownTo(reader)).toMatchObject([{ confirmedCredits: 1, reasons: [{ kind: 'credit' }] }]);
+
+  await reader.call(block, { params: { id: lead.id } });
+  expect(await shownTo(reader)).toMatchObject(hidden);
+
+  await reader.call(unblock, { params: { id: lead.id } });
+  await takeDown(world, project);
+  expect(await shownTo(reader)).toMatchObject(hidden);
 });
