@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, timingSafeEqual } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 
 type Claims = Record<string, string>;
@@ -12,8 +12,9 @@ export interface Keys {
 }
 
 export function createKeys(secret: string): Keys {
+  const secretKey = createSecretKey(secret, 'utf8');
   const hash: Keys['hash'] = (purpose, value) =>
-    createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
+    createHmac('sha256', secretKey).update(`${purpose}:${value}`).digest('base64url');
   const key = hash('key', 'jwt');
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // The library would judge expiry by the system's time, and not by the server's clock.

@@ -99,23 +99,30 @@ async function shapeCards(
     ),
   ]);
   const datesByRun = Map.groupBy(dates, ({ runId }) => runId);
-  return runs.flatMap(({ orgId, cityId, ticketTypes, outsidePrice, standing, ...run }) => {
-    const organisation = organisations.get(orgId);
+  return runs.flatMap((run) => {
+    const organisation = organisations.get(run.orgId);
     if (!organisation) return [];
     const own = datesByRun.get(run.id) ?? [];
-    return choose(own).map((date) => ({
-      ...run,
-      ...shapeDate(date, run, read.now),
-      runId: run.id,
-      organisation,
-      city: citySummary(cityId, read.language),
-      ticketed: run.boxOffice !== 'none',
-      priceLabel: outsidePrice ?? priceRange(fromJson(ticketTypes), read.language),
-      url: origin + eventPath(date.id),
-      upcomingDates: own.filter((other) => statusOf(other, read.now) === 'upcoming').length,
-      removed: !(standing && date.standing),
-      createdAt: toInstant(run.createdAt),
-    }));
+    return choose(own).map((date) =>
+      Object.assign(shapeDate(date, run, read.now), {
+        runId: run.id,
+        title: run.title,
+        field: run.field,
+        imageId: run.imageId,
+        organisation,
+        city: citySummary(run.cityId, read.language),
+        timeZone: run.timeZone,
+        venueName: run.venueName,
+        address: run.address,
+        boxOffice: run.boxOffice,
+        ticketed: run.boxOffice !== 'none',
+        priceLabel: run.outsidePrice ?? priceRange(fromJson(run.ticketTypes), read.language),
+        url: origin + eventPath(date.id),
+        upcomingDates: own.filter((other) => statusOf(other, read.now) === 'upcoming').length,
+        removed: !(run.standing && date.standing),
+        createdAt: toInstant(run.createdAt),
+      }),
+    );
   });
 }
 

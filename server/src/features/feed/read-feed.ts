@@ -51,7 +51,8 @@ async function visibleItems(read: Reading, origin: string, viewer: Viewer, ids: 
   const items = new Map<string, FeedItem>((await postsWithIds(read, viewer, ids)).map((post) => [post.id, post]));
   const otherIds = ids.filter((id) => !items.has(id));
   if (otherIds.length > 0) {
-    for (const [id, card] of await cardsByRun(read, origin, otherIds)) items.set(id, { kind: 'event', ...card });
+    for (const [id, card] of await cardsByRun(read, origin, otherIds))
+      items.set(id, Object.assign(card, { kind: 'event' as const }));
   }
   return inOrder(ids, items);
 }

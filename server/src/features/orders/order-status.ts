@@ -57,7 +57,7 @@ const insertOrder = prepared((db, order: OrderRow) => db.insertInto('orders').va
 export async function openOrder(
   tx: Transaction,
   event: EventWithRun,
-  { lines, ...buyer }: NewOrder,
+  { channel, name, email, lines, network }: NewOrder,
 ): Promise<OrderRow> {
   const sum = (of: (line: OrderLine) => number): number =>
     lines.reduce((all, line) => all + of(line) * line.quantity, 0);
@@ -66,18 +66,20 @@ export async function openOrder(
     throw new Refusal(placesGone, { field: 'tickets', values: { left: placesRemaining(event) ?? 0 } });
   }
   const order: OrderRow = {
-    ...buyer,
     id: newId(tx.now),
     eventId: event.id,
+    channel,
+    name,
+    email,
     status: 'held',
-    searchKey: searchKeyOf(buyer),
+    searchKey: searchKeyOf({ name, email }),
     language: tx.language,
     lines: toJson(lines),
     places,
     total: sum(({ price, payAtDoor }) => (payAtDoor ? 0 : price)),
     dueAtDoor: sum(({ price, payAtDoor }) => (payAtDoor ? price : 0)),
     currency: fromJson(event.run.ticketTypes)[0]?.currency ?? 'EUR',
-    network: buyer.network ?? null,
+    network: network ?? null,
     releaseAt: holdEndsAt({ createdAt: tx.now }),
     accountId: null,
     checkoutId: null,

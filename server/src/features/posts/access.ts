@@ -29,7 +29,7 @@ export function postsSeenBy(db: Db, viewer: { id: string }): PostQuery {
 }
 
 export function visiblePosts(db: Db, viewer: { id: string }): PostQuery {
-  return postsSeenBy(db, viewer).where(visibleTo(viewer, 'posts.id', 'posts.authorId'));
+  return postsSeenBy(db, viewer).where(visibleTo(undefined, 'posts.id')).where(visibleTo(viewer, 'posts.authorId'));
 }
 
 export async function visiblePost(read: Reading, viewer: { id: string }, id: string): Promise<SeenPost> {

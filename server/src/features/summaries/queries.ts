@@ -23,7 +23,8 @@ const visibleProjects = prepared((db, { ids, viewerId }: ByIds & { viewerId?: st
     .selectFrom('projects')
     .select(['id', 'title', 'status', 'field', 'coverId', 'startsOn', 'endsOn', 'createdAt'])
     .where('id', 'in', ids)
-    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'projects.id', 'projects.ownerId')),
+    .where(visibleTo(undefined, 'projects.id'))
+    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'projects.ownerId')),
 );
 
 /** Bylines for a whole page, in one query. Someone who has left is missing from the map. */

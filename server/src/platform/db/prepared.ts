@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Db, Reading } from './database.ts';
+import type { Db, Engine, Reading } from './database.ts';
 
 /** No stored text begins with NUL, so this cannot be mistaken for a constant of the query. */
 const markerOf = (name: string): string => `\0${name}`;
@@ -9,6 +9,12 @@ export type Prepared<Values, Row> = (read: Reading, values: Values) => Promise<R
 interface Compiled<Values, Row> {
   query: CompiledQuery<Row>;
   parameters: ((values: Values) => unknown)[];
+}
+
+/** A tree, reached by the names of the values that are given. */
+interface Variants<Values, Row> {
+  compiled?: Compiled<Values, Row>;
+  next: Map<string, Variants<Values, Row>>;
 }
 
 /**
@@ -35,24 +41,28 @@ export function preparedChange<Values extends object>(
 function builtOnce<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): (read: Reading, values: Values) => CompiledQuery<Row> {
-  const variants = new Map<string, Compiled<Values, Row>>();
+  const variants: Record<Engine, Variants<Values, Row>> = {
+    sqlite: { next: new Map() },
+    postgres: { next: new Map() },
+  };
 
-  function compile(db: Db, values: Values, names: (keyof Values & string)[]): Compiled<Values, Row> {
+  function compile(db: Db, values: Values): Compiled<Values, Row> {
+    const names = (Object.keys(values) as (keyof Values & string)[]).filter((name) => values[name] !== undefined);
     const markers = names.map((name) => [name, Array.isArray(values[name]) ? [markerOf(name)] : markerOf(name)]);
     const query = build(db, Object.fromEntries(markers)).compile();
     return { query, parameters: query.parameters.map((parameter) => sourceOf(parameter, names)) };
   }
 
   return ({ db, engine }, values) => {
-    const names = (Object.keys(values) as (keyof Values & string)[]).filter((name) => values[name] !== undefined);
-    const key = engine + names;
-    let variant = variants.get(key);
-    if (!variant) {
-      variant = compile(db, values, names);
-      variants.set(key, variant);
+    let variant = variants[engine];
+    for (const name in values) {
+      if (values[name] === undefined) continue;
+      if (!variant.next.has(name)) variant.next.set(name, { next: new Map() });
+      variant = variant.next.get(name) as typeof variant;
     }
-    const { sql, query, queryId } = variant.query;
-    const parameters = variant.parameters.map((source) => source(values));
+    variant.compiled ??= compile(db, values);
+    const { sql, query, queryId } = variant.compiled.query;
+    const parameters = variant.compiled.parameters.map((source) => source(values));
     return { sql, query, queryId, parameters };
   };
 }
