@@ -1,6 +1,6 @@
 import type { EventStatus } from '@coulisses/contract/events';
 import type { Transaction } from '../../platform/db/database.ts';
-import { prepared } from '../../platform/db/prepared.ts';
+import { prepared, preparedChange } from '../../platform/db/prepared.ts';
 import { found } from '../../platform/refusal.ts';
 import type { EventRow } from './tables.ts';
 
@@ -32,6 +32,18 @@ const addTo = prepared((db, { id, sold, held, lastSerial }: Counts & { id: strin
     .where('id', '=', id)
     .returning(['sold', 'held', 'lastSerial']),
 );
+
+const addHeld = preparedChange((db, { id, places }: { id: string; places: number }) =>
+  db
+    .updateTable('events')
+    .set((eb) => ({ held: eb('held', '+', places) }))
+    .where('id', '=', id),
+);
+
+/** On a date that the caller has locked. A rush of buyers waits for this, so it reads no count back. */
+export async function addToHeld(tx: Transaction, id: string, places: number): Promise<void> {
+  await addHeld(tx, { id, places });
+}
 
 /** Adds to the counts of a date that the caller has locked, and gives the new ones. */
 export async function addToCounts(tx: Transaction, id: string, added: Partial<Counts>): Promise<Counts> {

@@ -54,7 +54,7 @@ interface Holding extends OrderInput {
 }
 
 /** Lock, count, write. The provider is first called later, when the buyer goes to pay. */
-export async function holdPlaces(tx: Transaction, services: Services, holding: Holding): Promise<string> {
+export async function holdPlaces(tx: Transaction, services: Services, holding: Holding): Promise<OrderRow> {
   const { keys, config } = services;
   const { name, email } = holding;
   const event = await lockVisibleEvent(tx, holding.eventId);
@@ -76,7 +76,7 @@ export async function holdPlaces(tx: Transaction, services: Services, holding: H
   } else if (!takesCards(await sellerStatus(tx, services, event.run.orgId))) {
     throw new Refusal(cardsPaused, { field: 'tickets' });
   }
-  return order.id;
+  return order;
 }
 
 const heldAlongside = prepared((db, { eventId, email, network }: OrderRow) => {

@@ -13,7 +13,7 @@ import { fromJson, toJson } from '../../platform/db/json.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import { newId } from '../../platform/ids.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { addToCounts, hasRoomFor, placesRemaining } from '../events/places.ts';
+import { addToCounts, addToHeld, hasRoomFor, placesRemaining } from '../events/places.ts';
 import type { EventWithRun, RunRow } from '../events/tables.ts';
 import { mailTickets } from './mail/ticket-mail.ts';
 import type { OrderLine, OrderRow } from './tables.ts';
@@ -88,7 +88,7 @@ export async function openOrder(
     createdAt: tx.now,
   };
   await insertOrder(tx, order);
-  await addToCounts(tx, event.id, { held: places });
+  await addToHeld(tx, event.id, places);
   return order;
 }
 

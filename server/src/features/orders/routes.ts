@@ -30,6 +30,7 @@ import { holdEndsAt } from './order-status.ts';
 import { guestOrders, loadOrder, myOrders } from './queries.ts';
 import { cancelOrder } from './refunds.ts';
 import { salesOf } from './sales.ts';
+import type { OrderRow } from './tables.ts';
 
 export const routes: Route[] = [
   route(replaceEvent, async (call) => {
@@ -49,10 +50,13 @@ export const routes: Route[] = [
   ),
 
   route(createOrder, async ({ params, body, read, create, services, request }) => {
-    const id = await create((tx) =>
-      holdPlaces(tx, services, { ...body, eventId: params.id, network: networkOf(request) }),
-    );
-    const order = found(await orderById(read, id));
+    const holding = { ...body, eventId: params.id, network: networkOf(request) };
+    let made: OrderRow | undefined;
+    const id = await create(async (tx) => {
+      made = await holdPlaces(tx, services, holding);
+      return made.id;
+    });
+    const order = made?.id === id ? made : found(await orderById(read, id));
     return {
       ...order,
       createdAt: toInstant(order.createdAt),

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
 import type { Db, Engine, Reading } from './database.ts';
 
 /** No stored text begins with NUL, so this cannot be mistaken for a constant of the query. */
@@ -27,7 +27,7 @@ export function prepared<Values extends object, Row>(
   build: (db: Db, values: Values) => Compilable<Row>,
 ): Prepared<Values, Row> {
   const queryFor = builtOnce(build);
-  return async (read, values) => (await read.db.executeQuery(queryFor(read, values))).rows;
+  return async (read, values) => (await execute(read, queryFor(read, values))).rows;
 }
 
 /** Like `prepared`, and says whether a row changed, which costs less than returning it. */
@@ -35,7 +35,20 @@ export function preparedChange<Values extends object>(
   build: (db: Db, values: Values) => Compilable,
 ): (tx: Reading, values: Values) => Promise<boolean> {
   const queryFor = builtOnce(build);
-  return async (tx, values) => Boolean((await tx.db.executeQuery(queryFor(tx, values))).numAffectedRows);
+  return async (tx, values) => Boolean((await execute(tx, queryFor(tx, values))).numAffectedRows);
+}
+
+const connections = new WeakMap<Db, DatabaseConnection>();
+
+/** A SQLite `Db` has one connection, which is kept: borrowing it from Kysely costs as much as a short query. */
+function execute<Row>({ db, engine }: Reading, query: CompiledQuery<Row>): Promise<QueryResult<Row>> {
+  return (
+    connections.get(db)?.executeQuery<Row>(query) ??
+    db.getExecutor().provideConnection((connection) => {
+      if (engine === 'sqlite') connections.set(db, connection);
+      return connection.executeQuery<Row>(query);
+    })
+  );
 }
 
 function builtOnce<Values extends object, Row>(

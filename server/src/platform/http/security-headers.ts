@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Config } from '../config.ts';
@@ -27,14 +29,20 @@ const policy = {
 
 export function setSecurityHeaders(server: FastifyInstance, { publicUrl }: Config): void {
   const secure = publicUrl.startsWith('https:');
-  // Fastify's own plugin for it builds the policy again for each request.
   const setHeaders = helmet({
     strictTransportSecurity: secure,
     xFrameOptions: { action: 'deny' },
     contentSecurityPolicy: { useDefaults: false, directives: policy },
   });
-  server.addHook('onRequest', (request, { raw }, done) => {
-    raw.setHeader('permissions-policy', 'camera=(self), microphone=(), geolocation=(), payment=()');
-    setHeaders(request.raw, raw, () => done());
+  // They are the same for every reply, so Helmet runs once.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => undefined);
+  const headers = {
+    ...sample.getHeaders(),
+    'permissions-policy': 'camera=(self), microphone=(), geolocation=(), payment=()',
+  };
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 }

@@ -43,8 +43,8 @@ async function placeOrder(visit: Visit): Promise<OrderRow> {
     .filter(([name]) => name.startsWith(quantityField))
     .map(([name, quantity]) => ({ typeId: name.slice(quantityField.length), quantity: Number(quantity) }));
   const input = parse(orderInput, { ...form, tickets }, language);
-  const hold = (tx: Transaction): Promise<string> =>
-    holdPlaces(tx, services, { ...input, eventId: params.id, network: networkOf(request) });
+  const hold = async (tx: Transaction): Promise<string> =>
+    (await holdPlaces(tx, services, { ...input, eventId: params.id, network: networkOf(request) })).id;
   const fingerprint = services.keys.hash('form', JSON.stringify([params.id, form.once, input]));
   return found(
     await orderById(read, await write((tx) => (form.once ? createOnce(tx, fingerprint, undefined, hold) : hold(tx)))),
