@@ -37,20 +37,22 @@ export interface Hit {
 /** Each of the 32 standings has 2⁴⁰ positions, and those of an entry without one come last. */
 export const hasStanding = ({ position }: Hit): boolean => position < 31 * 2 ** 40;
 
-function entriesMatching(engine: Engine, query: string): AliasedRawBuilder<Hit, 'matches'> {
+function entriesMatching(engine: Engine, query: string, after: number): AliasedRawBuilder<Hit, 'matches'> {
+  // The driver binds a number as a float, to which FTS5 would not skip.
+  const start = sql`cast(${after} as bigint)`;
+  // The offset hides the page's limit from PostgreSQL. It overrates rare words, and would walk every entry for them.
   const rows =
     engine === 'postgres'
-      ? sql<never>`(select position, id, x, y, z from "searchEntries" where vector @@ ${query}::tsquery)`
+      ? sql<never>`(
+          select position, id, x, y, z from "searchEntries"
+          where vector @@ ${query}::tsquery and position > ${start} order by position offset 0
+        )`
       : sql<never>`(
           select searchText.rowid as position, id, x, y, z
           from searchText cross join searchEntries on searchEntries.position = searchText.rowid
-          where searchText match ${query}
+          where searchText match ${query} and searchText.rowid > ${start}
         )`;
   return rows.as('matches');
-}
-
-export function matching(engine: Engine, match: Match): AliasedRawBuilder<Hit, 'matches'> {
-  return entriesMatching(engine, written(engine, match));
 }
 
 interface Wanted {
@@ -62,10 +64,8 @@ interface Wanted {
 function hitsOn(engine: Engine, where: Expression<SqlBool>[] = []) {
   return (db: Db, { query, viewerId, after }: Wanted) =>
     db
-      .selectFrom(entriesMatching(engine, query))
+      .selectFrom(entriesMatching(engine, query, after))
       .select(['position', 'id'])
-      // The driver binds a number as a float, to which FTS5 would not skip.
-      .where('position', '>', sql<number>`cast(${after} as bigint)`)
       .where((eb) => eb.and([...where, visibleTo({ id: viewerId }, 'matches.id')]))
       .orderBy('position')
       .limit(sql.lit(pageSize + 1));
