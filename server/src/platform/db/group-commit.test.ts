@@ -79,3 +79,11 @@ test('a commit that fails acknowledges nothing', async () => {
   await add(() => insert('c'));
   expect(committed()).toEqual(['c']);
 });
+
+test('transactions that keep coming, turn after turn, share a commit', async () => {
+  const { add, insert, committed } = await ledger();
+  const first = [add(() => insert('a')).then(committed), add(() => insert('b'))];
+  await new Promise(setImmediate);
+  const [onAnswer] = await Promise.all([...first, add(() => insert('c'))]);
+  expect(onAnswer).toEqual(['a', 'b', 'c']);
+});

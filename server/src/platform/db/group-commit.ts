@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 /** A batch blocks the event loop, so it stops taking work after this long. */
 const batchBudgetMs = 10;
+const gatheringMs = 3;
 /** A batch this far over its budget may have written a great deal. */
 const longOverrunMs = 200;
 
@@ -70,9 +71,19 @@ export function groupCommit(
     for (const answer of answers) answer();
   }
 
+  /** Waits while each turn of the event loop brings more work to share the sync. A lone write waits for one turn. */
+  async function gather(): Promise<void> {
+    const deadline = elapsedMs() + gatheringMs;
+    let seen: number;
+    do {
+      seen = waiting.length;
+      await setImmediate();
+    } while (waiting.length > seen && elapsedMs() < deadline);
+  }
+
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
-      await setImmediate();
+      await gather();
       await alone(() => commitBatch().then(() => afterwards?.()));
       afterwards = undefined;
     }
