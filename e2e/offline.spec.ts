@@ -111,23 +111,26 @@ test('a profile that the server now refuses leaves the device, and does not come
   await expect(shown(page, 'This has not been saved on your device.', false)).toBeVisible();
 });
 
-test('a screen whose script cannot be fetched says so, leaves the app standing, and opens on a retry', async ({
-  world,
-  browser,
-}) => {
+test('a screen that throws says so, leaves the app standing, and opens on a retry', async ({ world, browser }) => {
   // Not `open`, which would count the failure that React logs.
   const context = await newDevice(browser, world, await world.member(), {});
   const page = await context.newPage();
   await page.goto('/');
   await expect(shown(page, 'You follow no one yet')).toBeVisible();
 
-  await context.setOffline(true);
+  await page.evaluate(() => {
+    function set(title) {
+      if (title.startsWith('Notifications')) throw new Error('A fault in this screen');
+    }
+    Object.defineProperty(document, 'title', { set, configurable: true });
+  });
   await tap(page, 'Notifications');
-  await expect(shown(page, 'This screen needs the network to open.')).toBeVisible();
+  await expect(shown(page, 'Something went wrong. Try again.')).toBeVisible();
   await tap(page, 'Back');
   await expect(shown(page, 'You follow no one yet')).toBeVisible();
-  await context.setOffline(false);
   await tap(page, 'Notifications');
+  await expect(shown(page, 'Something went wrong. Try again.')).toBeVisible();
+  await page.evaluate(() => delete document.title);
   await tap(page, 'Try again');
 
   await expect(heading(page, 'Notifications')).toBeVisible();

@@ -1,2 +1,2 @@
 import './platform/polyfills';
-import 'expo-router/entry';
+import './platform/native/start';

@@ -26,7 +26,7 @@ export async function newDevice(browser, world, person, { locale = 'en-GB', ...o
     baseURL: world.url,
     timezoneId: 'Europe/Paris',
     locale,
-    // It would download every route for each test, and hide requests from `page.route`.
+    // It would save the whole app for each test, and hide requests from `page.route`.
     serviceWorkers: 'block',
     storageState,
     ...options,

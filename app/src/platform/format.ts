@@ -70,10 +70,12 @@ function formatIn(language: Language): Format {
   };
 }
 
-const formats: Record<Language, Format> = { en: formatIn('en'), fr: formatIn('fr') };
+const formats: Partial<Record<Language, Format>> = {};
 
 export function useFormat(): Format {
-  return formats[useLanguage()];
+  const language = useLanguage();
+  formats[language] ??= formatIn(language);
+  return formats[language];
 }
 
 /** "Lighting designer · Lyon", leaving out what is absent. */

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { Tone } from './Text';
 import { useColors } from './theme';
 
-interface Props {
+export interface IconProps {
   /** From `@mdi/js`. */
   path: string;
   size?: number;
@@ -11,7 +11,7 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ path, size = 24, tone = 'ink', color }: Props): ReactNode {
+export function Icon({ path, size = 24, tone = 'ink', color }: IconProps): ReactNode {
   const colors = useColors();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>

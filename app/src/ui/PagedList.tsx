@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { itemsOf, type PagedResult, useRestart } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
@@ -11,6 +11,7 @@ import { words } from './words';
 
 interface Props<Item> {
   pages: PagedResult<Item>;
+  /** While it stays the same function, only the rows whose item changes are drawn again. */
   renderItem(item: Item): ReactElement;
   empty: EmptyProps;
   /** Scrolls with the list. */
@@ -37,6 +38,7 @@ export function PagedList<Item extends { id: string }>({
   const shown = hasContent(pages);
   const loaded = pages.data;
   const items = useMemo(() => (shown ? itemsOf(loaded) : []), [shown, loaded]);
+  const renderRow = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
 
   function refresh(): void {
     setPulled(true);
@@ -51,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderItem(item)}
+        renderItem={renderRow}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={header}
         ListEmptyComponent={shown ? <Empty {...empty} /> : <Placeholder query={pages} />}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   type GestureResponderEvent,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { openPage } from '@/platform/native/browser';
+import { openScreen } from './moves';
 
 /** Where a tap leads: a screen or an outside page, or else a function. */
 export interface Destination {
@@ -25,7 +25,7 @@ interface Props extends Destination, Omit<PressableProps, 'style' | 'onPress'> {
 
 export function follow({ href, onPress }: Destination): void {
   if (onPress) onPress();
-  else if (href?.startsWith('/')) router.push(href);
+  else if (href?.startsWith('/')) openScreen(href);
   else if (href) void openPage(href);
 }
 

@@ -1,7 +1,7 @@
 import type { Palette } from '@coulisses/contract/core/look';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typography, useColors } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { themedStyles, typography } from './theme';
 
 export type Tone = keyof Palette;
 
@@ -14,12 +14,19 @@ interface Props extends TextProps {
 }
 
 export function Text({ kind = 'body', tone = 'ink', centred, level, style, ...props }: Props): ReactNode {
-  const look = { color: useColors()[tone], flexShrink: 1, ...(centred && { textAlign: 'center' as const }) };
+  const tones = useTones();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[typography[kind], look, style]}
+      style={[styles[kind], styles.text, tones[tone], centred && styles.centred, style]}
     />
   );
 }
+
+// On the web a sheet is compiled once, and a style written in place at every render.
+const styles = StyleSheet.create({ ...typography, text: { flexShrink: 1 }, centred: { textAlign: 'center' } });
+
+const useTones = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);

@@ -1,4 +1,4 @@
-import type { Palette } from '@coulisses/contract/core/look';
+import { type Palette, palettes } from '@coulisses/contract/core/look';
 import {
   mdiCalendarBlank,
   mdiChevronDown,
@@ -13,10 +13,11 @@ import {
 import { DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+import { useColorScheme } from 'react-native';
+import { configureFonts, type MD3Theme, PaperProvider, useTheme } from 'react-native-paper';
 import { fonts } from '@/platform/native/fonts';
 import { Icon } from './Icon';
-import { useColors, useScheme } from './theme';
+import { SchemeContext } from './theme';
 
 /** The icons that Paper and its date picker ask for by name. Drawing them spares an icon font of 1.3 MB. */
 const paperIcons: Record<string, string> = {
@@ -62,6 +63,8 @@ function paperTheme(
       onSurface: ink,
       surfaceVariant: hairline,
       onSurfaceVariant: muted,
+      surfaceDisabled: `${ink}1f`,
+      onSurfaceDisabled: `${ink}61`,
       outline: muted,
       outlineVariant: hairline,
       inverseSurface: ink,
@@ -74,8 +77,11 @@ function paperTheme(
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const dark = useScheme() === 'dark';
-  const colors = useColors();
+  const dark = useColorScheme() === 'dark';
+  const scheme = dark ? 'dark' : 'light';
+  const colors = palettes[scheme];
+  // Paper's default. Importing one of its themes by name would bundle all of Paper.
+  const base = useTheme();
   const themes = useMemo(() => {
     const { accent, background, ink, hairline } = colors;
     const navigation = {
@@ -87,14 +93,16 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       notification: accent,
     };
     return {
-      paper: paperTheme(dark ? MD3DarkTheme : MD3LightTheme, colors),
+      paper: { ...paperTheme(base, colors), dark },
       navigation: { ...DefaultTheme, dark, colors: navigation },
     };
-  }, [dark, colors]);
+  }, [base, dark, colors]);
   return (
-    <PaperProvider theme={themes.paper} settings={paperSettings}>
-      <StatusBar style="auto" />
-      <NavigationTheme value={themes.navigation}>{children}</NavigationTheme>
-    </PaperProvider>
+    <SchemeContext value={scheme}>
+      <PaperProvider theme={themes.paper} settings={paperSettings}>
+        <StatusBar style="auto" />
+        <NavigationTheme value={themes.navigation}>{children}</NavigationTheme>
+      </PaperProvider>
+    </SchemeContext>
   );
 }

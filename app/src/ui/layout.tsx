@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { margin, useColors } from './theme';
 
 interface BoxProps extends ViewProps {
@@ -11,12 +11,7 @@ interface BoxProps extends ViewProps {
 }
 
 export function Column({ gap, fill, inset, style, ...props }: BoxProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[{ gap }, fill && { flex: 1, minWidth: 0 }, inset && { paddingHorizontal: margin }, style]}
-    />
-  );
+  return <View {...props} style={[gap !== undefined && { gap }, fill && styles.fill, inset && styles.inset, style]} />;
 }
 
 export function Row({
@@ -27,15 +22,7 @@ export function Row({
   ...props
 }: BoxProps & { wrap?: boolean; spread?: boolean }): ReactNode {
   return (
-    <Column
-      {...props}
-      style={[
-        { flexDirection: 'row', alignItems: 'center', columnGap: gap },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-    />
+    <Column {...props} style={[styles.row, { columnGap: gap }, wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
 
@@ -51,3 +38,11 @@ export function Columns({ children }: PropsWithChildren): ReactNode {
 export function Hairline({ inset }: { inset?: boolean }): ReactNode {
   return <View style={{ height: 1, backgroundColor: useColors().hairline, marginHorizontal: inset ? margin : 0 }} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  inset: { paddingHorizontal: margin },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -13,6 +13,8 @@ const plainlyAnAddress = /^(https?:\/\/|www\.)|^[^:]+(\/|\.(com|org|net|fr|be|ch
 
 /** Cuts a text into its web addresses and what lies between them. */
 export function splitOnLinks(text: string): Stretch[] {
+  // Most texts hold none, and the tokeniser is slow to set up.
+  if (!/\.\S|:\/\//.test(text)) return text ? [{ text, at: 0 }] : [];
   return tokenize(text).map((token) => {
     const stretch = { text: token.toString(), at: token.startIndex() };
     const href = token.t === 'url' && plainlyAnAddress.test(stretch.text) ? token.toHref('https') : '';

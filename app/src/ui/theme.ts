@@ -1,5 +1,6 @@
 import { type Palette, palettes } from '@coulisses/contract/core/look';
-import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle, useWindowDimensions, type ViewStyle } from 'react-native';
 import { fonts } from '@/platform/native/fonts';
 
 export const margin = 20;
@@ -19,8 +20,13 @@ export const typography = {
   eyebrow: { ...fonts.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
-export function useScheme(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+type Scheme = 'light' | 'dark';
+
+/** Read once, by `ThemeProvider`: otherwise every line of text would listen to the system. */
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Palette {
@@ -36,8 +42,10 @@ export function useIsWide(): boolean {
 export function themedStyles<const Styles extends Record<string, ViewStyle | TextStyle>>(
   define: (colors: Palette) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(define(palettes.light)), dark: StyleSheet.create(define(palettes.dark)) };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    sheets[scheme] ??= StyleSheet.create(define(palettes[scheme]));
+    return sheets[scheme];
   };
 }

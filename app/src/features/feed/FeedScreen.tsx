@@ -2,14 +2,14 @@ import { getFeed } from '@coulisses/contract/feed';
 import { getFollowState } from '@coulisses/contract/follows';
 import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
 import type { InfiniteData } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { WhatsOnButton } from '@/features/events/WhatsOnButton';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
 import { PostCard } from '@/features/posts/PostCard';
 import { postPhrases } from '@/features/posts/wording';
-import { usePages, useRead } from '@/platform/api/hooks';
+import { type ItemOf, usePages, useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
+import { useIsOnTop } from '@/platform/native/screen-stage';
 import { useMe } from '@/platform/session/use-me';
 import { IconButton } from '@/ui/Button';
 import { Hairline } from '@/ui/layout';
@@ -30,6 +30,10 @@ function staleTime({ state }: { state: { data: unknown } }): number {
   return pages > 1 ? 5 * 60_000 : 2000;
 }
 
+function feedRow(item: ItemOf<typeof getFeed>): ReactElement {
+  return item.kind === 'post' ? <PostCard inset post={item} /> : <FeedEvent event={item} />;
+}
+
 export function FeedScreen(): ReactNode {
   const t = useTranslate();
   const pages = usePages(getFeed, { staleTime });
@@ -48,7 +52,7 @@ export function FeedScreen(): ReactNode {
       <PagedList
         pages={pages}
         header={discovering ? <Discover followsNoOne={followsNoOne} /> : undefined}
-        renderItem={(item) => (item.kind === 'post' ? <PostCard inset post={item} /> : <FeedEvent event={item} />)}
+        renderItem={feedRow}
         empty={{
           icon: mdiTextBoxOutline,
           title: t(phrases.empty),
@@ -62,7 +66,7 @@ export function FeedScreen(): ReactNode {
 /** Once true, stays so until the screen is left: the suggestions must outlast the first follow. */
 function useUntilLeft(condition: boolean): boolean {
   const [held, setHeld] = useState(false);
-  const next = useIsFocused() && (held || condition);
+  const next = useIsOnTop() && (held || condition);
   if (next !== held) setHeld(next);
   return condition || next;
 }

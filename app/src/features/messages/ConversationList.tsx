@@ -8,7 +8,7 @@ import { Column, Hairline } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
 import { words } from '@/ui/words';
 import { ConversationRow, type RowChoice } from './ConversationRow';
-import { usePolling, useUnsent } from './hooks';
+import { usePolling, useUnlisted } from './hooks';
 
 const phrases = {
   none: { en: 'No conversations yet', fr: 'Aucune conversation pour l’instant' },
@@ -23,13 +23,13 @@ export function ConversationList(choice: RowChoice): ReactNode {
   const t = useTranslate();
   const pages = usePages(listConversations, usePolling());
   const listed = new Set(itemsOf(pages.data).map(({ id }) => id));
-  const unlisted = new Set(useUnsent().flatMap(({ conversationId: id }) => (listed.has(id) ? [] : id)));
+  const unlisted = useUnlisted(listed);
   return (
     <PagedList
       pages={pages}
       header={
         <Column>
-          {[...unlisted].map((id) => (
+          {unlisted.map((id) => (
             <UnlistedRow key={id} id={id} {...choice} />
           ))}
         </Column>
@@ -37,7 +37,7 @@ export function ConversationList(choice: RowChoice): ReactNode {
       renderItem={(conversation) => <ConversationRow conversation={conversation} {...choice} />}
       empty={{
         icon: mdiMessageOutline,
-        title: t(unlisted.size > 0 ? phrases.noOther : phrases.none),
+        title: t(unlisted.length > 0 ? phrases.noOther : phrases.none),
         text: t(phrases.how),
         action: { label: t(words.findPeople), onPress: () => router.dismissTo('/search') },
       }}

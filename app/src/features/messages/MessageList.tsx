@@ -1,6 +1,6 @@
 import type { Conversation } from '@coulisses/contract/messages';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
@@ -24,6 +24,9 @@ const phrases = {
     fr: 'Les messages précédents s’afficheront au retour du réseau.',
   },
 };
+
+/** Each new message makes every line anew, and changes two. */
+const SteadyBubble = memo(Bubble, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 export function MessageList({ conversation, stored }: { conversation: Conversation; stored: Thread }): ReactNode {
   const t = useTranslate();
@@ -76,7 +79,7 @@ export function MessageList({ conversation, stored }: { conversation: Conversati
       tabIndex={0}
       data={lines}
       keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <Bubble line={item} conversationId={id} otherName={name} />}
+      renderItem={({ item }) => <SteadyBubble line={item} conversationId={id} otherName={name} />}
       ListFooterComponent={
         hasOlder(stored) ? <Column style={{ minHeight: 56, justifyContent: 'center' }}>{earlier()}</Column> : undefined
       }

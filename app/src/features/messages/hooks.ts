@@ -1,8 +1,9 @@
 import { type Conversation, countUnreadMessages } from '@coulisses/contract/messages';
 import { focusManager, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { isWithheld } from '@/platform/api/api-error';
 import { useRead } from '@/platform/api/hooks';
 import { useSocketIsOpen } from '@/platform/socket/SocketProvider';
@@ -23,10 +24,17 @@ export function useUnreadMessages(): number | undefined {
 
 /** Of one conversation, or of all. */
 export function useUnsent(conversationId?: string): Unsent[] {
-  const all = useStore(useChat().outbox.state, ({ unsent }) => unsent);
-  return useMemo(
-    () => (conversationId ? all.filter((one) => one.conversationId === conversationId) : all),
-    [all, conversationId],
+  return useStore(
+    useChat().outbox.state,
+    useShallow(({ unsent }) => unsent.filter((one) => !conversationId || one.conversationId === conversationId)),
+  );
+}
+
+/** The conversations, beyond those listed, in which a message is waiting. */
+export function useUnlisted(listed: Set<string>): string[] {
+  return useStore(
+    useChat().outbox.state,
+    useShallow(({ unsent }) => [...new Set(unsent.map((one) => one.conversationId))].filter((id) => !listed.has(id))),
   );
 }
 

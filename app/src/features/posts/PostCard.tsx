@@ -1,6 +1,5 @@
 import type { Post } from '@coulisses/contract/posts';
 import { mdiDramaMasks } from '@mdi/js';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
@@ -9,6 +8,7 @@ import { Chip } from '@/ui/Chip';
 import { Gallery } from '@/ui/Gallery';
 import { LinkedText } from '@/ui/LinkedText';
 import { Column, Row } from '@/ui/layout';
+import { openScreen } from '@/ui/moves';
 import { BravoButton, BravoTally } from './BravoButton';
 import { Byline } from './Byline';
 import { PostMenu } from './PostMenu';
@@ -51,7 +51,7 @@ export function PostCard({ post, alone, inset }: Props): ReactNode {
         <LinkedText
           text={text}
           lines={cut ? previewLines : undefined}
-          onPress={href ? () => router.push(href) : undefined}
+          onPress={href ? () => openScreen(href) : undefined}
         />
         {cut && (
           <Row style={{ marginVertical: -10 }}>

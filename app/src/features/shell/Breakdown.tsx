@@ -1,9 +1,8 @@
 import { serverError } from '@coulisses/contract/core/problem';
-import { mdiAlertCircleOutline, mdiCloudOffOutline } from '@mdi/js';
+import { mdiAlertCircleOutline } from '@mdi/js';
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { useIsOnline } from '@/platform/connectivity';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/platform/language';
 import { Screen } from '@/ui/Screen';
 import { Empty } from '@/ui/states';
@@ -11,12 +10,7 @@ import { ThemeProvider } from '@/ui/ThemeProvider';
 import { useColors } from '@/ui/theme';
 import { words } from '@/ui/words';
 
-const needsNetwork = {
-  en: 'This screen needs the network to open.',
-  fr: 'Cet écran a besoin du réseau pour s’ouvrir.',
-};
-
-/** Stands in for a screen that threw, or whose script a browser could not fetch. The rest of the app carries on. */
+/** Stands in for a screen that threw. The rest of the app carries on. */
 export function BrokenScreen(props: ErrorBoundaryProps): ReactNode {
   return (
     <Screen title="Coulisses" header="bare">
@@ -29,20 +23,19 @@ export function BrokenScreen(props: ErrorBoundaryProps): ReactNode {
 export function BrokenApp(props: ErrorBoundaryProps): ReactNode {
   return (
     <ThemeProvider>
-      <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().background }}>
+      <Ground>
         <Breakdown {...props} />
-      </View>
+      </Ground>
     </ThemeProvider>
   );
 }
 
+function Ground({ children }: PropsWithChildren): ReactNode {
+  return <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().background }}>{children}</View>;
+}
+
 function Breakdown({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useTranslate();
-  const inBrowser = Platform.OS === 'web';
-  if (!useIsOnline() && inBrowser) return <Empty icon={mdiCloudOffOutline} title={t(needsNetwork)} />;
-  // A page never asks twice for a script that failed, and a new release may have renamed it.
-  const onPress = inBrowser ? () => location.reload() : retry;
-  return (
-    <Empty icon={mdiAlertCircleOutline} title={t(serverError.message)} action={{ label: t(words.retry), onPress }} />
-  );
+  const action = { label: t(words.retry), onPress: retry };
+  return <Empty icon={mdiAlertCircleOutline} title={t(serverError.message)} action={action} />;
 }

@@ -10,6 +10,8 @@ import { SocketProvider } from '@/platform/socket/SocketProvider';
 import { AboveHomeBar } from '@/ui/bottom-inset';
 import { useColors, useIsWide } from '@/ui/theme';
 import { NavBar } from './NavBar';
+import { Opening } from './Opening';
+import { useCurrentTab } from './use-current-tab';
 
 export function MemberLayout(): ReactNode {
   useDoorReports();
@@ -28,18 +30,20 @@ function Frame(): ReactNode {
   const wide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   const { background } = useColors();
+  const tab = useCurrentTab();
   const suspended = useSuspension();
   const focus = (useSegments() as string[]).includes('(focus)');
   const barBelow = !focus && !wide && !suspended;
   return (
     <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
-      {wide && !suspended && <NavBar rail />}
+      {wide && !suspended && <NavBar current={tab} rail />}
       <View style={{ flex: 1, paddingBottom: focus || barBelow ? 0 : bottom, backgroundColor: background }}>
         <AboveHomeBar value={!focus}>
           <Stack screenOptions={{ headerShown: false }} />
         </AboveHomeBar>
+        {!wide && <Opening />}
       </View>
-      {barBelow && <NavBar />}
+      {barBelow && <NavBar current={tab} />}
     </View>
   );
 }

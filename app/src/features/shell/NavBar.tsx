@@ -1,13 +1,13 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import { mdiAccountOutline, mdiBriefcaseOutline, mdiMagnify, mdiMessageOutline, mdiViewDayOutline } from '@mdi/js';
-import { router, usePathname } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadMessages } from '@/features/messages/hooks';
 import { useTranslate } from '@/platform/language';
 import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
+import { openTab, usePendingMove } from '@/ui/moves';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin, radius, themedStyles, touchTarget } from '@/ui/theme';
@@ -32,19 +32,12 @@ const phrases = {
   unread: { en: '{label}, {count, number} unread', fr: '{label}, {count, plural, one {# non lu} other {# non lus}}' },
 };
 
-/** A pushed screen belongs to the tab that it was opened from. */
-function useCurrentTab(): string {
-  const path = usePathname();
-  const [current, setCurrent] = useState(() => tabs.slice(1).find(({ href }) => path.startsWith(href))?.href ?? '/');
-  if (path !== current && tabs.some(({ href }) => href === path)) setCurrent(path);
-  return current;
-}
-
-export function NavBar({ rail }: { rail?: boolean }): ReactNode {
+export function NavBar({ current, rail }: { current: string; rail?: boolean }): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const { top, bottom, left } = useSafeAreaInsets();
-  const current = useCurrentTab();
+  const pending = usePendingMove();
+  const lit = tabs.find(({ href }) => href === pending)?.href ?? current;
   const unread: Record<string, number | undefined> = { '/messages': useUnreadMessages() };
   return (
     <View
@@ -62,7 +55,7 @@ export function NavBar({ rail }: { rail?: boolean }): ReactNode {
         </Text>
       )}
       {tabs.map((tab) => (
-        <TabLink key={tab.href} tab={tab} current={tab.href === current} rail={rail} unread={unread[tab.href]} />
+        <TabLink key={tab.href} tab={tab} current={tab.href === lit} rail={rail} unread={unread[tab.href]} />
       ))}
     </View>
   );
@@ -82,7 +75,7 @@ function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkP
   return (
     <Tappable
       href={href}
-      onPress={() => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href))}
+      onPress={() => openTab(href)}
       aria-label={unread ? t(phrases.unread, { label: t(label), count: unread }) : t(label)}
       {...(current && { 'aria-current': 'page', accessibilityState: { selected: true } })}
       style={rail ? styles.railLink : styles.barLink}

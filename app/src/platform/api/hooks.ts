@@ -11,8 +11,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
+import { useIsOnTop } from '../native/screen-stage';
 import { newId } from '../new-id';
 import { callUntyped } from './client';
 import type { AnyRequest } from './http';
@@ -35,7 +35,7 @@ export function keyOf(endpoint: Endpoint, { params = {}, query = {} }: AnyReques
 /** A screen under another neither renders nor fetches; it catches up when it is back on top. */
 function useReading(given: unknown): [AnyRequest, Omit<ReadOptions, 'keepPrevious'>] {
   const { params, query, keepPrevious, ...options } = (given ?? {}) as AnyRequest & ReadOptions;
-  const shared = { subscribed: useIsFocused(), placeholderData: keepPrevious ? keepPreviousData : undefined };
+  const shared = { subscribed: useIsOnTop(), placeholderData: keepPrevious ? keepPreviousData : undefined };
   return [
     { params, query },
     { ...options, ...shared },
