@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { type RawBuilder, sql } from 'kysely';
 import { hour } from '../../platform/clock.ts';
-import type { Database, Db, Transaction } from '../../platform/db/database.ts';
+import type { Database, Db } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
 
 const pagesPerStep = 50;
@@ -12,7 +12,7 @@ const pauseMs = 10;
 export const mergeIndex: Job = {
   name: 'merge-search-index',
   everyMs: hour,
-  run: ({ database }) => mergeFrom(database, ({ db }) => merge(db, -pagesPerStep)),
+  run: ({ database }) => mergeFrom(database, (db) => merge(db, -pagesPerStep)),
 };
 
 /** A write only marks an entry's old words as deleted. This leaves none of them in the index. */
@@ -20,13 +20,18 @@ export function purgeIndex(database: Database): Promise<void> {
   return mergeFrom(database, beginPurge);
 }
 
-async function mergeFrom(database: Database, begin: (tx: Transaction) => Promise<boolean>): Promise<void> {
+async function mergeFrom(database: Database, begin: (db: Db) => Promise<boolean>): Promise<void> {
   if (database.read().engine !== 'sqlite') return;
-  let unfinished = await database.write(begin);
+  let unfinished = await database.write(async ({ db }) => {
+    // Or someone's edit would carry this merge on, hundreds of pages at a time.
+    await command('automerge', 0).execute(db);
+    return begin(db);
+  });
   while (unfinished) {
     await setTimeout(pauseMs);
     unfinished = await database.write(({ db }) => merge(db, pagesPerStep));
   }
+  await database.write(({ db }) => command('automerge', 2).execute(db));
 }
 
 const command = (name: 'merge' | 'automerge', size: number): RawBuilder<unknown> =>
@@ -36,14 +41,11 @@ const command = (name: 'merge' | 'automerge', size: number): RawBuilder<unknown>
  * A merge of all segments is sure to drop the deleted words only if they were not all on one level,
  * so this starts them on their way up, and puts an empty entry below them.
  */
-async function beginPurge({ db }: Transaction): Promise<boolean> {
-  await command('automerge', 0).execute(db);
+async function beginPurge(db: Db): Promise<boolean> {
   await command('merge', -1).execute(db);
   await sql`insert into searchText (rowid, tokens) values (0, '_')`.execute(db);
   await sql`insert into searchText (searchText, rowid, tokens) values ('delete', 0, '_')`.execute(db);
-  const unfinished = await merge(db, -pagesPerStep);
-  await command('automerge', 2).execute(db);
-  return unfinished;
+  return merge(db, -pagesPerStep);
 }
 
 /**
