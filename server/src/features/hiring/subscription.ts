@@ -80,7 +80,8 @@ export async function agendaFile(read: Reading, origin: string, userId: string):
 
 async function datedAmong({ now }: Reading, options: Options): Promise<Dated[]> {
   const rows = await options
-    .where((eb) => eb('status', '=', 'confirmed').or(eb('status', '=', 'accepted').and('expiresAt', '>', now)))
+    .where('status', 'in', ['confirmed', 'accepted'])
+    .where((eb) => eb('status', '!=', 'accepted').or('expiresAt', '>', now))
     .where('to', '>=', toInstant(now - history).slice(0, 10))
     .orderBy('to', 'desc')
     .limit(entriesOfEachSide)
