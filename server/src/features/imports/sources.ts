@@ -57,13 +57,14 @@ export async function shapeSources({ db, now, language }: Reading, sources: Sour
   const counts = await db
     .selectFrom('gatheredItems')
     .innerJoin('opportunities', 'opportunities.id', 'opportunityId')
-    .select((eb) => ['originId', eb.fn.countAll<number>().as('count')])
+    // As a condition of the join, the status would have SQLite start from every open opportunity.
+    .select((eb) => ['originId', eb.fn.countAll<number>().filterWhere('status', '=', 'open').as('count')])
     .where(
       'originId',
       'in',
       sources.map(({ id }) => id),
     )
-    .where((eb) => eb.and({ standing: 'listed', status: 'open' }))
+    .where('standing', '=', 'listed')
     .where('closesAt', '>', now)
     .groupBy('originId')
     .execute();

@@ -91,20 +91,22 @@ interface Member {
 async function openOpportunities({ db }: Transaction, ids: string[]): Promise<Announced[]> {
   const rows = await db
     .selectFrom('opportunities')
-    .select(['id', 'orgId', 'title', 'field', 'source'])
+    .select(['id', 'orgId', 'title', 'field', 'source', 'status'])
     .select((eb) =>
       eb.selectFrom('organisations').select('name').whereRef('organisations.id', '=', 'orgId').as('owner'),
     )
     .where('id', 'in', ids)
-    .where('status', '=', 'open')
     .where(visibleTo(undefined, 'opportunities.id', 'opportunities.orgId'))
     .orderBy('id')
     .forShare()
     .execute();
-  return rows.map(({ owner, source, ...row }) => ({
-    ...row,
-    organisation: owner ?? (source && fromJson(source).name) ?? '',
-  }));
+  // Given this test, SQLite would read every open opportunity to find these.
+  return rows
+    .filter(({ status }) => status === 'open')
+    .map(({ owner, source, ...row }) => ({
+      ...row,
+      organisation: owner ?? (source && fromJson(source).name) ?? '',
+    }));
 }
 
 async function membersAfter({ db }: Transaction, afterId: string, orgId: string | null): Promise<Member[]> {
