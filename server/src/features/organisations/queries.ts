@@ -65,13 +65,19 @@ export async function reachableAdminIds(read: Reading, person: { id: string }, o
   return [...(await visiblePeopleById(read, person, await adminIdsOf(read, orgId))).keys()];
 }
 
-const reachable = prepared((db, { orgIds, viewerId }: { orgIds: string[]; viewerId: string | undefined }) =>
+const answeringAdmins = (db: Reading['db'], viewerId: string | undefined) =>
   db
     .selectFrom('memberships')
     .select('orgId')
-    .where('orgId', 'in', orgIds)
     .where('role', '=', 'admin')
-    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'memberships.userId')),
+    .where(visibleTo(viewerId ? { id: viewerId } : undefined, 'memberships.userId'));
+
+const reachable = prepared((db, { orgIds, viewerId }: { orgIds: string[]; viewerId: string | undefined }) =>
+  answeringAdmins(db, viewerId).where('orgId', 'in', orgIds),
+);
+
+const oneAnsweringAdmin = prepared((db, { orgId, viewerId }: { orgId: string; viewerId: string | undefined }) =>
+  answeringAdmins(db, viewerId).where('orgId', '=', orgId).limit(1),
 );
 
 /** Those with someone to answer for them: an admin who is neither suspended nor across a block from the viewer. */
@@ -84,7 +90,7 @@ export async function reachableOrgIds(
 }
 
 export async function isReachable(read: Reading, viewer: { id: string } | undefined, orgId: string): Promise<boolean> {
-  return (await reachableOrgIds(read, viewer, [orgId])).has(orgId);
+  return (await oneAnsweringAdmin(read, { orgId, viewerId: viewer?.id })).length > 0;
 }
 
 /** The organisations that a person runs. */

@@ -12,15 +12,19 @@ const readsPerTurn = 8;
 export function takeTurns(server: FastifyInstance): void {
   const reads: (() => void)[] = [];
   const writes: (() => void)[] = [];
+  let turning = false;
 
   function turn(): void {
     const starting = [...writes.splice(0), ...reads.splice(0, readsPerTurn)];
-    if (reads.length > 0) setImmediate(turn);
+    turning = starting.length > 0;
+    // Booked before the commit of these writes is, so that those read meanwhile are in time to join it.
+    if (turning) setImmediate(turn);
     for (const start of starting) start();
   }
 
   server.addHook('onRequest', ({ method }, _reply, start) => {
-    if (reads.length + writes.length === 0) setImmediate(turn);
+    if (!turning) setImmediate(turn);
+    turning = true;
     (method === 'GET' ? reads : writes).push(start);
   });
 }
