@@ -155,6 +155,8 @@ export class Peer implements Listener {
 
   /** Closing makes the app catch up, where a skipped frame would go unnoticed. */
   #fail(error: unknown): void {
+    // A check that was under way when the server stopped finds the database closed.
+    if (!this.#isOpen) return;
     this.#venue.services.log.error({ err: error }, 'socket failed');
     this.close('server_error');
   }
