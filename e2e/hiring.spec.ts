@@ -137,6 +137,7 @@ test('an admin shortlists several, exports the list, and answers everyone left o
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(/^\ufeffName,.*Zélie Morvan,.*Call in May\./s);
 
   await tap(page, 'Back');
+  await expect(control(page, '3 applicants')).toBeVisible();
   await choose('Close to applications');
   await expect(page.getByRole('dialog')).toContainText('3 applicants still wait for an answer');
   await tapInSheet(page, 'Answer everyone left');

@@ -4,8 +4,10 @@
  */
 export function addLag() {
   const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-  const { fetch } = window;
+  const { fetch, requestAnimationFrame } = window;
   window.fetch = (...request) => pause(200).then(() => fetch(...request));
+  // The app opens a screen only after the next paint.
+  window.requestAnimationFrame = (draw) => requestAnimationFrame((time) => setTimeout(draw, 150, time));
 
   const gestures = [];
   let replays = Promise.resolve();
