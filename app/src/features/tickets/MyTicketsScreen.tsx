@@ -42,7 +42,8 @@ export function MyTicketsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>('upcoming');
   const [shownId, setShownId] = useState<string>();
   // With no filter, the list is among the first that the device keeps.
-  const pages = usePages(listMyOrders, { query: period === 'past' ? { when: period } : {} });
+  // Tickets are bought on the website, of which the app hears nothing.
+  const pages = usePages(listMyOrders, { query: period === 'past' ? { when: period } : {}, staleTime: 0 });
   const shown = itemsOf(pages.data).find(({ id }) => id === shownId);
   const whatsOn = { label: t(eventPhrases.whatsOn), href: '/events' };
   return (
