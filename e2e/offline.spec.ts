@@ -2,6 +2,7 @@ import { block } from '@coulisses/contract/blocks';
 import { expect } from '@playwright/test';
 import { publishOpportunity } from '../server/test/cast.ts';
 import { converse, say } from '../server/test/chat.ts';
+import { publishEvent } from '../server/test/events.ts';
 import { publishPost, startFollowing } from '../server/test/feed.ts';
 import { newDevice } from './support/device.ts';
 import { control, expectAccessible, fill, goToTab, heading, shown, tap } from './support/gestures.ts';
@@ -15,11 +16,34 @@ const expectSaved = (page, text) => expect.poll(() => savedOn(page)).toContain(t
 /** It first saves every script, one after another, which can take longer than a gesture may. */
 const workerInControl = (page) => page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 0 });
 
-/** A minute on, so that what is cached is due for a reload. */
-async function reopenLater(page) {
-  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 60_000);
+test('a launch paints the saved feed first, where the app then draws it', async ({ world, open }) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member()]);
+  await startFollowing(person, admin);
+  await startFollowing(person, { id: admin.orgId });
+  const [post, event] = [await publishPost(admin), await publishEvent(admin)];
+  const page = await open(person, '/');
+  await expectSaved(page, post.text);
+
+  // The app starts after the first frame, which this holds back.
+  await page.addInitScript(() => {
+    const [request, held] = [requestAnimationFrame, []];
+    window.requestAnimationFrame = (callback) => held.push(callback);
+    window.releaseFrames = () => {
+      window.requestAnimationFrame = request;
+      for (const callback of held) request(callback);
+    };
+  });
   await page.reload();
-}
+  const rows = page.locator('[role=article]');
+  const places = () => rows.evaluateAll((all) => all.map((row) => Math.round(row.getBoundingClientRect().top)));
+  await expect(page.locator('#splash').locator(rows)).toContainText([event.title, post.text]);
+  await page.evaluate(() => document.fonts.ready);
+  const first = await places();
+
+  await page.evaluate(() => window.releaseFrames());
+  await expect(shown(page, post.text)).toBeVisible();
+  await expect.poll(places).toEqual(first);
+});
 
 test('offline, what was seen opens after a restart, and posting and applying say why they cannot', async ({
   world,
@@ -82,7 +106,7 @@ test('a 5xx or ten silent seconds show the cached data under the error, and tryi
 
   for (const outage of [(route) => route.fulfill({ status: 503 }), () => {}]) {
     await page.route(`**/api/opportunities/${id}`, outage);
-    await reopenLater(page);
+    await page.reload();
     await expect(shown(page, description)).toBeVisible();
     await expect(shown(page, failure)).toBeVisible();
     await expect(shown(page, description)).toBeVisible();
@@ -103,7 +127,7 @@ test('a profile that the server now refuses leaves the device, and does not come
   await workerInControl(page);
 
   await other.call(block, { params: { id: person.id } });
-  await reopenLater(page);
+  await page.reload();
   await expect.poll(() => savedOn(page)).not.toContain('Basile Roux');
 
   await page.context().setOffline(true);

@@ -9,6 +9,10 @@ body,
 body {
   background: light-dark(#faf6f0, #141211);
 }
+#splash {
+  position: fixed;
+  inset: 0;
+}
 :focus-visible {
   outline: 2px solid light-dark(#1c1917, #f4eee6);
   outline-offset: -2px;

@@ -1,2 +1,2 @@
 import './platform/polyfills';
-import './platform/native/start';
+import './features/shell/start';

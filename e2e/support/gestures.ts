@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 /** Text on the screen that is on top. The screens under it stay in the page, hidden. */
-export const shown = (page, text, exact = true) => page.getByText(text, { exact }).filter({ visible: true });
+export const shown = (page, text, exact = true) =>
+  page.getByText(text, { exact }).and(page.locator(':not(#splash *)')).filter({ visible: true });
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 

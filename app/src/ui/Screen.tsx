@@ -1,6 +1,6 @@
-import { mdiChevronLeft, mdiCloudOffOutline } from '@mdi/js';
+import { mdiCloudOffOutline } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Surface } from 'react-native-paper';
@@ -8,29 +8,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/platform/connectivity';
 import { useTranslate } from '@/platform/language';
 import { usePageTitle } from '@/platform/native/page-title';
-import { Button, IconButton } from './Button';
 import { useBottomInset } from './bottom-inset';
-import { Column, Row } from './layout';
+import { type HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Status } from './Status';
 import { hasContent, Placeholder, ReloadFailure } from './states';
-import type { Action } from './Tappable';
-import { Text } from './Text';
 import { columnWidth, margin, themedStyles } from './theme';
 import { words } from './words';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
-  /** `tab`: a large title and no way back. `bare`: only the way back, above content that has its own heading. */
-  header?: 'tab' | 'titled' | 'bare' | 'none';
+  header?: HeaderProps['kind'] | 'none';
   actions?: ReactNode;
   /** For a list beside its detail. */
   wide?: boolean;
-}
-
-/** A screen opened by its link has nothing under it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function Screen({ title, header = 'titled', actions, wide, children }: ScreenProps): ReactNode {
@@ -51,37 +41,9 @@ export function Screen({ title, header = 'titled', actions, wide, children }: Sc
         </View>
       )}
       <View style={[styles.column, wide && styles.wide]}>
-        {header !== 'none' && (
-          <Row gap={0} style={[styles.header, header === 'tab' && styles.tabHeader]}>
-            {header !== 'tab' && <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />}
-            <Column fill>
-              {header !== 'bare' && (
-                <Text
-                  kind={header === 'tab' ? 'title' : 'heading'}
-                  level={1}
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.4}
-                >
-                  {title}
-                </Text>
-              )}
-            </Column>
-            <Row gap={0} style={styles.actions}>
-              {actions}
-            </Row>
-          </Row>
-        )}
+        {header !== 'none' && <ScreenHeader title={title} kind={header} actions={actions} />}
         {children}
       </View>
-    </View>
-  );
-}
-
-/** A worded action in a screen's header. An `IconButton` goes there as it is. */
-export function HeaderButton(action: Action): ReactNode {
-  return (
-    <View style={{ flexShrink: 1, paddingHorizontal: 10 }}>
-      <Button kind="text" {...action} />
     </View>
   );
 }
@@ -141,9 +103,6 @@ const useStyles = themedStyles((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: columnWidth, alignSelf: 'center' },
   wide: { maxWidth: 1100 },
   offline: { alignItems: 'center', paddingVertical: 4, backgroundColor: colors.ink },
-  header: { minHeight: 56, paddingHorizontal: 8 },
-  tabHeader: { minHeight: 72, paddingTop: 8, paddingLeft: margin },
-  actions: { flexShrink: 1, maxWidth: '45%', marginRight: 2 },
   body: { gap: 24, paddingHorizontal: margin, paddingTop: 4 },
   pinned: {
     gap: 8,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { create } from 'zustand';
 import { afterPaint } from '@/platform/native/screen-stage';
 
-/** A tab's address, or `screen` for one that is pushed. */
+/** A tab's address, `screen` for one that is pushed, or `back`. */
 const useAsked = create<string | undefined>(() => undefined);
 
 /** In a browser a screen's render holds up every paint, so the tap is answered before it starts. */
@@ -22,6 +22,17 @@ export function openScreen(href: string): void {
 
 export function openTab(href: string): void {
   move(href, () => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href)));
+}
+
+/** A screen opened by its link has nothing under it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** `goBack` in answer to a tap. */
+export function leaveScreen(): void {
+  move('back', goBack);
 }
 
 /** Where a tap is leading, until the router has drawn it. */

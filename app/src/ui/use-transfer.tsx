@@ -5,6 +5,7 @@ import { ProgressBar } from 'react-native-paper';
 import { messageFor } from '@/platform/api/api-error';
 import { useTranslate } from '@/platform/language';
 import { ErrorText } from './states';
+import { usePaperTheme } from './use-paper-theme';
 
 interface Transfer {
   /** Runs work that picks files and sends them. It is busy from the first share reported. */
@@ -18,6 +19,7 @@ interface Transfer {
 
 export function useTransfer(label: Phrase): Transfer {
   const t = useTranslate();
+  const theme = usePaperTheme();
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<string>();
   return {
@@ -32,7 +34,7 @@ export function useTransfer(label: Phrase): Transfer {
       <>
         {progress !== undefined && (
           <View style={{ height: 4 }}>
-            <ProgressBar aria-label={t(label)} progress={progress} />
+            <ProgressBar theme={theme} aria-label={t(label)} progress={progress} />
           </View>
         )}
         <ErrorText message={failure} />

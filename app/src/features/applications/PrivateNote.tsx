@@ -9,7 +9,8 @@ import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
-import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Fresh, Screen } from '@/ui/Screen';
 
 const phrases = {
   title: { en: 'Private note', fr: 'Note privée' },

@@ -4,7 +4,7 @@ import { mdiCalendarRemoveOutline, mdiPencilOutline, mdiTrashCanOutline } from '
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/platform/language';
 import { Menu } from '@/ui/Menu';
-import { goBack } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { useVenueTime } from './wording';

@@ -1,21 +1,19 @@
 import { getEvent } from '@coulisses/contract/events';
 import type { Image } from '@coulisses/contract/uploads';
-import { mdiChevronLeft } from '@mdi/js';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useRouteId } from '@/platform/use-route-id';
-import { IconButton } from '@/ui/Button';
 import { FullScreen } from '@/ui/Gallery';
 import { Column, Row } from '@/ui/layout';
 import { Picture } from '@/ui/Picture';
-import { goBack, Loaded, Screen } from '@/ui/Screen';
+import { Loaded, Screen } from '@/ui/Screen';
+import { BackButton } from '@/ui/ScreenHeader';
 import { hasContent } from '@/ui/states';
 import { Tappable } from '@/ui/Tappable';
 import { themedStyles, touchTarget } from '@/ui/theme';
-import { words } from '@/ui/words';
 import { BookingBar } from './BookingBar';
 import { EventDetails } from './EventDetails';
 import { EventMenu } from './EventMenu';
@@ -45,7 +43,7 @@ export function EventScreen(): ReactNode {
               {event.image && (
                 <Row spread style={styles.overPoster}>
                   <View style={styles.disc}>
-                    <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />
+                    <BackButton />
                   </View>
                   <View style={styles.disc}>{menu}</View>
                 </Row>

@@ -2,12 +2,11 @@ import { getFeed } from '@coulisses/contract/feed';
 import { getFollowState } from '@coulisses/contract/follows';
 import { mdiSquareEditOutline, mdiTextBoxOutline } from '@mdi/js';
 import type { InfiniteData } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { WhatsOnButton } from '@/features/events/WhatsOnButton';
 import { NotificationBell } from '@/features/notifications/NotificationBell';
-import { PostCard } from '@/features/posts/PostCard';
 import { postPhrases } from '@/features/posts/wording';
-import { type ItemOf, usePages, useRead } from '@/platform/api/hooks';
+import { usePages, useRead } from '@/platform/api/hooks';
 import { useTranslate } from '@/platform/language';
 import { useIsOnTop } from '@/platform/native/screen-stage';
 import { useMe } from '@/platform/session/use-me';
@@ -17,7 +16,7 @@ import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 import { Discover } from './Discover';
-import { FeedEvent } from './FeedEvent';
+import { feedRow } from './feed-row';
 
 const phrases = {
   empty: { en: 'Nothing here yet', fr: 'Rien pour l’instant' },
@@ -28,10 +27,6 @@ const phrases = {
 function staleTime({ state }: { state: { data: unknown } }): number {
   const pages = (state.data as InfiniteData<unknown> | undefined)?.pages.length ?? 0;
   return pages > 1 ? 5 * 60_000 : 2000;
-}
-
-function feedRow(item: ItemOf<typeof getFeed>): ReactElement {
-  return item.kind === 'post' ? <PostCard inset post={item} /> : <FeedEvent event={item} />;
 }
 
 export function FeedScreen(): ReactNode {

@@ -5,7 +5,8 @@ import { useRouteId } from '@/platform/use-route-id';
 import { FormBody } from '@/ui/form/FormBody';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { hiringPhrases } from './wording';
 

@@ -17,7 +17,8 @@ import { FormBody } from '@/ui/form/FormBody';
 import { OrganisationField } from '@/ui/form/OrganisationFields';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
-import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Fresh, Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 import { listPhrases } from './wording';
 

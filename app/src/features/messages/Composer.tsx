@@ -1,10 +1,11 @@
 import { issueMessages } from '@coulisses/contract/core/problem';
 import { maxMessageLength, sendMessage } from '@coulisses/contract/messages';
-import { mdiArrowUp } from '@mdi/js';
+import { mdiArrowUp, mdiClockOutline } from '@mdi/js';
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { offerPush } from '@/features/notifications/push-permission';
 import { useLanguage, useTranslate } from '@/platform/language';
+import { afterPaint } from '@/platform/native/screen-stage';
 import { LengthCount } from '@/ui/form/TextField';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
@@ -36,6 +37,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const { outbox } = useChat();
   const [text, setText] = useMessageDraft(conversationId);
   const [error, setError] = useState<string>();
+  const [tapped, setTapped] = useState(false);
   const saving = useRef(false);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const blank = text.trim() === '';
@@ -46,7 +48,6 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
     setError(checked.error?.issues[0]?.message);
     if (!checked.success) return;
     saving.current = true;
-    input.current?.focus();
     try {
       await outbox.add(conversationId, checked.data);
       // What was typed while it was being saved stays.
@@ -56,6 +57,13 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       setError(t(phrases.unsaved));
     }
     saving.current = false;
+  }
+
+  /** Drawing the thread takes a slow phone longer than a tap should wait, so the button answers first. */
+  function sendOnTap(): void {
+    input.current?.focus();
+    setTapped(true);
+    afterPaint(() => void send().then(() => setTapped(false)));
   }
 
   const sendOnEnter: TextInputProps['onKeyPress'] = (event) => {
@@ -82,8 +90,14 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           placeholderTextColor={muted}
           style={[styles.input, growing]}
         />
-        <Tappable aria-label={t(words.send)} disabled={blank} onPress={send} style={styles.send}>
-          <Icon path={mdiArrowUp} tone="onAccent" />
+        <Tappable
+          aria-label={t(words.send)}
+          aria-busy={tapped}
+          disabled={blank || tapped}
+          onPress={sendOnTap}
+          style={styles.send}
+        >
+          <Icon path={tapped ? mdiClockOutline : mdiArrowUp} tone="onAccent" />
         </Tappable>
       </Row>
     </>

@@ -1,14 +1,13 @@
 import type { Conversation } from '@coulisses/contract/messages';
-import { mdiBriefcaseOutline, mdiChevronLeft, mdiChevronRight, mdiDomain } from '@mdi/js';
+import { mdiBriefcaseOutline, mdiChevronRight, mdiDomain } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { dotted, useFormat } from '@/platform/format';
 import { useTranslate } from '@/platform/language';
 import { Avatar } from '@/ui/Avatar';
-import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Column, Hairline, Row } from '@/ui/layout';
-import { goBack } from '@/ui/Screen';
+import { BackButton } from '@/ui/ScreenHeader';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { margin, themedStyles, touchTarget } from '@/ui/theme';
@@ -27,7 +26,7 @@ export function ConversationHeader({ conversation, alone }: Props): ReactNode {
   return (
     <>
       <Row gap={0} style={[styles.header, alone && styles.withBack]}>
-        {alone && <IconButton icon={mdiChevronLeft} label={t(words.back)} onPress={goBack} />}
+        {alone && <BackButton />}
         {conversation && <Correspondent conversation={conversation} level={alone ? 1 : 2} />}
         {conversation && (
           <SafetyMenu

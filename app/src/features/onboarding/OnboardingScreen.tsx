@@ -17,7 +17,8 @@ import { OptionalGroup } from '@/ui/form/OptionalGroup';
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Column, Hairline, Row } from '@/ui/layout';
-import { HeaderButton, Screen } from '@/ui/Screen';
+import { Screen } from '@/ui/Screen';
+import { HeaderButton } from '@/ui/ScreenHeader';
 import { words } from '@/ui/words';
 
 const phrases = {

@@ -6,7 +6,7 @@ import { useTranslate } from '@/platform/language';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Menu } from '@/ui/Menu';
-import { goBack } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { opportunityPhrases } from './wording';

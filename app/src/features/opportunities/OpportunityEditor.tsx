@@ -25,7 +25,8 @@ import { CityField, DateField, SelectField, TradeField } from '@/ui/form/PickerF
 import { TextField } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
 import { Columns, Hairline } from '@/ui/layout';
-import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Fresh, Screen } from '@/ui/Screen';
 import { Gone } from '@/ui/states';
 import { words } from '@/ui/words';
 import { type OpportunityForm, PayFields } from './PayFields';

@@ -7,7 +7,8 @@ import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FormBody } from '@/ui/form/FormBody';
 import { PersonField } from '@/ui/form/PersonField';
 import { useForm } from '@/ui/form/use-form';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Screen } from '@/ui/Screen';
 import { organisationPhrases, roleLabels } from './wording';
 
 const phrases = {

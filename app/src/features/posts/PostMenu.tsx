@@ -3,7 +3,7 @@ import { mdiHandClap, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { SafetyMenu } from '@/features/safety/SafetyMenu';
 import { useTranslate } from '@/platform/language';
-import { goBack } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
 import { useAction } from '@/ui/use-action';
 import { words } from '@/ui/words';
 import { postPhrases } from './wording';

@@ -9,8 +9,8 @@ import { Alerts } from '@/features/notifications/Alerts';
 import { SocketProvider } from '@/platform/socket/SocketProvider';
 import { AboveHomeBar } from '@/ui/bottom-inset';
 import { useColors, useIsWide } from '@/ui/theme';
+import { Changeover } from './Changeover';
 import { NavBar } from './NavBar';
-import { Opening } from './Opening';
 import { useCurrentTab } from './use-current-tab';
 
 export function MemberLayout(): ReactNode {
@@ -41,7 +41,7 @@ function Frame(): ReactNode {
         <AboveHomeBar value={!focus}>
           <Stack screenOptions={{ headerShown: false }} />
         </AboveHomeBar>
-        {!wide && <Opening />}
+        {!wide && <Changeover />}
       </View>
       {barBelow && <NavBar current={tab} />}
     </View>

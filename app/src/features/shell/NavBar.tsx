@@ -1,6 +1,6 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import { mdiAccountOutline, mdiBriefcaseOutline, mdiMagnify, mdiMessageOutline, mdiViewDayOutline } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadMessages } from '@/features/messages/hooks';
@@ -68,7 +68,7 @@ interface TabLinkProps {
   unread?: number;
 }
 
-function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkProps): ReactNode {
+const TabLink = memo(function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkProps): ReactNode {
   const styles = useStyles();
   const t = useTranslate();
   const tone = current ? 'accent' : 'muted';
@@ -94,7 +94,7 @@ function TabLink({ tab: { href, icon, label }, current, rail, unread }: TabLinkP
       <Badge count={unread} style={rail ? styles.railBadge : styles.barBadge} />
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.background },

@@ -1,11 +1,13 @@
 import { getMe, type Me } from '@coulisses/contract/account';
+import { useIsRestoring } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useRead } from '@/platform/api/hooks';
 import { useSession } from '@/platform/session/session';
 import { MeContext } from '@/platform/session/use-me';
 import { Screen } from '@/ui/Screen';
 import { Placeholder } from '@/ui/states';
+import { hideSplash } from './splash';
 import { useReturnToLink } from './use-return-to-link';
 
 const homes = { visitor: 'welcome', newcomer: 'onboarding', member: '(member)' };
@@ -19,6 +21,11 @@ function standingOf(me: Me | undefined): keyof typeof homes {
 export function Navigator(): ReactNode {
   const session = useSession();
   const me = useRead(getMe, { enabled: session !== undefined });
+  const restoring = useIsRestoring() && session !== undefined;
+  useLayoutEffect(() => {
+    if (!restoring) hideSplash();
+  }, [restoring]);
+  if (restoring) return null;
   if (session && !me.data) {
     return (
       <Screen title="Coulisses" header="none">

@@ -1,4 +1,3 @@
-import { SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { QueryCache } from '@/platform/api/QueryCache';
 import { watchConnectivity } from '@/platform/connectivity';
@@ -12,9 +11,6 @@ import { ThemeProvider } from '@/ui/ThemeProvider';
 import { ToastHost } from '@/ui/toast';
 import { Navigator } from './Navigator';
 
-// The router would hide it on the first frame, which is blank.
-void SplashScreen.preventAutoHideAsync();
-
 export function RootLayout(): ReactNode {
   const session = useSession();
   const [ready, setReady] = useState(false);
@@ -23,9 +19,6 @@ export function RootLayout(): ReactNode {
     prepareOfflineStart();
     return watchConnectivity();
   }, []);
-  useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
   if (!ready) return null;
   return (
     <KeyboardProvider>

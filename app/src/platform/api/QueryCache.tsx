@@ -2,7 +2,11 @@ import { getMe } from '@coulisses/contract/account';
 import { suspended } from '@coulisses/contract/core/problem';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache as Queries, QueryClient } from '@tanstack/react-query';
-import { PersistQueryClientProvider, type PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import {
+  PersistQueryClientProvider,
+  type PersistQueryClientProviderProps,
+  persistQueryClientRestore,
+} from '@tanstack/react-query-persist-client';
 import { AxiosError } from 'axios';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { accountStorage } from '../session/account-storage';
@@ -50,6 +54,13 @@ function cacheFor(session: Session | undefined): Pick<PersistQueryClientProvider
       dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
     },
   };
+}
+
+/** A copy that nothing refreshes or saves. */
+export async function readSavedCache(session: Session): Promise<QueryClient> {
+  const { client, persistOptions } = cacheFor(session);
+  await persistQueryClientRestore({ ...persistOptions, queryClient: client });
+  return client;
 }
 
 /** Each session has a cache of its own, so that a late reply for one person has nowhere to land for the next. */

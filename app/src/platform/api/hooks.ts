@@ -32,6 +32,10 @@ export function keyOf(endpoint: Endpoint, { params = {}, query = {} }: AnyReques
   return [endpoint.path, params, query];
 }
 
+export function pagesKeyOf(endpoint: Endpoint, request?: AnyRequest): QueryKey {
+  return [...keyOf(endpoint, request), 'pages'];
+}
+
 /** A screen under another neither renders nor fetches; it catches up when it is back on top. */
 function useReading(given: unknown): [AnyRequest, Omit<ReadOptions, 'keepPrevious'>] {
   const { params, query, keepPrevious, ...options } = (given ?? {}) as AnyRequest & ReadOptions;
@@ -61,7 +65,7 @@ export function usePages<E extends Endpoint>(
   const [request, options] = useReading(given);
   return useInfiniteQuery({
     ...options,
-    queryKey: [...keyOf(endpoint, request), 'pages'],
+    queryKey: pagesKeyOf(endpoint, request),
     queryFn: ({ signal, pageParam: cursor }) =>
       callUntyped(endpoint, { ...request, query: { ...request.query, cursor }, signal }) as Promise<Page<ItemOf<E>>>,
     initialPageParam: null as string | null,

@@ -10,6 +10,7 @@ import { ErrorText } from '../states';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { touchTarget } from '../theme';
+import { usePaperTheme } from '../use-paper-theme';
 import { Field, type FieldProps, type Labelled, useField } from './Field';
 
 /** One option, or several when the field holds a list. An optional one is unset by a second tap. */
@@ -77,7 +78,11 @@ export function Toggle({
   onChange,
 }: Labelled & { value: boolean; onChange(value: boolean): void }): ReactNode {
   return (
-    <ListRow title={label} detail={hint} end={<Switch aria-label={label} value={value} onValueChange={onChange} />} />
+    <ListRow
+      title={label}
+      detail={hint}
+      end={<Switch theme={usePaperTheme()} aria-label={label} value={value} onValueChange={onChange} />}
+    />
   );
 }
 

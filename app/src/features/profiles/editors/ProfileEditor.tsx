@@ -5,7 +5,8 @@ import { useRead } from '@/platform/api/hooks';
 import { useMe } from '@/platform/session/use-me';
 import { FormBody } from '@/ui/form/FormBody';
 import { type FormFor, useForm } from '@/ui/form/use-form';
-import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Fresh, Screen } from '@/ui/Screen';
 
 export type ProfileForm = FormFor<typeof updateProfile>;
 

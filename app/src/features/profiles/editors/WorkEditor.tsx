@@ -8,7 +8,8 @@ import { FormBody } from '@/ui/form/FormBody';
 import { ImagesField, imageDefaults } from '@/ui/form/ImageFields';
 import { NumberField, TextField, webAddressInput } from '@/ui/form/TextField';
 import { useForm } from '@/ui/form/use-form';
-import { Fresh, goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/moves';
+import { Fresh, Screen } from '@/ui/Screen';
 import { words } from '@/ui/words';
 
 const phrases = {

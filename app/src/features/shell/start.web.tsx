@@ -3,7 +3,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx as files } from 'expo-router/_ctx';
 import type { ComponentType } from 'react';
-import { staged } from './screen-stage.web';
+import { staged } from '@/platform/native/screen-stage.web';
+import { showSplash } from './splash.web';
 
 /** The route files as the router would find them, with each screen staged. */
 const routes = Object.assign((path: string) => {
@@ -12,4 +13,4 @@ const routes = Object.assign((path: string) => {
 }, files);
 
 // Libraries throw and catch as they load. Inside the script's own run, a stack trace has V8 parse all of it again.
-queueMicrotask(() => registerRootComponent(() => <ExpoRoot context={routes} />));
+queueMicrotask(() => showSplash().finally(() => registerRootComponent(() => <ExpoRoot context={routes} />)));
