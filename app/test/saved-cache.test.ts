@@ -34,6 +34,13 @@ test('a profile not seen for two weeks is dropped, and a long list keeps its fir
   expect(savedQueries(client)).toMatchObject([{ state: { data: { pages: [1, 2, 3], pageParams: [null, 'b', 'c'] } } }]);
 });
 
+test('what was read a moment before closing is read again at the next launch', () => {
+  const client = new QueryClient();
+  client.setQueryData(profileKey('p'), {}, { updatedAt: now });
+
+  expect(savedQueries(client)).toMatchObject([{ state: { isInvalidated: true } }]);
+});
+
 test('a long conversation keeps its last 150 messages', () => {
   const client = new QueryClient();
   const thread = Array.from({ length: 2000 }, (_, index) => ({ seq: index + 1, text: 'a'.repeat(200) }));

@@ -33,10 +33,10 @@ function opensTheApp({ queryKey: [, params, query] }: SavedQuery): boolean {
   return [params, query].every((part) => Object.values(part ?? {}).every((value) => !value));
 }
 
-/** A failure is left out: it would be stale at the next launch, and axios puts the access token in it. */
+/** The next launch reads it again, however soon it comes. A failure is left out: axios puts the access token in it. */
 function asSaved({ state, ...query }: SavedQuery): SavedQuery {
   const settled = { status: 'success', error: null, fetchFailureReason: null, fetchFailureCount: 0 } as const;
-  return { ...query, state: { ...state, ...settled, data: newestPart(state.data) } };
+  return { ...query, state: { ...state, ...settled, isInvalidated: true, data: newestPart(state.data) } };
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
