@@ -9,7 +9,7 @@ const oldestNode = 24;
  * Left to itself, V8 sizes its space for new objects by the machine's memory, and lets the heap grow fourfold between
  * collections. Each costs a busy server over 100 MB more.
  */
-export const serverFlags = ['--enable-source-maps', '--max-semi-space-size=16', '--heap-growing-percent=50'];
+export const serverFlags = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
 
 /** Left to itself, glibc keeps what pictures, files and ended threads have freed, which comes to hundreds of MB. */
 export const serverEnv = { MALLOC_MMAP_THRESHOLD_: '131072', MALLOC_TRIM_THRESHOLD_: '1048576' };

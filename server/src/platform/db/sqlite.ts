@@ -22,10 +22,11 @@ export function connectSqlite(path: string): Connection {
     pragma synchronous = full;
     pragma foreign_keys = on;
     pragma secure_delete = on;
-    pragma cache_size = -32000;
+    pragma cache_size = -16000;
   `);
   const reader = new DatabaseSync(path, { readOnly: true, timeout: 5000 });
-  reader.exec('pragma cache_size = -64000');
+  // Each commit empties it, so a larger one would only hold memory.
+  reader.exec('pragma cache_size = -16000');
 
   const { pause, during } = givingWay();
   const writerDb = kyselyOver(writer, pause);
