@@ -16,7 +16,7 @@ const expectSaved = (page, text) => expect.poll(() => savedOn(page)).toContain(t
 /** It first saves every script, one after another, which can take longer than a gesture may. */
 const workerInControl = (page) => page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 0 });
 
-test('a launch paints the saved feed first, where the app then draws it', async ({ world, open }) => {
+test('offline, a launch paints the saved feed first, where the app then draws it', async ({ world, open }) => {
   const [admin, person] = await Promise.all([world.admin(), world.member()]);
   await startFollowing(person, admin);
   await startFollowing(person, { id: admin.orgId });
@@ -27,6 +27,7 @@ test('a launch paints the saved feed first, where the app then draws it', async 
   // The app starts after the first frame, which this holds back.
   await page.addInitScript(() => {
     const [request, held] = [requestAnimationFrame, []];
+    Object.defineProperty(navigator, 'onLine', { value: false });
     window.requestAnimationFrame = (callback) => held.push(callback);
     window.releaseFrames = () => {
       window.requestAnimationFrame = request;

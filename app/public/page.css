@@ -10,6 +10,8 @@ body {
   background: light-dark(#faf6f0, #141211);
 }
 #splash {
+  display: flex;
+  flex-direction: column;
   position: fixed;
   inset: 0;
 }

@@ -23,19 +23,27 @@ export interface ScreenProps extends PropsWithChildren {
   wide?: boolean;
 }
 
-export function Screen({ title, header = 'titled', actions, wide, children }: ScreenProps): ReactNode {
-  const styles = useStyles();
-  const t = useTranslate();
-  const online = useIsOnline();
+export function Screen(props: ScreenProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
-  usePageTitle(title);
+  usePageTitle(props.title);
   return (
     <View
       role="main"
       {...{ inert: !useIsFocused() }}
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[useStyles().screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {!online && (
+      <ScreenLayout {...props} />
+    </View>
+  );
+}
+
+/** The part of a screen that needs no router. */
+export function ScreenLayout({ title, header = 'titled', actions, wide, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const t = useTranslate();
+  return (
+    <>
+      {!useIsOnline() && (
         <View role="status" style={styles.offline}>
           <Status icon={mdiCloudOffOutline} label={t(words.offline)} tone="background" />
         </View>
@@ -44,7 +52,7 @@ export function Screen({ title, header = 'titled', actions, wide, children }: Sc
         {header !== 'none' && <ScreenHeader title={title} kind={header} actions={actions} />}
         {children}
       </View>
-    </View>
+    </>
   );
 }
 

@@ -33,9 +33,11 @@ export function useColors(): Palette {
   return palettes[useScheme()];
 }
 
+export const deskWidth = 900;
+
 /** At a desk: a side rail, and lists beside their details. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= 900;
+  return useWindowDimensions().width >= deskWidth;
 }
 
 /** Makes a hook that gives a style sheet in the current scheme's colours. */

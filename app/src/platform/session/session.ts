@@ -67,11 +67,14 @@ export function currentSession(): Session {
 }
 
 /** Needs no network, so the app opens offline as whoever last used it. */
-export async function restoreSession(): Promise<Session | undefined> {
+export async function resumeSession(): Promise<Session | undefined> {
   const accountId = await AsyncStorage.getItem(accountKey);
   if (accountId) useStore.setState({ session: new Session(accountId) });
-  else if (await AsyncStorage.getItem(owedSignOutKey)) void revoke();
   return useStore.getState().session;
+}
+
+export async function restoreSession(): Promise<void> {
+  if (!(await resumeSession()) && (await AsyncStorage.getItem(owedSignOutKey))) void revoke();
 }
 
 export async function signIn({ accountId, accessToken, refreshToken }: Tokens): Promise<void> {
