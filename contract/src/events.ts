@@ -86,7 +86,10 @@ const managedEvent = eventCard.extend({ sold: z.number(), held: z.number() });
 export type ManagedEvent = z.infer<typeof managedEvent>;
 
 /** An instant, or without an offset the time at the venue: `2027-03-12T20:00`. */
-const eventTime = z.iso.datetime({ offset: true, local: true }).refine((value) => value >= '2000' && value < '2101');
+const eventTime = z.iso
+  .datetime({ offset: true, local: true })
+  // Temporal reads nothing finer than a nanosecond.
+  .refine((value) => value >= '2000' && value < '2101' && !/\.\d{10}/.test(value));
 
 const dateInput = z.object({
   startsAt: eventTime,

@@ -73,9 +73,13 @@ export function datesOf(read: Reading, runIds: string[], kept: string[] = []): P
 
 /** The next date with places; or else the next, one under way, or the last. */
 function leadingDate(dates: CardDate[], now: number): CardDate[] {
-  const standing = dates.filter(({ cancelledAt }) => cancelledAt === null);
-  const upcoming = standing.filter(({ startsAt }) => startsAt > now);
-  const date = upcoming.find((candidate) => hasRoomFor(candidate, 1)) ?? upcoming[0] ?? standing.at(-1);
+  const scheduled = dates.filter(({ cancelledAt }) => cancelledAt === null);
+  const upcoming = scheduled.filter(({ startsAt }) => startsAt > now);
+  const date =
+    upcoming.find((candidate) => hasRoomFor(candidate, 1)) ??
+    upcoming[0] ??
+    scheduled.findLast(({ endsAt }) => endsAt > now) ??
+    scheduled.at(-1);
   return date ? [date] : [];
 }
 

@@ -79,6 +79,7 @@ test('what cannot be sold is refused beside its field', async ({ world }) => {
     [{ ...soldOutside, priceLabel: null }, 'priceLabel'],
     [{ ...soldOutside, ticketTypes: [fullPrice] }, 'bookingUrl'],
     [{ startsAt: '2037-02-30T20:00' }, 'startsAt'],
+    [{ startsAt: '2037-06-12T20:00:00.0123456789' }, 'startsAt'],
     [{ capacity: 0 }, 'capacity'],
   ];
   for (const [changes, field] of cases)
@@ -145,6 +146,17 @@ describe('a run', () => {
 
     await admin.call(cancelEvent, { params: { id: second.id } });
     expect(await listed(admin)).toMatchObject([{ id: third.id, upcomingDates: 2 }]);
+  });
+
+  test('is listed by a date under way, when one that began later is over', async ({ world }) => {
+    const admin = await world.admin();
+    const exhibition = await publishEvent(admin, {
+      startsAt: '2027-01-16T10:00',
+      endsAt: '2027-06-01T18:00',
+      moreDates: [{ startsAt: '2027-01-17T20:00', endsAt: '2027-01-17T22:00' }],
+    });
+    world.travel('2027-01-20T12:00:00Z');
+    expect(await listed(admin)).toMatchObject([{ id: exhibition.id, status: 'started' }]);
   });
 
   test('is edited together, and each date keeps its own places', async ({ world }) => {
