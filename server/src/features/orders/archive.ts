@@ -6,7 +6,15 @@ import type { Job } from '../../platform/jobs/job.ts';
 /** Ten years of accounts, counted from the close of the financial year. */
 const keptMs = 11 * 366 * day;
 
-/** Copies the orders for which money changed hands out of an organisation that is being deleted. */
+const takenAtDoor = sql`(
+  select coalesce(sum(price), 0) from tickets join admissions on "ticketId" = tickets.id
+  where "orderId" = orders.id and "payAtDoor" = 1 and outcome = 'admitted'
+)`;
+
+/**
+ * Copies the orders for which money changed hands out of an organisation that is being deleted. What the door took for
+ * a cancelled order counts as refunded, so that the totals agree with the sales that the organiser saw.
+ */
 export async function archiveOrders({ db }: Transaction, orgId: string): Promise<void> {
   await sql`
     insert into "archivedOrders" (
@@ -21,11 +29,9 @@ export async function archiveOrders({ db }: Transaction, orgId: string): Promise
         (select min(serial) from tickets where "orderId" = orders.id) as "firstSerial",
         places, orders.currency,
         coalesce(sum(amount), 0) as "paidByCard",
-        coalesce(sum(case when refund = 'done' then amount end), 0) as refunded,
-        (
-          select coalesce(sum(price), 0) from tickets join admissions on "ticketId" = tickets.id
-          where "orderId" = orders.id and "payAtDoor" = 1 and outcome = 'admitted'
-        ) as "takenAtDoor",
+        coalesce(sum(case when refund = 'done' then amount end), 0)
+          + case when orders.status = 'cancelled' then ${takenAtDoor} else 0 end as refunded,
+        ${takenAtDoor} as "takenAtDoor",
         string_agg("chargeId", ' ') as "chargeIds",
         disowned, orders."createdAt"
       from orders

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deleteAccount } from '@coulisses/contract/account';
-import { scanTicket } from '@coulisses/contract/door';
+import { scanTicket, sellAtDoor } from '@coulisses/contract/door';
 import {
   cancelEvent,
   capacityTooLow,
@@ -238,6 +238,9 @@ describe('deleting an organisation', () => {
     await admin.call(scanTicket, { params, body: { id: 'scan', code: cameIn.tickets[0].code } });
     await reserve(world, event, { type: 1 });
     await invite(admin, event);
+    const tickets = [{ typeId: event.ticketTypes[1].id, quantity: 1 }];
+    const mistake = await admin.call(sellAtDoor, { params, body: { tickets } });
+    await admin.call(refundOrder, { params: { id: mistake.id } });
     world.travel('2027-01-17T10:00:00Z');
     expect((await dissolve()).status).toBe(204);
 
@@ -257,7 +260,8 @@ describe('deleting an organisation', () => {
         refunded: 0,
       },
       { ...buyer, firstSerial: 3, paidByCard: 1800, refunded: 1800, chargeIds: expect.any(String) },
-      { name: '', email: '', firstSerial: 4, paidByCard: 0, takenAtDoor: 1000 },
+      { name: '', email: '', firstSerial: 4, paidByCard: 0, takenAtDoor: 1000, refunded: 0 },
+      { paidByCard: 0, takenAtDoor: 1000, refunded: 1000 },
     ]);
 
     const file = join(world.services.config.dataDir, 'sales.csv');
@@ -265,11 +269,11 @@ describe('deleting an organisation', () => {
     addArchivedSalesCommand(program, (work) => work(world.services));
     await program.parseAsync(['archived-sales', 'export', admin.orgId, file, '--language', 'fr'], { from: 'user' });
     const rows = (await readFile(file, 'utf8')).trim().split('\r\n');
-    expect(rows).toHaveLength(4);
+    expect(rows).toHaveLength(5);
     expect(rows.join()).toContain('Maëlle Roux;maelle@example.test;2 × Full price (18,00);1;36,00;0,00;0,00;EUR');
 
     await wait(world, '2037-12-31T23:00:00Z');
-    expect(await archive.execute()).toHaveLength(3);
+    expect(await archive.execute()).toHaveLength(4);
     await wait(world, '2038-02-01T00:00:00Z');
     expect(await archive.execute()).toEqual([]);
   });
