@@ -1,3 +1,4 @@
+import { refundOrder } from '@coulisses/contract/orders';
 import { createHmac } from 'node:crypto';
 import { scanTicket } from '@coulisses/contract/door';
 import { cardsUnavailable, createEvent, sellerNotReady } from '@coulisses/contract/events';
@@ -133,6 +134,20 @@ test('an order paid twice has the second payment refunded, and its ticket stays 
   expect((await admin.call(scanTicket, { params, body: { id: 'scan', code: tickets[0].code } })).outcome).toBe(
     'admitted',
   );
+});
+
+test('retrying the failed refund of a second payment leaves the order confirmed', async ({ world }) => {
+  const { admin, event, order: seen } = await boxOffice(world);
+  const order = await buy(world, event);
+  world.stripe.conditions.refunds = 'failed';
+  await world.stripe.ledger.pay(anotherSession(world));
+  await world.runJobs();
+  expect(await seen(order)).toMatchObject({ status: 'confirmed', refund: 'failed' });
+
+  world.stripe.conditions.refunds = 'succeeded';
+  await admin.call(refundOrder, { params: { id: order.id } });
+  await world.runJobs();
+  expect(await seen(order)).toMatchObject({ status: 'confirmed', refund: 'done' });
 });
 
 test('with the tab closed and no webhook ever, the sweeper asks the provider and frees the places', async ({

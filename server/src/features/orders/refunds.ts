@@ -11,12 +11,22 @@ import { type RefundReason, refundFailure, refundNotice } from './mail/letters.t
 import { releaseOrder } from './order-status.ts';
 import type { PaymentRow } from './tables.ts';
 
-/** Cancels a confirmed order, refunds it and tells its buyer. On any order, it retries the refunds that failed. */
+const paymentsOf = ({ db }: Reading, orderId: string): Promise<PaymentRow[]> =>
+  db.selectFrom('payments').selectAll().where('orderId', '=', orderId).execute();
+
+/** A retry cancels nothing: the refund that failed may be of a second payment, for tickets that stay valid. */
+export async function retryRefundsOrCancel(tx: Transaction, booking: Booking): Promise<void> {
+  const unrefunded = (await paymentsOf(tx, booking.order.id)).filter(({ refund }) => refund === 'failed');
+  if (unrefunded.length === 0) return cancelOrder(tx, booking, 'orderCancelled');
+  for (const { id } of unrefunded) await startRefund(tx, id);
+}
+
+/** Cancels a confirmed order, refunds it and tells its buyer. */
 export async function cancelOrder(tx: Transaction, booking: Booking, reason: RefundReason): Promise<void> {
   const { order } = booking;
-  const payments = await tx.db.selectFrom('payments').selectAll().where('orderId', '=', order.id).execute();
-  for (const { id, refund } of payments) if (refund === null || refund === 'failed') await startRefund(tx, id);
   if (order.status !== 'confirmed') return;
+  const payments = await paymentsOf(tx, order.id);
+  for (const { id, refund } of payments) if (refund === null || refund === 'failed') await startRefund(tx, id);
   await releaseOrder(tx, order);
   const paid = payments.find(({ boughtPlaces }) => boughtPlaces);
   if (order.email !== '') await queueMail(tx, refundNotice(booking, reason, paid));

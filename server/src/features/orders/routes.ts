@@ -28,7 +28,7 @@ import { holdPlaces } from './hold-places.ts';
 import { issueComplimentary } from './issue-tickets.ts';
 import { holdEndsAt } from './order-status.ts';
 import { guestOrders, loadOrder, myOrders } from './queries.ts';
-import { cancelOrder } from './refunds.ts';
+import { retryRefundsOrCancel } from './refunds.ts';
 import { salesOf } from './sales.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -85,7 +85,7 @@ export const routes: Route[] = [
   }),
 
   route(refundOrder, async ({ params, viewer, read, write }) => {
-    await write(async (tx) => cancelOrder(tx, await lockManagedOrder(tx, viewer, params.id), 'orderCancelled'));
+    await write(async (tx) => retryRefundsOrCancel(tx, await lockManagedOrder(tx, viewer, params.id)));
     return loadOrder(read, params.id);
   }),
 
