@@ -62,7 +62,12 @@ export async function personDossier(read: Reading, id: string): Promise<Dossier 
     links: profile.links,
     piecesTitle: say(phrases.works),
     pieces: profile.works.map(({ id, title, year, role, description, link, images }) => ({
-      ...{ id, title, year, description, link, images },
+      id,
+      title,
+      year,
+      description,
+      link,
+      images,
       caption: role,
     })),
     chapters: filled([

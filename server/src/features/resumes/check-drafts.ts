@@ -27,7 +27,11 @@ const phrases = {
 const years = { en: 'Year', fr: 'Année' };
 const link = { en: 'Link', fr: 'Lien' };
 const fieldNames: Record<string, Phrase> = {
-  ...{ startYear: years, endYear: years, year: years, link, url: link },
+  startYear: years,
+  endYear: years,
+  year: years,
+  link,
+  url: link,
   title: { en: 'Title', fr: 'Intitulé' },
   employer: { en: 'Employer or school', fr: 'Employeur ou école' },
   description: { en: 'Description', fr: 'Description' },

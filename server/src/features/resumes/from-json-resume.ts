@@ -46,13 +46,17 @@ const dated = (item: Item, ...summaryKeys: string[]) => ({
 
 // `company` and `website` are the names that the schema had before its version 1.
 const job = (item: Item): Draft => ({
-  ...{ section: 'career', kind: 'work', ...dated(item, 'summary') },
+  section: 'career',
+  kind: 'work',
+  ...dated(item, 'summary'),
   title: item.text('position'),
   employer: item.text('name', 'company', 'organization'),
 });
 
 const course = (item: Item): Draft => ({
-  ...{ section: 'career', kind: 'education', ...dated(item, 'summary') },
+  section: 'career',
+  kind: 'education',
+  ...dated(item, 'summary'),
   title: [item.text('studyType', 'name'), item.text('area')].filter(Boolean).join(', '),
   employer: item.text('institution', 'issuer'),
 });

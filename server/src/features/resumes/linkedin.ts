@@ -39,26 +39,34 @@ type Cell = (column: Column) => string;
 const dated = (cell: Cell) => ({ description: cell('description'), start: cell('start'), end: cell('end') });
 
 const job = (cell: Cell): Draft => ({
-  ...{ section: 'career', kind: 'work', ...dated(cell) },
+  section: 'career',
+  kind: 'work',
+  ...dated(cell),
   title: cell('title') || cell('role'),
   employer: cell('company'),
 });
 
 const course = (cell: Cell): Draft => ({
-  ...{ section: 'career', kind: 'education', ...dated(cell) },
+  section: 'career',
+  kind: 'education',
+  ...dated(cell),
   title: cell('degree'),
   employer: cell('school'),
 });
 
 // Its “Finished On” is when it expires.
 const certificate = (cell: Cell): Draft => ({
-  ...{ section: 'career', kind: 'education', ...dated(cell), end: cell('start') },
+  section: 'career',
+  kind: 'education',
+  ...dated(cell),
+  end: cell('start'),
   title: cell('name'),
   employer: cell('authority'),
 });
 
 const work = (cell: Cell): Draft => ({
-  ...{ section: 'works', ...dated(cell) },
+  section: 'works',
+  ...dated(cell),
   title: cell('title') || cell('name'),
   role: cell('role'),
   link: cell('url'),

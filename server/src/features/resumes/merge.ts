@@ -89,5 +89,5 @@ export async function mergeIntoProfile(
     skills: [...profile.skills, ...skills.map(({ name }) => name)],
     links: [...profile.links, ...links],
   });
-  return [career, works, skills, links, bio ?? []].flat().length;
+  return career.length + works.length + skills.length + links.length + (bio ? 1 : 0);
 }
