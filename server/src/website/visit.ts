@@ -37,7 +37,10 @@ export const post = (path: string, answer: Page['answer']): Page => ({ method: '
 export function visitOf(services: Services, request: FastifyRequest, reply: FastifyReply): Visit {
   const language = pageLanguage(request);
   return {
-    ...{ services, request, reply, language },
+    services,
+    request,
+    reply,
+    language,
     origin: services.config.publicUrl,
     say: (phrase, values) => translate(phrase, language, values),
     params: request.params as Visit['params'],

@@ -10,6 +10,7 @@ import { jobPages } from './jobs/routes.ts';
 import { legalPages } from './legal/routes.ts';
 import { showError } from './parts/message-page.tsx';
 import { portfolioPages } from './portfolios/routes.ts';
+import { searchEngineFiles } from './search-engines.ts';
 import { ticketPages } from './tickets/routes.ts';
 import { checkParams, visitOf } from './visit.ts';
 
@@ -21,6 +22,7 @@ export const pages = [
   ...portfolioPages,
   ...legalPages,
   ...appLinkFiles,
+  ...searchEngineFiles,
 ];
 
 const yearInSeconds = 365 * 24 * 3600;

@@ -1,7 +1,7 @@
 import type { Language } from '@coulisses/contract/core/language';
 import { ICalEventStatus } from 'ical-generator';
 import { calendarText } from '../../platform/calendar-text.ts';
-import { eventPath } from './cards.ts';
+import { eventPath } from './paths.ts';
 import type { EventWithRun } from './tables.ts';
 import { wordEvent } from './wording.ts';
 

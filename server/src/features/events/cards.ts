@@ -8,12 +8,11 @@ import { prepared } from '../../platform/db/prepared.ts';
 import { citySummary } from '../cities/gazetteer.ts';
 import { organisationsById } from '../summaries/queries.ts';
 import { standingDate, standingRun } from './access.ts';
+import { eventPath } from './paths.ts';
 import { hasRoomFor, placesRemaining, statusOf } from './places.ts';
 import type { EventRow, RunRow } from './tables.ts';
 
 // `origin` is the server's public address, throughout.
-
-export const eventPath = (id: string): string => `/e/${id}`;
 
 const cardColumns = [
   'id',

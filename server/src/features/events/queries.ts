@@ -11,6 +11,7 @@ import { attachmentsByHolder } from '../uploads/queries.ts';
 import { keepsDoor } from './access.ts';
 import { byStart } from './by-start.ts';
 import { cardsByDate, datesOf, shapeDate } from './cards.ts';
+import { bookingPath, calendarPath } from './paths.ts';
 import type { EventWithRun } from './tables.ts';
 
 export async function managedEvents(
@@ -56,14 +57,14 @@ export async function loadEvent(
     viewer ? isAdmin(read, viewer, run.orgId) : false,
     viewer ? keepsDoor(read, viewer, event) : false,
   ]);
-  const bookingUrl = run.boxOffice === 'website' ? `${card.url}/book` : run.outsideUrl;
+  const bookingUrl = run.boxOffice === 'website' ? origin + bookingPath(id) : run.outsideUrl;
   return {
     ...card,
     description: run.description,
     image: images.get(run.id)?.[0] ?? null,
     project: projects.get(run.projectId ?? '') ?? null,
     bookingUrl: card.removed ? null : bookingUrl,
-    calendarUrl: `${card.url}/calendar.ics`,
+    calendarUrl: origin + calendarPath(id),
     ticketTypes: fromJson(run.ticketTypes),
     dates: dates.map((date) => shapeDate(date, run, read.now)),
     viewerIsAdmin,

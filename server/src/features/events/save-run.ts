@@ -108,7 +108,14 @@ function contentOf({ now }: Transaction, input: EventInput, earlierTypes: Ticket
     payAtDoor: type.payAtDoor && type.price > 0,
   }));
   return {
-    ...{ title, description, imageId, projectId, cityId, venueName, address, boxOffice },
+    title,
+    description,
+    imageId,
+    projectId,
+    cityId,
+    venueName,
+    address,
+    boxOffice,
     timeZone: chosenCity(cityId).timeZone,
     ticketTypes: toJson(boxOffice === 'website' ? ticketTypes : []),
     outsideUrl: boxOffice === 'outside' ? input.bookingUrl : null,
@@ -171,6 +178,10 @@ function attachImage(tx: Transaction, viewer: Viewer, run: RunRow, input: EventI
 
 /** A run is in the feed while it has a date that is not cancelled. */
 async function syncTimelines(tx: Transaction, run: RunRow): Promise<void> {
-  const standing = tx.db.selectFrom('events').select('id').where('runId', '=', run.id).where('cancelledAt', 'is', null);
-  await placeInTimelines(tx, run.id, (await standing.limit(1).executeTakeFirst()) ? [run.orgId, run.projectId] : []);
+  const scheduled = tx.db
+    .selectFrom('events')
+    .select('id')
+    .where('runId', '=', run.id)
+    .where('cancelledAt', 'is', null);
+  await placeInTimelines(tx, run.id, (await scheduled.limit(1).executeTakeFirst()) ? [run.orgId, run.projectId] : []);
 }

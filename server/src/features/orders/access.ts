@@ -31,7 +31,7 @@ export function confirmationPath(keys: Keys, id: string): string {
 }
 
 /** The parameters of those addresses. */
-export interface OrderAddress {
+interface OrderAddress {
   id: string;
   key: string;
   proof?: string;

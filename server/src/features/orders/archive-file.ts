@@ -36,13 +36,18 @@ async function* batches({ db, language }: Reading, orgId: string): AsyncGenerato
   let orders = await all.execute();
   while (orders.length > 0) {
     yield orders.map((order) => [
-      ...[toInstant(order.createdAt), order.title, toInstant(order.startsAt), order.name, order.email],
+      toInstant(order.createdAt),
+      order.title,
+      toInstant(order.startsAt),
+      order.name,
+      order.email,
       fromJson(order.lines)
         .map(({ quantity, category, price }) => `${quantity} × ${category} (${amount(price)})`)
         .join(', '),
       order.firstSerial,
       ...[order.paidByCard, order.refunded, order.takenAtDoor].map(amount),
-      ...[order.currency, order.chargeIds],
+      order.currency,
+      order.chargeIds,
     ]);
     orders = await all.where('id', '>', orders.at(-1)?.id ?? '').execute();
   }

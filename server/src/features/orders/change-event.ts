@@ -83,13 +83,13 @@ export const cancelOrders: Job<string> = {
   name: 'cancel-orders',
   run: ({ database }, eventId) =>
     database.write(async (tx) => {
-      const standing = tx.db
+      const withPlaces = tx.db
         .selectFrom('orders')
         .where('eventId', '=', eventId)
         .where('status', 'in', ['held', 'confirmed']);
-      if (!(await standing.select('id').limit(1).executeTakeFirst())) return;
+      if (!(await withPlaces.select('id').limit(1).executeTakeFirst())) return;
       const event = await lockBookedEvent(tx, eventId);
-      for (const order of await standing.selectAll().limit(batchSize).execute()) {
+      for (const order of await withPlaces.selectAll().limit(batchSize).execute()) {
         if (order.status === 'held') await endOrder(tx, order);
         else await cancelOrder(tx, { order, event }, 'dateCancelled');
       }

@@ -13,7 +13,7 @@ import { holdEndsAt, isOnHold, releaseOrder } from './order-status.ts';
 import { settleCheckout } from './settle-checkout.ts';
 import type { OrderRow } from './tables.ts';
 
-// These call the provider, so each opens its own transaction afterwards, and none runs under a lock.
+// The provider is never called under a lock, so what calls it opens its own transaction afterwards.
 
 /** Stripe's shortest session, and a margin for clocks that disagree. */
 const sessionMs = 32 * minute;

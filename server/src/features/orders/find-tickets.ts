@@ -3,8 +3,8 @@ import { queueMail } from '../../platform/mail/outbox.ts';
 import type { Services } from '../../platform/services.ts';
 import { bookedEvent } from '../events/access.ts';
 import { orderPath } from './access.ts';
-import { spendMail } from './hold-places.ts';
 import { yourOrders } from './mail/letters.ts';
+import { spendMail } from './mail/spend-mail.ts';
 
 const maxOrders = 50;
 

@@ -49,10 +49,16 @@ async function* batches(read: Reading, { id, run }: EventWithRun): AsyncGenerato
       .execute();
     if (tickets.length === 0) return;
     yield tickets.map(({ serial, name, email, category, price, currency, payAtDoor, status, createdAt, at }) => [
-      ...[serial, name, email, category, csvAmount(price, read.language), currency],
+      serial,
+      name,
+      email,
+      category,
+      csvAmount(price, read.language),
+      currency,
       say(payAtDoor ? phrases.door : price > 0 ? phrases.card : phrases.free),
       say(status === 'confirmed' ? phrases.valid : phrases.cancelled),
-      ...[time(createdAt), time(at)],
+      time(createdAt),
+      time(at),
     ]);
   }
 }

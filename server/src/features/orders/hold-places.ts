@@ -1,4 +1,3 @@
-import { tooManyRequests } from '@coulisses/contract/core/problem';
 import { eventCancelled } from '@coulisses/contract/events';
 import {
   cardsPaused,
@@ -10,10 +9,8 @@ import {
   tooManyHolds,
 } from '@coulisses/contract/orders';
 import { sql } from 'kysely';
-import { hour } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
-import { type Limit, spend } from '../../platform/limits.ts';
 import { queueMail } from '../../platform/mail/outbox.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
@@ -24,6 +21,7 @@ import type { EventWithRun } from '../events/tables.ts';
 import { isReachable } from '../organisations/queries.ts';
 import { confirmationPath, lockOrder } from './access.ts';
 import { confirmationRequest } from './mail/letters.ts';
+import { spendMail } from './mail/spend-mail.ts';
 import { chosenLines, confirmOrder, isOnHold, openOrder } from './order-status.ts';
 import type { OrderRow } from './tables.ts';
 
@@ -31,16 +29,6 @@ const heldPerAddress = 2 * maxPlacesPerOrder;
 
 /** Half of what is not sold, so that the other half stays open to everyone else. */
 const fairShare = ({ capacity, sold }: EventWithRun): number => (capacity === null ? 400 : (capacity - sold) / 2);
-
-const mailsPerAddress: Limit = { name: 'booking-mails-per-address', max: 20, windowMs: hour };
-const mailsPerNetwork: Limit = { name: 'booking-mails-per-network', max: 1000, windowMs: hour };
-
-/** For whatever lets a visitor have mail sent to an address of their choice. */
-export async function spendMail(tx: Transaction, email: string, network: string): Promise<void> {
-  if ((await spend(tx, mailsPerNetwork, network)) < 0 || (await spend(tx, mailsPerAddress, email)) < 0) {
-    throw new Refusal(tooManyRequests);
-  }
-}
 
 export function checkOnSale(event: EventWithRun, now: number): void {
   if (event.run.boxOffice !== 'website') throw new Refusal(notSoldHere);

@@ -101,7 +101,11 @@ export async function confirmOrder(tx: Transaction, order: OrderRow): Promise<vo
   const tickets = fromJson(order.lines)
     .flatMap((line) => Array.from({ length: line.quantity }, () => line))
     .map(({ category, price, payAtDoor }, at) => ({
-      ...{ id: newId(tx.now), orderId, eventId, category, price },
+      id: newId(tx.now),
+      orderId,
+      eventId,
+      category,
+      price,
       payAtDoor: payAtDoor ? (1 as const) : (0 as const),
       serial: lastSerial - places + 1 + at,
       code: randomBytes(10).toString('hex').toUpperCase(),

@@ -1,4 +1,3 @@
-import { refundOrder } from '@coulisses/contract/orders';
 import { createHmac } from 'node:crypto';
 import { scanTicket } from '@coulisses/contract/door';
 import { cardsUnavailable, createEvent, sellerNotReady } from '@coulisses/contract/events';
@@ -7,6 +6,7 @@ import {
   createOrder,
   getSeller,
   providerDown,
+  refundOrder,
   startSellerOnboarding,
   tooManyHolds,
 } from '@coulisses/contract/orders';

@@ -10,7 +10,7 @@ import type { Services } from '../../platform/services.ts';
 import { byStart } from '../events/by-start.ts';
 import { cardsByDate } from '../events/cards.ts';
 import { orderById, orderPath } from './access.ts';
-import type { OrderRow } from './tables.ts';
+import type { OrderRow, PaymentRow } from './tables.ts';
 
 /** Tickets, each with the time that it was used. */
 export const ticketsWithAdmission = ({ db }: Reading) =>
@@ -19,6 +19,11 @@ export const ticketsWithAdmission = ({ db }: Reading) =>
     .leftJoin('admissions', (join) =>
       join.onRef('admissions.ticketId', '=', 'tickets.id').on('admissions.outcome', '=', sql.lit('admitted' as const)),
     );
+
+function leastSettledRefund(payments: Pick<PaymentRow, 'refund'>[]): PaymentRow['refund'] {
+  const statuses = payments.map(({ refund }) => refund);
+  return (['failed', 'pending', 'done'] as const).find((status) => statuses.includes(status)) ?? null;
+}
 
 export async function shapeOrders(read: Reading, orders: OrderRow[]): Promise<GuestOrder[]> {
   const ids = orders.map(({ id }) => id);
@@ -34,12 +39,18 @@ export async function shapeOrders(read: Reading, orders: OrderRow[]): Promise<Gu
   const ticketsByOrder = Map.groupBy(tickets, ({ orderId }) => orderId);
   const paymentsByOrder = Map.groupBy(payments, ({ orderId }) => orderId);
   return orders.map(({ id, eventId, status, channel, name, email, places, total, dueAtDoor, currency, createdAt }) => ({
-    ...{ id, eventId, status, channel, name, email, places, total, dueAtDoor, currency },
+    id,
+    eventId,
+    status,
+    channel,
+    name,
+    email,
+    places,
+    total,
+    dueAtDoor,
+    currency,
     createdAt: toInstant(createdAt),
-    refund:
-      (['failed', 'pending', 'done'] as const).find((worst) =>
-        paymentsByOrder.get(id)?.some(({ refund }) => refund === worst),
-      ) ?? null,
+    refund: leastSettledRefund(paymentsByOrder.get(id) ?? []),
     tickets: (ticketsByOrder.get(id) ?? []).map(({ at, payAtDoor, ...ticket }) => ({
       ...ticket,
       currency,

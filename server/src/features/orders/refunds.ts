@@ -40,7 +40,7 @@ export async function startRefund(tx: Transaction, paymentId: string): Promise<v
 const paymentById = ({ db }: Reading, id: string): Promise<PaymentRow | undefined> =>
   db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirst();
 
-interface Standing {
+interface RefundState {
   refund: RefundStatus | null;
   failedRefunds: number;
 }
@@ -52,26 +52,26 @@ export const followRefund: Job<string> = {
     const read = services.database.read();
     const payment = await paymentById(read, paymentId);
     if (!payment) return;
-    const standing = await standingAtProvider(providerOf(services), payment, read.now).catch((error) => {
+    const state = await stateAtProvider(providerOf(services), payment, read.now).catch((error) => {
       if (!(error instanceof ProviderFailure && error.refused)) throw error;
       services.log.warn({ err: error, paymentId }, 'refund refused');
       return failed(payment);
     });
-    await services.database.write((tx) => recordStanding(tx, payment, standing));
+    await services.database.write((tx) => recordState(tx, payment, state));
   },
   async giveUp(tx, paymentId) {
     const payment = await paymentById(tx, paymentId);
-    if (payment) await recordStanding(tx, payment, failed(payment));
+    if (payment) await recordState(tx, payment, failed(payment));
   },
 };
 
-function failed({ refund, failedRefunds }: PaymentRow): Standing {
+function failed({ refund, failedRefunds }: PaymentRow): RefundState {
   return { refund: refund === 'pending' ? 'failed' : refund, failedRefunds };
 }
 
-async function standingAtProvider(provider: Payments, payment: PaymentRow, now: number): Promise<Standing> {
+async function stateAtProvider(provider: Payments, payment: PaymentRow, now: number): Promise<RefundState> {
   const { accountId, chargeId } = payment;
-  const known = standingOf(payment, await provider.refundsOf(accountId, chargeId));
+  const known = stateOf(payment, await provider.refundsOf(accountId, chargeId));
   if (known) return known;
   // A charge cannot be refunded beyond its amount, so a new key each hour is safe, and outlives a replayed 500.
   const key = `refund-${payment.id}-${payment.failedRefunds}-${Math.floor(now / hour)}`;
@@ -79,13 +79,13 @@ async function standingAtProvider(provider: Payments, payment: PaymentRow, now: 
   await provider.refund(key, accountId, chargeId).catch((error) => {
     refusal = error;
   });
-  const made = standingOf(payment, await provider.refundsOf(accountId, chargeId));
+  const made = stateOf(payment, await provider.refundsOf(accountId, chargeId));
   if (made) return made;
   throw refusal ?? new ProviderFailure('The refund is not listed yet', false);
 }
 
 /** Nothing when a refund is due and has yet to be made. */
-function standingOf(payment: PaymentRow, refunds: Refund[]): Standing | undefined {
+function stateOf(payment: PaymentRow, refunds: Refund[]): RefundState | undefined {
   const sum = (status: RefundStatus): number =>
     refunds.reduce((all, refund) => all + (refund.status === status ? refund.amount : 0), 0);
   const failedRefunds = refunds.filter(({ status }) => status === 'failed').length;
@@ -97,18 +97,18 @@ function standingOf(payment: PaymentRow, refunds: Refund[]): Standing | undefine
   return isDue ? undefined : { refund: 'failed', failedRefunds };
 }
 
-async function recordStanding(tx: Transaction, seen: PaymentRow, standing: Standing): Promise<void> {
+async function recordState(tx: Transaction, seen: PaymentRow, state: RefundState): Promise<void> {
   const booking = await lockOrder(tx, found(await orderById(tx, seen.orderId)));
   const payment = found(await paymentById(tx, seen.id));
   if (payment.refund !== seen.refund || payment.failedRefunds !== seen.failedRefunds) {
     // It changed while the provider was being asked, so this answer may be stale.
     return enqueue(tx, followRefund, payment.id);
   }
-  await tx.db.updateTable('payments').set(standing).where('id', '=', payment.id).execute();
+  await tx.db.updateTable('payments').set(state).where('id', '=', payment.id).execute();
   // In case its webhook is lost.
-  if (standing.refund === 'pending') await enqueue(tx, followRefund, payment.id, tx.now + 6 * hour);
-  if (standing.refund === 'failed' && payment.refund !== 'failed') await warnAdmins(tx, booking, payment);
-  const fromDashboard = payment.refund === null && standing.refund !== null;
+  if (state.refund === 'pending') await enqueue(tx, followRefund, payment.id, tx.now + 6 * hour);
+  if (state.refund === 'failed' && payment.refund !== 'failed') await warnAdmins(tx, booking, payment);
+  const fromDashboard = payment.refund === null && state.refund !== null;
   if (fromDashboard && payment.boughtPlaces) await cancelOrder(tx, booking, 'orderCancelled');
 }
 

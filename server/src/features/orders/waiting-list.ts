@@ -5,11 +5,12 @@ import { newId } from '../../platform/ids.ts';
 import type { Job } from '../../platform/jobs/job.ts';
 import { queueMail } from '../../platform/mail/outbox.ts';
 import { isRemoved, lockBookedEvent, lockVisibleEvent } from '../events/access.ts';
-import { eventPath } from '../events/cards.ts';
+import { bookingPath } from '../events/paths.ts';
 import { placesRemaining, statusOf } from '../events/places.ts';
 import { isReachable } from '../organisations/queries.ts';
-import { checkOnSale, spendMail } from './hold-places.ts';
+import { checkOnSale } from './hold-places.ts';
 import { placesAreBack } from './mail/letters.ts';
+import { spendMail } from './mail/spend-mail.ts';
 
 /** How long someone who was mailed has before the next in line is mailed about the same place. */
 const headStartMs = 30 * minute;
@@ -65,6 +66,6 @@ async function callNext(tx: Transaction, origin: string, eventId: string): Promi
   if (unoffered <= 0) return;
   for (const entry of await line.selectAll().where('calledAt', 'is', null).orderBy('id').limit(unoffered).execute()) {
     await db.updateTable('waitingList').set({ calledAt: now }).where('id', '=', entry.id).execute();
-    await queueMail(tx, placesAreBack(event, entry, `${origin}${eventPath(eventId)}/book`));
+    await queueMail(tx, placesAreBack(event, entry, origin + bookingPath(eventId)));
   }
 }

@@ -5,7 +5,7 @@ import { placesLeftLabel } from '@coulisses/contract/rules/places-left';
 import { isPaidOnline, ticketPrice } from '@coulisses/contract/rules/ticket-price';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { eventPath } from '../../features/events/cards.ts';
+import { bookingPath, eventPath } from '../../features/events/paths.ts';
 import { orderPath } from '../../features/orders/access.ts';
 import type { OrderRow } from '../../features/orders/tables.ts';
 import { unguessableId } from '../../platform/ids.ts';
@@ -64,7 +64,7 @@ export function showBookingPage(visit: Visit, booking: Booking): FastifyReply {
   const { event } = booking;
   return show(
     visit,
-    { title: say(phrases.title, { title: event.title }), path: `${eventPath(event.id)}/book` },
+    { title: say(phrases.title, { title: event.title }), path: bookingPath(event.id) },
     <main class="narrow stack">
       <div class="heading">
         <p class="eyebrow muted">{event.organisation.name}</p>
@@ -106,7 +106,7 @@ function OrderForm({ visit: { say, language }, event, typed, problem }: Props): 
   const places = placesLeftLabel(event, language);
   const preset = event.ticketTypes.length === 1 ? 1 : 0;
   return (
-    <form class="stack" method="post" action={`${eventPath(event.id)}/book`}>
+    <form class="stack" method="post" action={bookingPath(event.id)}>
       <Alert message={problem?.fields?.tickets ?? problem?.message} />
       <input type="hidden" name="once" value={unguessableId()} />
       <div class="heading">

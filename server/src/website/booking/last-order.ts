@@ -1,4 +1,4 @@
-import { eventPath } from '../../features/events/cards.ts';
+import { eventPath } from '../../features/events/paths.ts';
 import { ownOrder } from '../../features/orders/access.ts';
 import type { OrderRow } from '../../features/orders/tables.ts';
 import type { Visit } from '../visit.ts';

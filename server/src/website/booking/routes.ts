@@ -5,9 +5,9 @@ import { orderInput } from '@coulisses/contract/orders';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { visibleEvent } from '../../features/events/access.ts';
-import { eventPath } from '../../features/events/cards.ts';
+import { eventPath } from '../../features/events/paths.ts';
 import { loadEvent } from '../../features/events/queries.ts';
-import { orderById, orderPath } from '../../features/orders/access.ts';
+import { orderById } from '../../features/orders/access.ts';
 import { holdPlaces } from '../../features/orders/hold-places.ts';
 import { isOnHold } from '../../features/orders/order-status.ts';
 import type { OrderRow } from '../../features/orders/tables.ts';
@@ -18,7 +18,7 @@ import { parse } from '../../platform/http/mount.ts';
 import { networkOf } from '../../platform/http/network.ts';
 import { found } from '../../platform/refusal.ts';
 import { problemOf } from '../parts/form.tsx';
-import { goToPayment } from '../tickets/routes.ts';
+import { goToPayment, toOrderPage } from '../tickets/routes.ts';
 import { get, type Page, post, type Visit } from '../visit.ts';
 import { quantityField, showBookingPage, showOnWaitingList } from './booking-page.tsx';
 import { lastOrder, rememberOrder } from './last-order.ts';
@@ -56,9 +56,7 @@ export const bookingPages: Page[] = [
 
   post('/e/:id/book', async (visit) => {
     const earlier = await lastOrder(visit);
-    if (earlier && isOnHold(earlier, visit.read.now)) {
-      return visit.reply.redirect(orderPath(visit.services.keys, earlier.id), 303);
-    }
+    if (earlier && isOnHold(earlier, visit.read.now)) return toOrderPage(visit, earlier);
     let order: OrderRow;
     try {
       order = await placeOrder(visit);

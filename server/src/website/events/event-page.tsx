@@ -1,4 +1,4 @@
-import type { EventDate, EventDetail } from '@coulisses/contract/events';
+import { type EventDate, type EventDetail, eventCancelled } from '@coulisses/contract/events';
 import { fieldLabels } from '@coulisses/contract/fields';
 import { portfolioPath } from '@coulisses/contract/portfolios';
 import { fullAddress } from '@coulisses/contract/rules/full-address';
@@ -7,7 +7,7 @@ import { ticketPrice } from '@coulisses/contract/rules/ticket-price';
 import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { eventPath } from '../../features/events/cards.ts';
+import { bookingPath, calendarPath, eventPath } from '../../features/events/paths.ts';
 import type { TeamLine } from '../../features/events/team.ts';
 import { EventFacts, picturePath } from '../parts/event-facts.tsx';
 import { Alert } from '../parts/form.tsx';
@@ -18,7 +18,6 @@ import { EventHead } from './event-head.tsx';
 export const addToCalendar = { en: 'Add to calendar', fr: 'Ajouter à l’agenda' };
 
 const phrases = {
-  cancelled: { en: 'This date is cancelled.', fr: 'Cette date est annulée.' },
   map: { en: 'Open in maps', fr: 'Voir le plan' },
   team: { en: 'Team', fr: 'Équipe' },
   dates: { en: 'Dates', fr: 'Dates' },
@@ -51,12 +50,12 @@ export function showEventPage(visit: Visit, event: EventDetail, team: TeamLine[]
       <div class="heading">
         <p class="eyebrow muted">{`${say(fieldLabels[event.field])} · ${event.organisation.name}`}</p>
         <h1>{event.title}</h1>
-        <Alert message={event.status === 'cancelled' ? say(phrases.cancelled) : undefined} />
+        <Alert message={event.status === 'cancelled' ? say(eventCancelled.message) : undefined} />
       </div>
       <div class="practical">
         <EventFacts visit={visit} event={event} />
         <p class="actions small">
-          <a class="link" href={`${eventPath(event.id)}/calendar.ics`}>
+          <a class="link" href={calendarPath(event.id)}>
             {say(addToCalendar)}
           </a>
           <a class="link" href={map}>
@@ -125,7 +124,7 @@ function DateRow({ visit: { language }, event, date }: Props & { date: EventDate
 function BookingBar({ visit: { say, language }, event }: Props): VNode | null {
   if (!event.bookingUrl) return null;
   const isOurs = event.boxOffice === 'website';
-  const href = isOurs ? `${eventPath(event.id)}/book` : event.bookingUrl;
+  const href = isOurs ? bookingPath(event.id) : event.bookingUrl;
   const availability = availabilityLabel(event, language);
   const isOpen = canBeBooked(event);
   return (

@@ -6,7 +6,7 @@ import { placesLeftLabel } from '@coulisses/contract/rules/places-left';
 import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { eventPath } from '../../features/events/cards.ts';
+import { eventPath } from '../../features/events/paths.ts';
 import { picturePath } from '../parts/event-facts.tsx';
 import { show, sitePhrases } from '../parts/layout.tsx';
 import type { Visit } from '../visit.ts';

@@ -6,6 +6,7 @@ import type { FastifyReply } from 'fastify';
 import type { PublicOpportunity } from '../../features/opportunities/public.ts';
 import { publicPath } from '../../features/opportunities/queries.ts';
 import { show } from '../parts/layout.tsx';
+import { LinkPreview } from '../parts/link-preview.tsx';
 import { StructuredData } from '../parts/structured-data.tsx';
 import type { Visit } from '../visit.ts';
 import { factsOf, longDate } from './facts.ts';
@@ -43,14 +44,8 @@ export function showJobPage(visit: Visit, opportunity: PublicOpportunity): Fasti
   ];
   const head = (
     <>
-      <meta name="description" content={summary} />
-      <link rel="canonical" href={url} />
+      <LinkPreview visit={visit} url={url} title={title} summary={summary} />
       <link rel="alternate" type="application/rss+xml" href={`${feedPath}?organisation=${orgId}`} />
-      {Object.entries({ type: 'website', site_name: 'Coulisses', url, title, description: summary }).map(
-        ([name, content]) => (
-          <meta property={`og:${name}`} content={content} />
-        ),
-      )}
       {isOpen && <StructuredData data={jobPosting(opportunity, url)} />}
     </>
   );

@@ -3,7 +3,7 @@ import { fullAddress } from '@coulisses/contract/rules/full-address';
 import { venueTime } from '@coulisses/contract/rules/venue-time';
 import type { ImageSize } from '@coulisses/contract/uploads';
 import type { VNode } from 'preact';
-import { eventPath } from '../../features/events/cards.ts';
+import { eventPath } from '../../features/events/paths.ts';
 import type { Visit } from '../visit.ts';
 
 const icons = {

@@ -30,7 +30,11 @@ export function TextField({ name, label, hint, value, problem }: TextFieldProps)
   const error = problem?.fields?.[name];
   const help = error ?? hint;
   const input = {
-    ...{ id: name, name, value, autocomplete: name, required: true },
+    id: name,
+    name,
+    value,
+    autocomplete: name,
+    required: true,
     'aria-invalid': error ? true : undefined,
     'aria-describedby': help && `${name}-help`,
   };

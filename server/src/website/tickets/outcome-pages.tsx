@@ -5,7 +5,7 @@ import { formatMoney } from '@coulisses/contract/rules/money';
 import { clockTime } from '@coulisses/contract/rules/venue-time';
 import type { FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
-import { eventPath } from '../../features/events/cards.ts';
+import { bookingPath, calendarPath, eventPath } from '../../features/events/paths.ts';
 import { qrPath } from '../../features/orders/mail/qr-path.ts';
 import type { TicketFace } from '../../features/orders/mail/ticket-face.ts';
 import { addToCalendar } from '../events/event-page.tsx';
@@ -65,7 +65,7 @@ export function showTickets(visit: Visit, view: OrderView, { tickets }: GuestOrd
       })}
       {!event.removed && (
         <p class="actions">
-          <a class="link" href={`${eventPath(event.id)}/calendar.ics`}>
+          <a class="link" href={calendarPath(event.id)}>
             {say(addToCalendar)}
           </a>
           <a class="link" href={eventPath(event.id)}>
@@ -147,7 +147,7 @@ export function showEnded(visit: Visit, view: OrderView, { refund }: GuestOrder)
       <p class="notice">{`${say(hadTickets ? phrases.void : phrases.lapsedText)} ${refund ? say(refundWords[refund]) : ''}`}</p>
       <OrderSummary visit={visit} {...view} />
       {event.status === 'upcoming' && !event.removed && (
-        <a class="button" href={`${eventPath(event.id)}/book`}>
+        <a class="button" href={bookingPath(event.id)}>
           {say(phrases.again)}
         </a>
       )}

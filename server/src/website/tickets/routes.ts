@@ -4,7 +4,7 @@ import { cardsPaused, providerDown } from '@coulisses/contract/orders';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { bookedEvent } from '../../features/events/access.ts';
-import { eventPath } from '../../features/events/cards.ts';
+import { bookingPath } from '../../features/events/paths.ts';
 import { loadCard } from '../../features/events/queries.ts';
 import { orderPath, ownOrder } from '../../features/orders/access.ts';
 import { abandonHold, lookForPayment, paymentPage } from '../../features/orders/checkout.ts';
@@ -30,7 +30,7 @@ async function orderOf({ read, services, params }: Visit): Promise<OrderRow> {
   return found(await ownOrder(read, services.keys, params));
 }
 
-function toOrderPage({ reply, services }: Visit, order: OrderRow): FastifyReply {
+export function toOrderPage({ reply, services }: Visit, order: OrderRow): FastifyReply {
   return reply.redirect(orderPath(services.keys, order.id), 303);
 }
 
@@ -38,11 +38,12 @@ async function showOrder(visit: Visit, order: OrderRow, trouble?: Phrase): Promi
   const { read, origin, language, query, services } = visit;
   const view = { order, event: await loadCard(read, origin, order.eventId) };
   const dateStands = view.event.status !== 'cancelled';
-  const mayBePaid = order.checkoutUrl !== null && order.status !== 'confirmed' && order.status !== 'cancelled';
-  const canGoOn = dateStands && !view.event.removed && isOnHold(order, read.now);
-  if (dateStands && mayBePaid && ('paid' in query || (!isOnHold(order, read.now) && order.status === 'held')))
-    return showChecking(visit, view);
-  if (canGoOn) return showHold(visit, view, trouble);
+  const onHold = isOnHold(order, read.now);
+  const mayBePaid = order.checkoutUrl !== null && (order.status === 'held' || order.status === 'lapsed');
+  const isBackFromPaying = 'paid' in query;
+  const awaitsRelease = order.status === 'held' && !onHold;
+  if (dateStands && mayBePaid && (isBackFromPaying || awaitsRelease)) return showChecking(visit, view);
+  if (dateStands && onHold && !view.event.removed) return showHold(visit, view, trouble);
   const details = await loadOrder(read, order.id);
   if (!dateStands || order.status !== 'confirmed') return showEnded(visit, view, details);
   const options = { language, isTest: services.config.mode === 'local' };
@@ -109,7 +110,7 @@ export const ticketPages: Page[] = [
     }
     if ((await orderOf(visit)).status !== 'lapsed') return toOrderPage(visit, order);
     rememberOrder(visit, order);
-    return visit.reply.redirect(`${eventPath(order.eventId)}/book`, 303);
+    return visit.reply.redirect(bookingPath(order.eventId), 303);
   }),
 
   get('/tickets/:id/:key/confirm/:proof', async (visit) => showOrder(visit, await orderOf(visit))),
