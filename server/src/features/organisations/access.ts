@@ -70,6 +70,12 @@ export async function lockManagedOrganisation(tx: Transaction, viewer: Viewer, i
   return organisation;
 }
 
+/** For adding to what it shows or keeps, which a removal stops. */
+export async function lockStandingOrganisation(tx: Transaction, viewer: Viewer, id: string): Promise<OrganisationRow> {
+  await lockManagedOrganisation(tx, viewer, id);
+  return visibleOrganisation(tx, id);
+}
+
 /** An invitation is for the person invited and for the organisation's admins. */
 export async function lockInvitation(
   tx: Transaction,

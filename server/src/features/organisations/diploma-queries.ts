@@ -3,6 +3,7 @@ import type { Diploma } from '@coulisses/contract/diplomas';
 import type { Reading } from '../../platform/db/database.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
+import { found } from '../../platform/refusal.ts';
 import { diplomasSeenBy, shapeDiplomas } from '../profiles/diplomas.ts';
 import { administeredIds } from './queries.ts';
 
@@ -26,8 +27,7 @@ export async function diplomasAwaiting(read: Reading, viewer: Viewer, limit: num
   return shapeDiplomas(read, viewer, rows);
 }
 
-export async function diplomaById(read: Reading, viewer: Viewer, id: string): Promise<Diploma | undefined> {
-  return (
-    await shapeDiplomas(read, viewer, await diplomasSeenBy(read, viewer).where('diplomas.id', '=', id).execute())
-  )[0];
+export async function diplomaById(read: Reading, viewer: Viewer, id: string): Promise<Diploma> {
+  const rows = await diplomasSeenBy(read, viewer).where('diplomas.id', '=', id).execute();
+  return found((await shapeDiplomas(read, viewer, rows))[0]);
 }

@@ -3,7 +3,7 @@ import { notAllowed } from '@coulisses/contract/core/problem';
 import { claimDiploma, confirmDiploma, deleteDiploma, listAlumni } from '@coulisses/contract/diplomas';
 import { deleteCareerEntry, replaceCareerEntry } from '@coulisses/contract/profiles';
 import { type Route, route } from '../../platform/http/route.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { lockOwnCareerEntry, ownCareerEntry } from '../profiles/access.ts';
 import { loadCareerEntry } from '../profiles/queries.ts';
 import { removeCareerEntry, saveCareerEntry } from '../profiles/sections.ts';
@@ -20,7 +20,7 @@ export const diplomaRoutes: Route[] = [
         await holdOrganisation(tx, body.schoolId),
       ),
     );
-    return found(await diplomaById(read, viewer, id));
+    return diplomaById(read, viewer, id);
   }),
 
   route(confirmDiploma, async ({ params, viewer, read, write }) => {
@@ -29,7 +29,7 @@ export const diplomaRoutes: Route[] = [
       if (diploma.userId === viewer.id) throw new Refusal(notAllowed);
       await vouchForDiploma(tx, viewer.id, diploma);
     });
-    return found(await diplomaById(read, viewer, params.id));
+    return diplomaById(read, viewer, params.id);
   }),
 
   route(deleteDiploma, ({ params, viewer, write }) =>

@@ -13,7 +13,10 @@ import type { InvitationRow, OrganisationRow } from './tables.ts';
 
 // Each step expects the organisation to be locked.
 
-/** Inviting someone again in another role replaces their invitation, so that they accept only what they read. */
+/**
+ * One in another role replaces the earlier invitation, so that they accept only what they read. So does another
+ * admin's, since a block may hide the first.
+ */
 export async function sendInvitation(
   tx: Transaction,
   organisation: OrganisationRow,
@@ -25,7 +28,7 @@ export async function sendInvitation(
   if (await roleIn(tx, { id: userId }, orgId)) throw new Refusal(alreadyMember, { field: 'userId' });
   const pending = await db.selectFrom('invitations').selectAll().where('orgId', '=', orgId).execute();
   const earlier = pending.find((row) => row.userId === userId);
-  if (earlier?.role === role) return earlier.id;
+  if (earlier?.role === role && earlier.invitedById === invitedById) return earlier.id;
   if (earlier) await dropInvitation(tx, earlier.id);
   else await checkRoom(tx, orgId, pending.length);
 

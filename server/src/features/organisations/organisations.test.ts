@@ -13,6 +13,7 @@ import { expect } from 'vitest';
 import { idsOf, refusal, times } from '../../../test/answers.ts';
 import { cities, opportunityInput, uploadImage } from '../../../test/cast.ts';
 import { join, leave } from '../../../test/memberships.ts';
+import { decide, newModerator, sanction } from '../../../test/moderation.ts';
 import { organisationInput, recruit, school } from '../../../test/teams.ts';
 import { test } from '../../../test/world.ts';
 
@@ -78,4 +79,16 @@ test('an admin edits the page, logo, city, fields and contact, and search follow
   });
   expect(await found({ q: 'cintres', field: 'cinema', cityId: cities.paris, type: 'school' })).toEqual([admin.orgId]);
   expect([await found({ q: 'passage' }), await found({ type: 'company' })]).toEqual([[], []]);
+});
+
+test('a removed organisation cannot be rewritten, so a reversal brings back what was judged', async ({ world }) => {
+  const [admin, moderator] = await Promise.all([world.admin(), newModerator(world)]);
+  const params = { id: admin.orgId };
+  const before = await admin.call(getOrganisation, { params });
+  const removal = await sanction(world, moderator, 'organisation', params);
+
+  expect((await admin.send(replaceOrganisation, { params, body: organisationInput })).status).toBe(404);
+
+  await decide(moderator, removal, 'restore');
+  expect(await admin.call(getOrganisation, { params })).toEqual(before);
 });

@@ -21,6 +21,12 @@ export async function loadOrganisation(read: Reading, viewer: Viewer, row: Organ
   };
 }
 
+/** For a notice, which may still name an organisation that a moderator has removed. */
+export async function organisationName({ db }: Reading, id: string): Promise<string> {
+  const { name } = await db.selectFrom('organisations').select('name').where('id', '=', id).executeTakeFirstOrThrow();
+  return name;
+}
+
 const answerRates = prepared((db, { orgIds }: { orgIds: string[] }) =>
   db.selectFrom('answerRates').selectAll().where('id', 'in', orgIds),
 );

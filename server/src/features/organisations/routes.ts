@@ -6,7 +6,7 @@ import {
 } from '@coulisses/contract/organisations';
 import type { Reading } from '../../platform/db/database.ts';
 import { type Route, route, type Viewer } from '../../platform/http/route.ts';
-import { lockManagedOrganisation, visibleOrganisation } from './access.ts';
+import { lockStandingOrganisation, visibleOrganisation } from './access.ts';
 import { loadOrganisation } from './queries.ts';
 import { foundOrganisation, rewriteOrganisation } from './save-organisation.ts';
 
@@ -23,7 +23,7 @@ export const routes: Route[] = [
 
   route(replaceOrganisation, async ({ params, body, viewer, read, write }) => {
     await write(async (tx) =>
-      rewriteOrganisation(tx, viewer.id, (await lockManagedOrganisation(tx, viewer, params.id)).id, body),
+      rewriteOrganisation(tx, viewer.id, (await lockStandingOrganisation(tx, viewer, params.id)).id, body),
     );
     return show(read, viewer, params.id);
   }),

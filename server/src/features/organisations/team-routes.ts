@@ -16,6 +16,7 @@ import {
   lockInvitation,
   lockJoinedOrganisation,
   lockManagedOrganisation,
+  lockStandingOrganisation,
   managedOrganisation,
   visibleOrganisation,
 } from './access.ts';
@@ -54,8 +55,7 @@ export const teamRoutes: Route[] = [
   route(inviteMember, async ({ params, body, viewer, read, create }) => {
     const id = await create(async (tx) => {
       await holdUser(tx, viewer, body.userId);
-      await lockManagedOrganisation(tx, viewer, params.id);
-      const organisation = await visibleOrganisation(tx, params.id);
+      const organisation = await lockStandingOrganisation(tx, viewer, params.id);
       return sendInvitation(tx, organisation, { ...body, invitedById: viewer.id });
     });
     return found((await invitationsWhere(read, viewer, { id }))[0]);

@@ -96,6 +96,18 @@ test('a block stops invitations, and does not shield a member from removal', asy
   expect((await remove(admin, member)).status).toBe(204);
 });
 
+test('a colleague’s invitation reaches someone who blocked the admin who asked first', async ({ world }) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member()]);
+  const colleague = await recruit(admin, await world.member(), 'admin');
+  await invite(admin, person);
+  await person.call(block, { params: { id: admin.id } });
+
+  const invitation = await invite(colleague, person);
+
+  expect((await person.call(getRequests)).invitations).toMatchObject([{ invitedBy: { id: colleague.id } }]);
+  expect((await accept(person, invitation)).status).toBe(204);
+});
+
 test('the last admin can neither leave nor step down, until they transfer their rights', async ({ world }) => {
   const [admin, outsider] = await Promise.all([world.admin(), world.member()]);
   const heir = await recruit(admin, await world.member());

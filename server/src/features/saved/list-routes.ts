@@ -14,7 +14,7 @@ import {
 import type { Reading } from '../../platform/db/database.ts';
 import { type Route, route, type Viewer } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
-import { lockManagedOrganisation, visibleOrganisation } from '../organisations/access.ts';
+import { lockStandingOrganisation } from '../organisations/access.ts';
 import { holdUser } from '../profiles/access.ts';
 import { keptList, lockKeptList } from './access.ts';
 import { addList, putEntry } from './change-list.ts';
@@ -28,8 +28,7 @@ async function show(read: Reading, viewer: Viewer, id: string): Promise<TalentLi
 export const listRoutes: Route[] = [
   route(createTalentList, async ({ body: { orgId, name, userId }, viewer, read, create }) => {
     const id = await create(async (tx) => {
-      await lockManagedOrganisation(tx, viewer, orgId);
-      await visibleOrganisation(tx, orgId);
+      await lockStandingOrganisation(tx, viewer, orgId);
       const listId = await addList(tx, orgId, name);
       if (userId) await putEntry(tx, listId, (await holdUser(tx, viewer, userId)).id);
       return listId;
