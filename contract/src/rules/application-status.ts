@@ -3,6 +3,9 @@ import type { Phrase } from '../core/language.ts';
 export const applicationStatuses = ['sent', 'shortlisted', 'declined', 'withdrawn', 'hired'] as const;
 export type ApplicationStatus = (typeof applicationStatuses)[number];
 
+/** Those that still wait for a final answer. */
+export const waitingStatuses: ApplicationStatus[] = ['sent', 'shortlisted'];
+
 type Side = 'applicant' | 'admin';
 
 /** The moves made by hand. Offers make the others. */

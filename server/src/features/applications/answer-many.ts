@@ -1,13 +1,11 @@
 import type { answerApplicants, countApplicantsLeft } from '@coulisses/contract/applications';
 import type { Body, Reply } from '@coulisses/contract/core/endpoint';
-import { type ApplicationStatus, canMove } from '@coulisses/contract/rules/application-status';
+import { type ApplicationStatus, canMove, waitingStatuses } from '@coulisses/contract/rules/application-status';
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { decide, type Vacancy } from './decide.ts';
 import { liveOffers } from './offers.ts';
 import { type Applications, applicationsTo } from './queries.ts';
-
-const waiting: ApplicationStatus[] = ['sent', 'shortlisted'];
 
 async function withoutOffers(
   read: Reading,
@@ -26,7 +24,10 @@ export async function applicantsLeft(
   viewer: Viewer,
   opportunityId: string,
 ): Promise<Reply<typeof countApplicantsLeft>> {
-  const left = await withoutOffers(read, applicationsTo(read, viewer, opportunityId).where('status', 'in', waiting));
+  const left = await withoutOffers(
+    read,
+    applicationsTo(read, viewer, opportunityId).where('status', 'in', waitingStatuses),
+  );
   const toReview = left.filter(({ status }) => status === 'sent').length;
   return { toReview, shortlisted: left.length - toReview };
 }
@@ -41,7 +42,7 @@ export async function answerMany(
   const all = applicationsTo(tx, viewer, vacancy.id).orderBy('id').forNoKeyUpdate();
   const chosen = await withoutOffers(
     tx,
-    to === 'left' ? all.where('status', 'in', waiting) : all.where('id', 'in', to),
+    to === 'left' ? all.where('status', 'in', waitingStatuses) : all.where('id', 'in', to),
   );
   const ids = chosen.filter(({ status }) => canMove('admin', status, decision.status)).map(({ id }) => id);
   await decide(tx, vacancy, ids, decision);

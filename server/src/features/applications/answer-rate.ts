@@ -1,6 +1,6 @@
 import type { Transaction } from '../../platform/db/database.ts';
 
-export const fewestToJudge = 10;
+const fewestToJudge = 10;
 const mostToJudge = 200;
 
 /**

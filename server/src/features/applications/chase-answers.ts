@@ -1,10 +1,11 @@
+import { waitingStatuses } from '@coulisses/contract/rules/application-status';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { day, hour } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Job } from '../../platform/jobs/job.ts';
 import { notify } from '../notifications/notify.ts';
 import type { OwnedOpportunity } from '../opportunities/tables.ts';
-import { adminIdsOf } from '../organisations/queries.ts';
+import { adminIdsOf, organisationName } from '../organisations/queries.ts';
 import { updateAnswerRate } from './answer-rate.ts';
 import { answersDue, noAnswer, noDecision } from './notices.ts';
 import { applicationsTo } from './queries.ts';
@@ -32,7 +33,7 @@ export const chaseAnswers: Job<null> = {
       .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
       .select('opportunityId')
       .distinct()
-      .where('applications.status', 'in', ['sent', 'shortlisted'])
+      .where('applications.status', 'in', waitingStatuses)
       .where('overdueAt', 'is', null)
       .where(owedBy(now + reminderLead))
       .where('opportunities.status', '!=', 'archived')
@@ -85,11 +86,7 @@ async function tellUnanswered(tx: Transaction, opportunity: OwnedOpportunity): P
   if (overdue.length === 0) return;
   const who = (wanted: ApplicationRow['status']): string[] =>
     overdue.flatMap(({ applicantId, status }) => (status === wanted && applicantId) || []);
-  const { name } = await tx.db
-    .selectFrom('organisations')
-    .select('name')
-    .where('id', '=', opportunity.orgId)
-    .executeTakeFirstOrThrow();
+  const name = await organisationName(tx, opportunity.orgId);
   await updateAnswerRate(tx, opportunity.orgId);
   await notify(tx, who('sent'), noAnswer(opportunity, name));
   await notify(tx, who('shortlisted'), noDecision(opportunity, name));

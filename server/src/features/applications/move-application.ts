@@ -13,6 +13,7 @@ export async function moveApplication(
   status: Decision['status'] | 'withdrawn',
 ): Promise<void> {
   const { id } = application;
+  // Every move of a side can start from `sent`, so this asks whether the move is theirs at all.
   if (!canMove(side, 'sent', status)) throw new Refusal(notAllowed);
   if (application.status === status) return;
   if (!canMove(side, application.status, status)) throw new Refusal(statusMoved);

@@ -1,14 +1,15 @@
+import { waitingStatuses } from '@coulisses/contract/rules/application-status';
 import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
 import { dropAttachments } from '../uploads/attachments.ts';
-import { shapeApplications } from './queries.ts';
+import { applicationsOf, shapeApplications } from './queries.ts';
 import { retireOpportunity } from './retire-opportunity.ts';
 
 export const applicationsData: PersonalData = {
   // The organisation keeps a nameless, empty row, so that its list does not change without a trace.
   async erase(tx, userId) {
     const own = tx.db.updateTable('applications').where('applicantId', '=', userId);
-    await own.set({ status: 'withdrawn', updatedAt: tx.now }).where('status', 'in', ['sent', 'shortlisted']).execute();
+    await own.set({ status: 'withdrawn', updatedAt: tx.now }).where('status', 'in', waitingStatuses).execute();
     const emptied = await own
       .set({ applicantId: null, note: '', answer: '', privateNote: '' })
       .returning('id')
@@ -28,7 +29,7 @@ export const applicationsData: PersonalData = {
       .orderBy('id')
       .forUpdate()
       .execute();
-    for (const opportunity of standing) await retireOpportunity(tx, opportunity);
+    for (const opportunity of standing) await retireOpportunity(tx, { ...opportunity, orgId });
     await tx.db.deleteFrom('answerRates').where('id', '=', orgId).execute();
     const opportunityIds = tx.db.selectFrom('opportunities').select('id').where('orgId', '=', orgId);
     await tx.db
@@ -39,7 +40,6 @@ export const applicationsData: PersonalData = {
   },
 
   async export(read, userId) {
-    const own = read.db.selectFrom('applications').selectAll().where('applicantId', '=', userId);
-    return inBatches(own, 'id', (rows) => shapeApplications(read, userId, rows));
+    return inBatches(applicationsOf(read, userId), 'id', (rows) => shapeApplications(read, userId, rows));
   },
 };

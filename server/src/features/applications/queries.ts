@@ -1,5 +1,6 @@
 import type { Application, listApplicants } from '@coulisses/contract/applications';
 import type { Page, Query } from '@coulisses/contract/core/endpoint';
+import { waitingStatuses } from '@coulisses/contract/rules/application-status';
 import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { toInstant } from '../../platform/clock.ts';
 import type { Reading, Tables } from '../../platform/db/database.ts';
@@ -28,7 +29,7 @@ export function applicationsTo({ db }: Reading, viewer: { id: string }, opportun
     .where(visibleTo(viewer, 'applications.applicantId'));
 }
 
-export function filtered(
+export function filterApplicants(
   applications: Applications,
   { startsOn, endsOn }: OpportunityRow,
   { status, tradeId, cityId, only }: Query<typeof listApplicants>,
@@ -96,7 +97,7 @@ export async function shapeApplications(
       note: readable ? row.note : '',
       document: (readable && documents.get(row.id)?.[0]) || null,
       answer: row.answer,
-      overdue: (row.status === 'sent' || row.status === 'shortlisted') && row.overdueAt !== null,
+      overdue: waitingStatuses.includes(row.status) && row.overdueAt !== null,
       offerId: offers.get(row.id) ?? null,
       privateNote: row.applicantId === viewerId ? null : row.privateNote,
       createdAt: toInstant(row.createdAt),

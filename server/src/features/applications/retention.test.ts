@@ -1,4 +1,4 @@
-import { getApplication, getApplicationDocument } from '@coulisses/contract/applications';
+import { getApplication, getApplicationDocument, setPrivateNote } from '@coulisses/contract/applications';
 import { deleteOpportunity, setOpportunityStatus } from '@coulisses/contract/opportunities';
 import { expect } from 'vitest';
 import { applyTo, publishOpportunity, uploadDocument } from '../../../test/cast.ts';
@@ -56,6 +56,18 @@ test('an opportunity that opened again keeps its applications, and a document th
   expect((await later.send(getApplicationDocument, { params: old })).status).toBe(404);
   expect((await later.send(getApplicationDocument, { params: kept })).status).toBe(200);
   expect((await later.call(getApplication, { params: kept })).note).toBe(kept.note);
+});
+
+test('a private note written after the two years is erased too', async ({ world }) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member()]);
+  const params = await applyTo(person, await publishOpportunity(admin, { deadline: '2027-03-15' }));
+  await runJobsAt(world, '2030-01-01T00:00:00Z');
+  const later = await world.account(admin);
+  await later.call(setPrivateNote, { params, body: { text: 'Try again this spring.' } });
+
+  await runJobsAt(world, '2030-01-03T00:00:00Z');
+
+  expect((await later.call(getApplication, { params })).privateNote).toBe('');
 });
 
 test('expired codes, sessions, counts and finished jobs leave no row', async ({ world }) => {

@@ -1,11 +1,12 @@
 import type { Transaction } from '../../platform/db/database.ts';
 import { dropNotificationsAbout, notify } from '../notifications/notify.ts';
 import { removeOpportunity } from '../opportunities/save-opportunity.ts';
-import type { OpportunityRow } from '../opportunities/tables.ts';
+import type { OwnedOpportunity } from '../opportunities/tables.ts';
+import { organisationName } from '../organisations/queries.ts';
 import { opportunityRemoved } from './notices.ts';
 
 /** Deletes a locked opportunity, and tells its applicants. */
-export async function retireOpportunity(tx: Transaction, opportunity: OpportunityRow): Promise<void> {
+export async function retireOpportunity(tx: Transaction, opportunity: OwnedOpportunity): Promise<void> {
   const applications = await tx.db
     .selectFrom('applications')
     .select(['applicantId', 'status'])
@@ -15,10 +16,6 @@ export async function retireOpportunity(tx: Transaction, opportunity: Opportunit
   await dropNotificationsAbout(tx, [opportunity.id]);
 
   const concerned = applications.flatMap(({ applicantId, status }) => (status !== 'withdrawn' && applicantId) || []);
-  const { name } = await tx.db
-    .selectFrom('organisations')
-    .select('name')
-    .where('id', '=', opportunity.orgId)
-    .executeTakeFirstOrThrow();
+  const name = await organisationName(tx, opportunity.orgId);
   await notify(tx, concerned, opportunityRemoved(opportunity, name));
 }

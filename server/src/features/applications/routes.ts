@@ -26,7 +26,7 @@ import { managedApplication, readableApplication, visibleApplication } from './a
 import { answerMany, applicantsLeft } from './answer-many.ts';
 import { applicantList } from './applicant-list.ts';
 import { moveApplication } from './move-application.ts';
-import { applicationsOf, applicationsTo, filtered, pageOfApplications, shapeApplications } from './queries.ts';
+import { applicationsOf, applicationsTo, filterApplicants, pageOfApplications, shapeApplications } from './queries.ts';
 import { retireOpportunity } from './retire-opportunity.ts';
 import { sendApplication } from './send-application.ts';
 
@@ -46,7 +46,7 @@ export const routes: Route[] = [
 
   route(listApplicants, async ({ params, query, viewer, read }) => {
     const opportunity = await managedOpportunity(read, viewer, params.id);
-    const matching = filtered(applicationsTo(read, viewer, opportunity.id), opportunity, query);
+    const matching = filterApplicants(applicationsTo(read, viewer, opportunity.id), opportunity, query);
     return pageOfApplications(read, viewer.id, matching, query.cursor);
   }),
 
@@ -69,7 +69,8 @@ export const routes: Route[] = [
       const { id } = await managedApplication(tx, viewer, params.id);
       // Nothing is kept about someone who has deleted their account.
       const application = tx.db.updateTable('applications').where('id', '=', id).where('applicantId', 'is not', null);
-      found(await application.set({ privateNote: body.text }).returning('id').executeTakeFirst());
+      // A note written after the others were erased is due for erasure in its turn.
+      found(await application.set({ privateNote: body.text, erasedAt: null }).returning('id').executeTakeFirst());
     }),
   ),
 
