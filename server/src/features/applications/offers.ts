@@ -45,6 +45,9 @@ export async function prepareOffer(tx: Transaction, id: string, orgId: string): 
     await recordDecision(tx, orgId, [id], { status: 'shortlisted', message: '' });
 }
 
+/** What an application becomes when one side gives up the hire. */
+export const givenUpBy = { person: 'withdrawn', hirer: 'declined' } as const;
+
 export async function concludeOffer(
   { db, now }: Transaction,
   id: string,

@@ -5,7 +5,7 @@ import { movesFrom, type OptionSide, openStatuses } from '@coulisses/contract/ru
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
-import { concludeOffer } from '../applications/offers.ts';
+import { concludeOffer, givenUpBy } from '../applications/offers.ts';
 import { isVisibleTo } from '../visibility/visible-to.ts';
 import { visibleOption } from './access.ts';
 import { creditHire, uncreditHire } from './hire-credit.ts';
@@ -94,7 +94,7 @@ async function end(
   const ended = await updateOption(tx, option.id, { status, rank: null, endedBy: side, reason: passes ? reason : '' });
   await uncreditHire(tx, ended);
   if (ended.applicationId && (booked || side === 'person')) {
-    await concludeOffer(tx, ended.applicationId, side === 'person' ? 'withdrawn' : 'declined');
+    await concludeOffer(tx, ended.applicationId, givenUpBy[side]);
   }
   const news: News = booked ? 'cancelled' : `${kindOf(ended)}${status === 'refused' ? 'Refused' : 'Released'}`;
   await tell(tx, side === 'person' ? 'hirer' : 'person', ended, news);

@@ -42,27 +42,40 @@ async function hirerTeam(tx: Transaction, { hirerId, userId }: OptionRow): Promi
   return (admins.length > 0 ? admins : [hirerId]).filter((id) => id !== userId);
 }
 
-/** Across a block only a cancelled booking is told, and it names no one: either side must know not to count on it. */
-export async function tell(tx: Transaction, side: OptionSide, option: OptionRow, news: News): Promise<void> {
-  const [recipients, otherId] =
-    side === 'person' ? [[option.userId], option.hirerId] : [await hirerTeam(tx, option), option.userId];
-  const other = (await partiesById(tx, [otherId])).get(otherId);
-  if (!other) return;
-  const reachable = [...(await visiblePeopleById(tx, other, recipients)).keys()];
-  const actorId = 'displayName' in other ? other.id : undefined;
-  const hidden = side === 'person' && option.turn === null && !(await isAuthorVisible(tx, option));
-  if (!hidden) await notify(tx, reachable, { ...notice(option, news, nameOf(other)), actorId });
-  const others = recipients.filter((id) => !reachable.includes(id));
-  if (news === 'cancelled' && others.length > 0) await notify(tx, others, notice(option, news));
+function otherSideId(side: OptionSide, { hirerId, userId }: OptionRow): string {
+  return side === 'person' ? hirerId : userId;
 }
 
 async function isAuthorVisible(tx: Transaction, { userId, authorId }: OptionRow): Promise<boolean> {
   return !authorId || isVisibleTo(tx, { id: userId }, authorId);
 }
 
+/** The people on one side, by whether a block cuts them off from the other. */
+async function audienceOf(
+  tx: Transaction,
+  side: OptionSide,
+  option: OptionRow,
+): Promise<{ reachable: string[]; cutOff: string[] }> {
+  const all = side === 'person' ? [option.userId] : await hirerTeam(tx, option);
+  const hidden = side === 'person' && option.turn === null && !(await isAuthorVisible(tx, option));
+  const reachable = hidden ? [] : [...(await visiblePeopleById(tx, { id: otherSideId(side, option) }, all)).keys()];
+  return { reachable, cutOff: all.filter((id) => !reachable.includes(id)) };
+}
+
+/** Across a block only a cancelled booking is told, and it names no one: either side must know not to count on it. */
+export async function tell(tx: Transaction, side: OptionSide, option: OptionRow, news: News): Promise<void> {
+  const [other] = (await partiesById(tx, [otherSideId(side, option)])).values();
+  if (!other) return;
+  const { reachable, cutOff } = await audienceOf(tx, side, option);
+  const actorId = 'displayName' in other ? other.id : undefined;
+  await notify(tx, reachable, { ...notice(option, news, nameOf(other)), actorId });
+  if (news === 'cancelled' && cutOff.length > 0) await notify(tx, cutOff, notice(option, news));
+}
+
 /** The other side is being deleted, with the option, so this repeats nothing that they wrote. */
 export async function tellOfDeparture(tx: Transaction, side: OptionSide, option: OptionRow): Promise<void> {
   const news = option.status === 'confirmed' ? 'cancelled' : (`${kindOf(option)}Released` as const);
-  const recipients = side === 'person' ? [option.userId] : await hirerTeam(tx, option);
+  const { reachable, cutOff } = await audienceOf(tx, side, option);
+  const recipients = news === 'cancelled' ? [...reachable, ...cutOff] : reachable;
   await notify(tx, recipients, { ...notice(option, news), body: departures[side], path: '/agenda' });
 }

@@ -1,7 +1,9 @@
+import { deleteAccount } from '@coulisses/contract/account';
 import { getApplication, offerPending, setApplicationStatus, statusMoved } from '@coulisses/contract/applications';
 import { getMyAvailability } from '@coulisses/contract/availability';
 import { notFound } from '@coulisses/contract/core/problem';
 import { daysTaken, getOption, makeOffer } from '@coulisses/contract/hiring';
+import { deleteOrganisation } from '@coulisses/contract/organisations';
 import { expect } from 'vitest';
 import { refusal, statusesOf } from '../../../test/answers.ts';
 import { applyTo, publishOpportunity } from '../../../test/cast.ts';
@@ -128,4 +130,24 @@ test('a hire confirms no credit on a project that its holder runs, or that the h
 
   expect(await creditsOf(colleague)).toMatchObject([{ status: 'listed' }]);
   expect(await creditsOf(person)).toMatchObject([{ status: 'claimed' }]);
+});
+
+test('a departure undoes the hires that it cancels, and leaves those that are over', async ({ world }) => {
+  const { admin, person, applies, statusOf } = await cast(world);
+  const leaver = await world.member();
+  const [over, coming, left] = [
+    await applies(),
+    await applies(),
+    await applyTo(leaver, await publishOpportunity(admin)),
+  ];
+  await move(person, await offer(admin, over, { from: '2027-01-15', to: '2027-01-15' }), 'accepted');
+  await move(person, await offer(admin, coming), 'accepted');
+  await move(leaver, await offer(admin, left), 'accepted');
+  world.travel(2 * day);
+
+  await leaver.call(deleteAccount, { body: { confirm: 'DELETE' } });
+  expect((await admin.call(getApplication, { params: left })).status).toBe('withdrawn');
+
+  await admin.call(deleteOrganisation, { params: { id: admin.orgId } });
+  expect([await statusOf(over), await statusOf(coming)]).toEqual(['hired', 'declined']);
 });

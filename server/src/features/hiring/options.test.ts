@@ -148,6 +148,20 @@ test('when either side leaves, the other is told and the queue moves up', async 
   expect(await newsFor(b)).toEqual(['Booking cancelled']);
 });
 
+test('across a block, a departure is told only where it cancels a booking', async ({ world }) => {
+  const [person, asker, holder, booker] = await cast(world);
+  await ask(asker, person, march(1));
+  await hold(holder, person, march(2));
+  await book(booker, person, march(3));
+  for (const admin of [asker, holder, booker]) await blockBy(person, admin);
+
+  await asker.call(deleteOrganisation, { params: { id: asker.orgId } });
+  expect(await newsFor(person)).not.toContain('Option released');
+
+  await person.call(deleteAccount, { body: { confirm: 'DELETE' } });
+  expect([await newsFor(holder), await newsFor(booker)]).toEqual([[], ['Booking cancelled']]);
+});
+
 test('the agenda pages by date, and moves what is over to the past', async ({ world }) => {
   const [person, admin] = await cast(world);
   const options = await times(22, (n) => ask(admin, person, march(28 - n)));

@@ -17,10 +17,6 @@ export async function partiesSeenBy(read: Reading, viewer: { id: string }, ids: 
     read,
     ids.filter((id) => !seen.has(id) && !organisations.has(id)),
   );
-  return new Map(
-    [...seen.values(), ...organisations.values(), ...[...others.values()].map(nameOnly)].map((party) => [
-      party.id,
-      party,
-    ]),
-  );
+  const named = [...others].map(([id, person]) => [id, nameOnly(person)] as const);
+  return new Map<string, Party>([...seen, ...organisations, ...named]);
 }

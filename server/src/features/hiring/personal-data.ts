@@ -3,6 +3,7 @@ import { day, toInstant } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
+import { concludeOffer, givenUpBy } from '../applications/offers.ts';
 import { dropNotificationsAbout } from '../notifications/notify.ts';
 import { type Options, optionsBy, optionsOn } from './access.ts';
 import { isCurrent } from './agenda.ts';
@@ -26,7 +27,11 @@ async function leave(tx: Transaction, side: OptionSide, id: string): Promise<voi
     tx,
     deleted.map((option) => option.id),
   );
-  for (const option of countedOn) await tellOfDeparture(tx, side === 'person' ? 'hirer' : 'person', option);
+  for (const option of countedOn) {
+    if (option.applicationId && option.status === 'confirmed')
+      await concludeOffer(tx, option.applicationId, givenUpBy[side]);
+    await tellOfDeparture(tx, side === 'person' ? 'hirer' : 'person', option);
+  }
   for (const userId of new Set(countedOn.map((option) => option.userId))) await settleCalendar(tx, userId);
 }
 
