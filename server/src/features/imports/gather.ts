@@ -26,7 +26,7 @@ export async function lockOwner({ db }: Transaction, orgId: string | null): Prom
   else await db.selectFrom('sources').select('id').where('orgId', 'is', null).orderBy('id').forUpdate().execute();
 }
 
-async function inBatches<Item>(
+async function inTransactions<Item>(
   write: Write,
   items: Item[],
   step: (tx: Transaction, item: Item) => Promise<void>,
@@ -46,7 +46,7 @@ export async function takeRows(
   corrections: Corrections = {},
 ): Promise<Tally> {
   const tally: Tally = { published: 0, updated: 0, unchanged: 0, skipped: [] };
-  await inBatches(write, [...rows.entries()], async (tx, [index, row]) => {
+  await inTransactions(write, [...rows.entries()], async (tx, [index, row]) => {
     const { result, problem } = await takeRow(tx, origin, row, corrections[index]);
     if (result !== 'skipped') tally[result] += 1;
     else if (problem) tally.skipped.push({ label: row.label, title: row.content.title, problem });
@@ -64,7 +64,7 @@ export async function dropOthers({ db }: Reading, write: Write, originId: string
     .where('standing', '=', 'listed')
     .execute();
   let closed = 0;
-  await inBatches(
+  await inTransactions(
     write,
     listed.filter(({ key }) => !keys.has(key)),
     async (tx, item) => {

@@ -55,7 +55,7 @@ export async function takeRow(tx: Transaction, origin: Origin, row: Row, given: 
     if (!known.opportunityId || !content)
       return { result: 'skipped', problem: known.opportunityId ? problem : undefined };
     if (known.digests === digests && known.standing === standing) return { result: 'unchanged' };
-    const changed = await update(tx, known, digests, content, source);
+    const changed = await updateListing(tx, known, digests, content, source);
     await db
       .updateTable('gatheredItems')
       .set(seen)
@@ -77,7 +77,7 @@ export async function takeRow(tx: Transaction, origin: Origin, row: Row, given: 
 
   const twin = await twinOf(tx, origin, row);
   // An organisation's later word replaces its earlier one. Between two sector feeds, the first stands.
-  if (twin) await update(tx, origin.orgId ? twin : { ...twin, digests }, digests, content, source);
+  if (twin) await updateListing(tx, origin.orgId ? twin : { ...twin, digests }, digests, content, source);
   const opportunityId = twin?.opportunityId ?? (await addGathered(tx, { ...origin, source }, content));
   await db
     .insertInto('gatheredItems')
@@ -112,7 +112,7 @@ async function twinOf(
 }
 
 /** Applies what changed at the source since `item` saw it. What an admin deleted or closed stays so. */
-async function update(
+async function updateListing(
   tx: Transaction,
   item: ItemRow,
   digests: ItemRow['digests'],

@@ -17,7 +17,7 @@ export interface Refreshed extends Tally {
   closed: number;
 }
 
-/** Half the job runner's places, so that slow sites never hold up mail. */
+/** Sources that fall due together are spread out, since people's own imports share their reader. */
 const checksPerMinute = 4;
 
 export const scheduleChecks: Job<null> = {

@@ -89,15 +89,7 @@ export function readPay(written: string, context: PayContext): ReadPay {
     min: parseAmount(low) * (isShortened ? 1000 : 1),
     max,
     currency: currencyOf(match[0], context),
-    unit:
-      [
-        after.replace(/(\d|\b(pour|for|et|and)\b).*/, ''),
-        /\d/.test(before) ? '' : before,
-        fold(context.unit ?? ''),
-        fold(context.heading),
-      ]
-        .map((words) => firstNamed(units, words))
-        .find(Boolean) ?? null,
+    unit: unitOf(before, after, context),
   });
   return { pay, whole: pay !== null && rest.trim() === '' && fold(context.heading).search(qualifiers) < 0 };
 }
@@ -112,6 +104,17 @@ function payInWords(words: string): ReadPay {
     pay: { kind: 'agreement' },
     whole: /^((selon )?(la )?convention collective|collective agreement( rate)?)$/.test(words),
   };
+}
+
+/** From the words nearest the sum, then the unit's cell, then the heading. "Pour 3 jours" is a length, and no unit. */
+function unitOf(before: string, after: string, { unit = '', heading }: PayContext): PayUnit | null {
+  const clues = [
+    after.replace(/(\d|\b(pour|for|et|and)\b).*/, ''),
+    /\d/.test(before) ? '' : before,
+    fold(unit),
+    fold(heading),
+  ];
+  return clues.map((words) => firstNamed(units, words)).find(Boolean) ?? null;
 }
 
 function currencyOf(amount: string, { currency, heading, countryCode }: PayContext): Currency | undefined {
