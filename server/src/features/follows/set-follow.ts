@@ -6,6 +6,7 @@ import { notifyOnce } from '../notifications/notify-once.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
 import { lockOwnProfile } from '../profiles/access.ts';
 import { visibleProject } from '../projects/access.ts';
+import { leadIdsOf } from '../projects/queries.ts';
 import { holdSource } from './access.ts';
 import { newFollower } from './notices.ts';
 import { countFollows } from './queries.ts';
@@ -27,8 +28,7 @@ export async function startFollowing(tx: Transaction, viewer: Viewer, targetId: 
 async function keepersOf(tx: Transaction, viewer: Viewer, { kind, id }: Source): Promise<string[]> {
   if (kind === 'person') return [id];
   if (kind === 'organisation') return adminIdsOf(tx, id);
-  const { ownerType, ownerId } = await visibleProject(tx, viewer, id);
-  return ownerType === 'user' ? [ownerId] : adminIdsOf(tx, ownerId);
+  return leadIdsOf(tx, await visibleProject(tx, viewer, id));
 }
 
 export function stopFollowing(tx: Transaction, viewer: Viewer, targetId: string): Promise<void> {

@@ -216,6 +216,20 @@ test('a block stops invitations and agreement, while a standing credit stays and
   expect((await news(person)).map(({ title }) => title)).not.toContain('Credit taken back');
 });
 
+test('a claim does not meet an invitation from across a block, and goes to the other admins', async ({ world }) => {
+  const [admin, person] = await Promise.all([world.admin(), world.member()]);
+  const colleague = await recruit(admin, await world.member(), 'admin');
+  const project = await startProject(admin, { orgId: admin.orgId });
+  const { id } = await propose(admin, project, person);
+  await admin.call(block, { params: { id: person.id } });
+
+  expect(await propose(person, project, person)).toMatchObject({ id, status: 'claimed' });
+
+  expect([await waiting(admin), await waiting(colleague)]).toEqual([[], [id]]);
+  expect((await news(colleague)).map(({ title }) => title)).toContain('Credit to confirm');
+  expect((await news(admin)).map(({ title }) => title)).not.toContain('Credit to confirm');
+});
+
 test('a person holds at most five roles on a project', async ({ world }) => {
   const { person, project } = await scene(world);
   const claim = (role) =>

@@ -5,13 +5,13 @@ import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { notify } from '../notifications/notify.ts';
-import { reachableAdminIds } from '../organisations/queries.ts';
 import { personById } from '../summaries/queries.ts';
 import { isVisibleTo } from '../visibility/visible-to.ts';
 import { runsProject, type SeenCredit, type SeenProject } from './access.ts';
 import { grantCredit, saveCredit, withdrawCredit } from './credits.ts';
 import { indexCredits } from './index-credits.ts';
 import { type CreditNews, creditNews } from './notices.ts';
+import { leadIdsOf } from './queries.ts';
 import type { CreditRow, ProjectRow } from './tables.ts';
 
 // What one side does about a credit, and how the other hears of it. Each step expects the project to be locked.
@@ -81,12 +81,17 @@ async function propose(
 async function agree(tx: Transaction, viewer: Viewer, project: SeenProject, credit: CreditRow): Promise<void> {
   const { userId, role } = credit;
   const vouchedById = credit.status === 'invited' ? credit.vouchedById : viewer.id;
-  // An invitation from someone who no longer runs the project does not speak for it: accepting makes a claim.
-  if (!vouchedById || !(await runsProject(tx, { id: vouchedById }, project))) {
+  // Accepting an invitation that no longer speaks for the project makes a claim.
+  if (!vouchedById || !(await canVouch(tx, viewer, project, vouchedById))) {
     await propose(tx, viewer, project, userId, role);
     return;
   }
   await tellOtherSide(tx, viewer, project, await grantCredit(tx, project, { userId, role, vouchedById }), 'agreed');
+}
+
+/** They still run the project, and are neither suspended nor across a block. */
+async function canVouch(tx: Transaction, viewer: Viewer, project: ProjectRow, id: string): Promise<boolean> {
+  return (await runsProject(tx, { id }, project)) && (await isVisibleTo(tx, viewer, id));
 }
 
 async function awaitsViewer(
@@ -122,13 +127,7 @@ async function tellOtherSide(
   credit: CreditRow,
   news: CreditNews,
 ): Promise<void> {
-  const personId = credit.userId === viewer.id ? project.ownerId : credit.userId;
-  const toAdmins = credit.userId === viewer.id && project.ownerType === 'org';
-  const reachable = toAdmins
-    ? await reachableAdminIds(tx, viewer, project.ownerId)
-    : (await isVisibleTo(tx, viewer, personId))
-      ? [personId]
-      : [];
-  const recipients = reachable.filter((id) => id !== viewer.id);
+  const otherSide = credit.userId === viewer.id ? await leadIdsOf(tx, project) : [credit.userId];
+  const recipients = otherSide.filter((id) => id !== viewer.id);
   await notify(tx, recipients, creditNews(news, await personById(tx, viewer.id), project, credit));
 }

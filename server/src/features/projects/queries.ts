@@ -5,7 +5,7 @@ import type { Reading } from '../../platform/db/database.ts';
 import { mapPage, newestFirst } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
-import { administeredIds } from '../organisations/queries.ts';
+import { adminIdsOf, administeredIds } from '../organisations/queries.ts';
 import { organisationsById, peopleById, projectYear } from '../summaries/queries.ts';
 import { attachmentsByHolder } from '../uploads/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
@@ -21,6 +21,11 @@ export async function loadProject(read: Reading, viewer: Viewer, row: SeenProjec
     gallery: images.filter(({ id }) => id !== row.coverId),
     viewerInTeam: await isInTeam(read, viewer, row),
   };
+}
+
+/** Those who run it: its owner, or the admins of the organisation that owns it. */
+export async function leadIdsOf(read: Reading, { ownerType, ownerId }: ProjectRow): Promise<string[]> {
+  return ownerType === 'user' ? [ownerId] : adminIdsOf(read, ownerId);
 }
 
 export async function projectsOwnedBy(
