@@ -5,7 +5,7 @@ import { badCursor } from '../../platform/db/paging.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { peopleById } from '../summaries/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { holderRunsProject } from './credit-queries.ts';
+import { holderRunsProject } from './conditions.ts';
 
 /** Those whom the viewer has worked with too come first, then by shared projects. */
 export async function collaboratorsOf(

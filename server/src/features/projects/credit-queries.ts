@@ -1,6 +1,6 @@
 import type { Credit } from '@coulisses/contract/credits';
 import { agreedStatuses, mayAgree } from '@coulisses/contract/rules/credit-status';
-import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import type { Reading, Tables } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import type { Viewer } from '../../platform/http/route.ts';
@@ -8,28 +8,12 @@ import { administeredIds } from '../organisations/queries.ts';
 import { peopleById, projectYear, visiblePeopleById } from '../summaries/queries.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import type { SeenProject } from './access.ts';
+import { holderRunsProject } from './conditions.ts';
 import { projectCardsById } from './queries.ts';
 import type { CreditRow } from './tables.ts';
 
 type Row = CreditRow & { holderRuns: SqlBool };
 type Credits = SelectQueryBuilder<Tables, 'credits', Row>;
-
-/** Read afresh each time, so that a credit loses its mark while its holder runs the project. */
-export function holderRunsProject(credits: string): Expression<SqlBool> {
-  return sql`exists (
-    select 1 from projects owned
-    where owned.id = ${sql.ref(`${credits}.projectId`)} and ${runs(`${credits}.userId`, 'owned.ownerId')}
-  )`;
-}
-
-/** The person in one column is the owner in the other, or its admin. */
-export function runs(person: string, owner: string): Expression<SqlBool> {
-  const [userId, ownerId] = [sql.ref(person), sql.ref(owner)];
-  return sql`(${ownerId} = ${userId} or exists (
-    select 1 from memberships
-    where memberships."orgId" = ${ownerId} and memberships."userId" = ${userId} and memberships.role = 'admin'
-  ))`;
-}
 
 function credits({ db }: Reading): Credits {
   return db

@@ -2,7 +2,7 @@ import type { FoundPerson } from '@coulisses/contract/search';
 import { sql } from 'kysely';
 import type { Db, Reading } from '../../platform/db/database.ts';
 import { prepared } from '../../platform/db/prepared.ts';
-import { isConfirmed, isProjectShownTo } from '../projects/index-credits.ts';
+import { isConfirmed, isProjectShownTo } from '../projects/conditions.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 
 const mostOwnProjects = 20;

@@ -7,7 +7,7 @@ import type { Reading } from '../../platform/db/database.ts';
 import { fromJson } from '../../platform/db/json.ts';
 import { prepared } from '../../platform/db/prepared.ts';
 import { availabilityOf, freeBetween } from '../availability/queries.ts';
-import { type CreditWords, shownCredits } from '../projects/index-credits.ts';
+import { type CreditWords, shownCredits } from '../projects/agreed-credits.ts';
 import { supplementWords } from '../search-index/entries.ts';
 import { type Found, findEntries, type Search } from '../search-index/find.ts';
 import { explain } from '../search-index/reasons.ts';
