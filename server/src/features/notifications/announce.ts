@@ -4,7 +4,8 @@ import type { Transaction } from '../../platform/db/database.ts';
 import { fromJson, toJson } from '../../platform/db/json.ts';
 import { enqueue, type Job } from '../../platform/jobs/job.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
-import { type Notice, notify } from './notify.ts';
+import { newOpportunities } from './notices.ts';
+import { notify } from './notify.ts';
 
 /** How many members one transaction looks at, followers of the field or not. On SQLite, requests wait while it runs. */
 const membersPerBatch = 100;
@@ -46,23 +47,9 @@ async function announceBatch(tx: Transaction, id: string): Promise<void> {
   const progress = await db.selectFrom('announcements').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
   if (!progress) return;
   const counts = fromJson(progress.leads);
-  const leads = await openOpportunities(tx, Object.keys(counts));
-  const members = leads[0] ? await membersAfter(tx, progress.reachedUserId, leads[0].orgId) : [];
-  const concerning = ({ fields }: Member): Announced[] => leads.filter(({ field }) => fields.includes(field));
-  for (const group of Map.groupBy(members, (member) =>
-    concerning(member)
-      .map(({ id }) => id)
-      .join(),
-  ).values()) {
-    const theirs = group[0] ? concerning(group[0]) : [];
-    const count = theirs.reduce((sum, lead) => sum + (counts[lead.id] ?? 0), 0);
-    if (theirs[0])
-      await notify(
-        tx,
-        group.map((member) => member.id),
-        newOpportunities(theirs[0], count),
-      );
-  }
+  const announced = await openOpportunities(tx, Object.keys(counts));
+  const members = announced[0] ? await membersAfter(tx, progress.reachedUserId, announced[0].orgId) : [];
+  await tellMembers(tx, members, announced, counts);
 
   const last = members[membersPerBatch - 1];
   if (last) {
@@ -71,6 +58,27 @@ async function announceBatch(tx: Transaction, id: string): Promise<void> {
   } else {
     await db.deleteFrom('announcements').where('id', '=', id).execute();
   }
+}
+
+/** Each hears of the first opportunity in their fields, and how many there are. Those told the same share a step. */
+async function tellMembers(
+  tx: Transaction,
+  members: Member[],
+  announced: Announced[],
+  counts: Record<string, number>,
+): Promise<void> {
+  const audiences = new Map<string, { first: Announced; count: number; userIds: string[] }>();
+  for (const member of members) {
+    const theirs = announced.filter(({ field }) => member.fields.includes(field));
+    const [first] = theirs;
+    if (!first) continue;
+    const count = theirs.reduce((sum, { id }) => sum + (counts[id] ?? 0), 0);
+    const key = `${first.id} ${count}`;
+    const audience = audiences.get(key) ?? { first, count, userIds: [] };
+    audience.userIds.push(member.id);
+    audiences.set(key, audience);
+  }
+  for (const { first, count, userIds } of audiences.values()) await notify(tx, userIds, newOpportunities(first, count));
 }
 
 interface Announced {
@@ -123,26 +131,4 @@ async function membersAfter({ db }: Transaction, afterId: string, orgId: string 
     id,
     fields: role === 'admin' ? [] : fromJson(followedFields ?? fields),
   }));
-}
-
-const one = {
-  title: { en: 'New opportunity', fr: 'Nouvelle offre' },
-  body: { en: '{organisation} published “{title}”.', fr: '{organisation} a publié l’offre « {title} ».' },
-};
-const several = {
-  title: { en: 'New opportunities', fr: 'Nouvelles offres' },
-  body: {
-    en: '{organisation} published “{title}” and {others, number} more.',
-    fr: '{organisation} a publié « {title} » et {others, plural, one {# autre offre} other {# autres offres}}.',
-  },
-};
-
-function newOpportunities({ id, title, organisation }: Announced, count: number): Notice {
-  return {
-    ...(count > 1 ? several : one),
-    type: 'opportunity',
-    values: { organisation, title, others: count - 1 },
-    targetId: id,
-    path: count > 1 ? '/opportunities' : `/opportunities/${id}`,
-  };
 }

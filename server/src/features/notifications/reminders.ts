@@ -1,21 +1,21 @@
 import { day, minute } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
+import { inSlices } from '../../platform/db/slices.ts';
 
 /** How long news stays unread before it is mailed. */
 export const reminderWaitMs = 30 * minute;
 const quietAfterMailMs = day;
-const rowsPerInsert = 2000;
 
 /** Has `alerts` look later at what these people left unread. A reminder that already waits covers this news too. */
 export async function startReminders({ db, now }: Transaction, userIds: string[]): Promise<void> {
   const waiting = { since: now, dueAt: now + reminderWaitMs };
-  for (let start = 0; start < userIds.length; start += rowsPerInsert) {
-    await db
+  await inSlices(userIds, (slice) =>
+    db
       .insertInto('reminders')
-      .values(userIds.slice(start, start + rowsPerInsert).map((userId) => ({ ...waiting, userId, quietUntil: 0 })))
+      .values(slice.map((userId) => ({ ...waiting, userId, quietUntil: 0 })))
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(waiting).where('reminders.dueAt', 'is', null))
-      .execute();
-  }
+      .execute(),
+  );
 }
 
 export async function postponeReminder({ db }: Transaction, userId: string, dueAt: number): Promise<void> {
