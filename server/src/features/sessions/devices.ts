@@ -32,7 +32,10 @@ export async function sessionsOf(
     .limit(listedSessions)
     .execute();
   return rows.map(({ id, browser, system, createdAt, expiresAt }) => ({
-    ...{ id, browser, system, current: id === sessionId },
+    id,
+    browser,
+    system,
+    current: id === sessionId,
     createdAt: toInstant(createdAt),
     // Each refresh puts the end off, and a device in use refreshes every quarter of an hour.
     lastUsedAt: toInstant(expiresAt - sessionIdleMs),

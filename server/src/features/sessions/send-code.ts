@@ -1,20 +1,24 @@
-import { type Language, translate } from '@coulisses/contract/core/language';
 import { tooManyRequests } from '@coulisses/contract/core/problem';
 import { tooManyCodes } from '@coulisses/contract/sessions';
 import { hour } from '../../platform/clock.ts';
 import type { Transaction } from '../../platform/db/database.ts';
 import { type Limit, spend } from '../../platform/limits.ts';
-import { letter } from '../../platform/mail/letter.tsx';
-import type { Mail } from '../../platform/mail/mailer.ts';
 import { queueUrgentMail } from '../../platform/mail/outbox.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Services } from '../../platform/services.ts';
+import { type CodeWording, codeMail } from './code-mail.ts';
 import { linkLifeMs, randomCode, storeCode, storeLink } from './codes.ts';
 
 /** The window is a link's life: whoever uses up someone's sends leaves them a link that works. */
 const sendsPerAddress: Limit = { name: 'codes-per-address', max: 10, windowMs: linkLifeMs };
 /** Room for a class of 200 on one network, each asking several times. */
 export const sendsPerNetwork: Limit = { name: 'codes-per-network', max: 2000, windowMs: hour };
+
+const wording: CodeWording = {
+  subject: { en: '{code} is your Coulisses code', fr: '{code} est votre code Coulisses' },
+  heading: { en: 'Your sign-in code', fr: 'Votre code de connexion' },
+  use: { en: 'Type it in Coulisses within ten minutes.', fr: 'Saisissez-le dans Coulisses d’ici dix minutes.' },
+};
 
 interface Asking {
   email: string;
@@ -34,33 +38,7 @@ export async function sendCode(tx: Transaction, { keys, config }: Services, aski
   const code = randomCode();
   const requestId = await storeCode(tx, keys, request, code);
   // In the fragment, the token stays out of proxies' logs.
-  const link = `${config.publicUrl}/sign-in/link#${await storeLink(tx, keys, requestId)}`;
-  await queueUrgentMail(tx, codeMail(email, tx.language, code, link));
+  const signInUrl = `${config.publicUrl}/sign-in/link#${await storeLink(tx, keys, requestId)}`;
+  await queueUrgentMail(tx, codeMail(wording, { to: email, language: tx.language, code, signInUrl }));
   return requestId;
-}
-
-const phrases = {
-  subject: { en: '{code} is your Coulisses code', fr: '{code} est votre code Coulisses' },
-  heading: { en: 'Your sign-in code', fr: 'Votre code de connexion' },
-  use: { en: 'Type it in Coulisses within ten minutes.', fr: 'Saisissez-le dans Coulisses d’ici dix minutes.' },
-  link: { en: 'Or sign in with this link', fr: 'Ou connectez-vous avec ce lien' },
-  ignore: {
-    en: 'If you did not ask for it, ignore this e-mail, and give the code to no one.',
-    fr: 'Si vous n’avez rien demandé, ignorez cet e-mail et ne communiquez ce code à personne.',
-  },
-};
-
-function codeMail(to: string, language: Language, code: string, url: string): Mail {
-  return letter({
-    to,
-    language,
-    subject: translate(phrases.subject, language, { code }),
-    heading: translate(phrases.heading, language),
-    blocks: [
-      { figure: code },
-      { text: translate(phrases.use, language) },
-      { label: translate(phrases.link, language), url },
-      { note: translate(phrases.ignore, language) },
-    ],
-  });
 }
