@@ -55,28 +55,25 @@ export function unreadConversations(
   userIds: string[],
   among?: string[],
 ): Promise<UnreadConversation[]> {
-  return (
-    db
-      .selectFrom('conversationSides as side')
-      .innerJoin('messages', 'messages.conversationId', 'side.id')
-      .select(({ fn }) => [
-        'side.userId',
-        'messages.conversationId',
-        'side.otherId',
-        fn.countAll<number>().as('unread'),
-        fn.min('messages.sentAt').as('oldestAt'),
-        fn.max('messages.sentAt').as('newestAt'),
-      ])
-      .where('side.userId', 'in', userIds)
-      .$if(among !== undefined, (query) => query.where('side.id', 'in', among ?? []))
-      .whereRef('side.lastSeq', '>', 'side.readSeq')
-      .whereRef('messages.seq', '>', 'side.readSeq')
-      .whereRef('messages.senderId', 'is distinct from', 'side.userId')
-      // The rule binds the viewer's id as a value, and takes a column just as well.
-      .where(visibleTo({ id: sql.ref('side.userId') as never }, 'side.otherId'))
-      .groupBy(['side.userId', 'messages.conversationId', 'side.otherId'])
-      .execute()
-  );
+  return db
+    .selectFrom('conversationSides as side')
+    .innerJoin('messages', 'messages.conversationId', 'side.id')
+    .select(({ fn }) => [
+      'side.userId',
+      'messages.conversationId',
+      'side.otherId',
+      fn.countAll<number>().as('unread'),
+      fn.min('messages.sentAt').as('oldestAt'),
+      fn.max('messages.sentAt').as('newestAt'),
+    ])
+    .where('side.userId', 'in', userIds)
+    .$if(among !== undefined, (query) => query.where('side.id', 'in', among ?? []))
+    .whereRef('side.lastSeq', '>', 'side.readSeq')
+    .whereRef('messages.seq', '>', 'side.readSeq')
+    .whereRef('messages.senderId', 'is distinct from', 'side.userId')
+    .where(visibleTo({ id: sql.ref<string>('side.userId') }, 'side.otherId'))
+    .groupBy(['side.userId', 'messages.conversationId', 'side.otherId'])
+    .execute();
 }
 
 export function shapeMessage({ id, conversationId, senderId, text, seq, sentAt, removed }: MessageRow): Message {

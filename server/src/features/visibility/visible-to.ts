@@ -1,11 +1,16 @@
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Reading } from '../../platform/db/database.ts';
+
+/** One person, or a column that names one in each row. */
+interface Onlooker {
+  id: string | Expression<string>;
+}
 
 /**
  * The one rule for blocks and removals. Each column holds the id of a person or a thing, or null:
  * `.where(visibleTo(viewer, 'posts.id', 'posts.authorId'))`. The website passes no viewer.
  */
-export function visibleTo(viewer: { id: string } | undefined, ...columns: string[]): RawBuilder<SqlBool> {
+export function visibleTo(viewer: Onlooker | undefined, ...columns: string[]): RawBuilder<SqlBool> {
   const tests = columns.flatMap((column) => {
     const id = sql.ref(column);
     const removal = sql`select 1 from removals where removals.id = ${id}`;
@@ -21,7 +26,7 @@ export function visibleTo(viewer: { id: string } | undefined, ...columns: string
 }
 
 /** The half of the rule that is the viewer's own doing, and so the only half that they may be shown. */
-export function blockedBy(viewer: { id: string }, column: string): RawBuilder<SqlBool> {
+export function blockedBy(viewer: Onlooker, column: string): RawBuilder<SqlBool> {
   return sql`exists (select 1 from blocks where "blockerId" = ${viewer.id} and "blockedId" = ${sql.ref(column)})`;
 }
 
