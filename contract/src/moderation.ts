@@ -55,7 +55,10 @@ const step = z.object({
 });
 export type Step = z.infer<typeof step>;
 
-const signedStep = step.extend({ /** Null once they have deleted their account. */ by: personSummary.nullable() });
+const signedStep = step.extend({
+  /** Null once they have deleted their account. */
+  by: personSummary.nullable(),
+});
 
 const caseHead = z.object({
   id: z.string(),
@@ -73,7 +76,8 @@ export type CaseHead = z.infer<typeof caseHead>;
 
 const queuedCase = caseHead.extend({
   reportCount: z.number(),
-  /** Null stands for the word filter. */ reasons: z.array(z.enum(reasons).nullable()),
+  /** Null stands for the word filter. */
+  reasons: z.array(z.enum(reasons).nullable()),
 });
 export type QueuedCase = z.infer<typeof queuedCase>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { citySummary } from './cities.ts';
 import { endpoint } from './core/endpoint.ts';
-import { saying } from './core/problem.ts';
+import { endsBeforeStart, saying } from './core/problem.ts';
 import { id, line, paragraphs, setOf, webAddress, year } from './core/values.ts';
 import { diplomaSummary } from './diplomas.ts';
 import { field, fieldChoice } from './fields.ts';
@@ -112,7 +112,7 @@ export const careerEntryInput = z
   })
   .refine(({ startYear, endYear }) => endYear === null || endYear >= startYear, {
     path: ['endYear'],
-    ...saying({ en: 'The end cannot be before the start.', fr: 'La fin ne peut pas précéder le début.' }),
+    ...saying(endsBeforeStart),
   });
 
 export const addCareerEntry = endpoint({

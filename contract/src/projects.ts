@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './core/endpoint.ts';
-import { problem, saying } from './core/problem.ts';
+import { endsBeforeStart, problem, saying } from './core/problem.ts';
 import { date, id, line, paragraphs, setOf } from './core/values.ts';
 import { field } from './fields.ts';
 import { organisationSummary, personSummary, projectStatuses, projectSummary } from './summaries.ts';
@@ -43,7 +43,7 @@ const projectInput = z
   })
   .refine(({ startsOn, endsOn }) => !startsOn || !endsOn || endsOn >= startsOn, {
     path: ['endsOn'],
-    ...saying({ en: 'The end cannot be before the start.', fr: 'La fin ne peut pas précéder le début.' }),
+    ...saying(endsBeforeStart),
   });
 export type ProjectInput = z.infer<typeof projectInput>;
 

@@ -27,7 +27,6 @@ import { saved } from './features/saved/feature.ts';
 import { search } from './features/search/feature.ts';
 import { sessions } from './features/sessions/feature.ts';
 import { sockets } from './features/sockets/feature.ts';
-import { timelines } from './features/timelines/feature.ts';
 import { trades } from './features/trades/feature.ts';
 import { uploads } from './features/uploads/feature.ts';
 import type { Feature } from './platform/feature.ts';
@@ -63,7 +62,6 @@ export const features: Feature[] = [
   search,
   sessions,
   sockets,
-  timelines,
   trades,
   uploads,
   website,

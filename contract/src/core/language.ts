@@ -29,13 +29,11 @@ function keepPunctuationAttached(source: string): string {
 /** The first supported language among tags such as `fr-CA`, else English. */
 export function preferredLanguage(tags: readonly string[]): Language {
   for (const tag of tags) {
-    const match = languages.find(
-      (language) =>
-        tag
-          .trim()
-          .toLowerCase()
-          .split(/[^a-z]/)[0] === language,
-    );
+    const [primary] = tag
+      .trim()
+      .toLowerCase()
+      .split(/[^a-z]/);
+    const match = languages.find((language) => language === primary);
     if (match) return match;
   }
   return 'en';

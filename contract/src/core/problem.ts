@@ -77,6 +77,10 @@ export function saying(phrase: Phrase, values?: PhraseValues): { params: { phras
 }
 
 export const required: Phrase = { en: 'This is required.', fr: 'Ce champ est obligatoire.' };
+export const endsBeforeStart: Phrase = {
+  en: 'The end cannot be before the start.',
+  fr: 'La fin ne peut pas précéder le début.',
+};
 
 const issuePhrases = {
   invalid: { en: 'This is not valid.', fr: 'Cette valeur n’est pas valide.' },

@@ -1,5 +1,6 @@
 import type { Phrase } from '@coulisses/contract/core/language';
 import type { Source } from '@coulisses/contract/follows';
+import { nameOf } from '@coulisses/contract/summaries';
 import type { Notice } from '../notifications/notify.ts';
 
 const bodies: Record<Source['kind'], Phrase> = {
@@ -7,11 +8,6 @@ const bodies: Record<Source['kind'], Phrase> = {
   organisation: { en: '{name} now follows {followed}.', fr: '{name} suit désormais {followed}.' },
   project: { en: '{name} now follows “{followed}”.', fr: '{name} suit désormais « {followed} ».' },
 };
-
-function nameOf(source: Source): string {
-  if (source.kind === 'person') return source.displayName;
-  return source.kind === 'organisation' ? source.name : source.title;
-}
 
 export function newFollower(
   follower: { id: string; displayName: string },
@@ -21,7 +17,7 @@ export function newFollower(
     type: 'follower',
     title: { en: 'New follower', fr: 'Nouvel abonnement' },
     body: bodies[source.kind],
-    values: { name: follower.displayName, followed: nameOf(source) },
+    values: { name: follower.displayName, followed: source.kind === 'project' ? source.title : nameOf(source) },
     targetId: source.id,
     path: `/people/${follower.id}`,
     actorId: follower.id,

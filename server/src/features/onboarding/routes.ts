@@ -8,6 +8,7 @@ import { organisationsById, personById } from '../summaries/queries.ts';
 export const routes: Route[] = [
   route(completeOnboarding, async ({ body, viewer, read, create }) => {
     const { organisation, cityId, fields } = body;
+    // A repeat is given this one id back, so it is the organisation's when there is one.
     const createdId = await create(async (tx) => {
       if (!(await createProfile(tx, viewer.id, body))) throw new Refusal(alreadyOnboarded);
       return organisation

@@ -13,7 +13,7 @@ export interface SeenPost extends PostRow {
 type PostQuery = SelectQueryBuilder<Tables, 'posts', SeenPost>;
 
 /** Every post, with what it is to the viewer. */
-export function postsSeenBy(db: Db, viewer: { id: string }): PostQuery {
+export function allPosts(db: Db, viewer: { id: string }): PostQuery {
   return db
     .selectFrom('posts')
     .selectAll()
@@ -29,7 +29,7 @@ export function postsSeenBy(db: Db, viewer: { id: string }): PostQuery {
 }
 
 export function visiblePosts(db: Db, viewer: { id: string }): PostQuery {
-  return postsSeenBy(db, viewer).where(visibleTo(undefined, 'posts.id')).where(visibleTo(viewer, 'posts.authorId'));
+  return allPosts(db, viewer).where(visibleTo(undefined, 'posts.id')).where(visibleTo(viewer, 'posts.authorId'));
 }
 
 export async function visiblePost(read: Reading, viewer: { id: string }, id: string): Promise<SeenPost> {

@@ -2,10 +2,10 @@ import { type BravoState, ownPost } from '@coulisses/contract/posts';
 import type { Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
-import { found, Refusal } from '../../platform/refusal.ts';
+import { Refusal } from '../../platform/refusal.ts';
 import { notifyOnce } from '../notifications/notify-once.ts';
 import { adminIdsOf } from '../organisations/queries.ts';
-import { peopleById } from '../summaries/queries.ts';
+import { personById } from '../summaries/queries.ts';
 import type { SeenPost } from './access.ts';
 import { bravoReceived } from './notices.ts';
 
@@ -19,7 +19,7 @@ export async function addBravo(tx: Transaction, viewer: Viewer, post: SeenPost):
     .execute();
   await moveCounts(tx, [post.id], 1);
 
-  const giver = found((await peopleById(tx, [viewer.id])).get(viewer.id));
+  const giver = await personById(tx, viewer.id);
   const authorIds = post.authorType === 'org' ? await adminIdsOf(tx, post.authorId) : [post.authorId];
   await notifyOnce(tx, authorIds, bravoReceived(giver, post));
   return { viewerGaveBravo: true, bravoCount: post.bravoCount + 1 };

@@ -1,6 +1,6 @@
 import { inBatches } from '../../platform/db/paging.ts';
 import type { PersonalData } from '../../platform/feature.ts';
-import { postsSeenBy } from './access.ts';
+import { allPosts } from './access.ts';
 import { removeBravos } from './bravos.ts';
 import { shapePosts } from './queries.ts';
 import { removePosts } from './save-post.ts';
@@ -21,7 +21,7 @@ export const postsData: PersonalData = {
 
   async export(read, userId) {
     const person = { id: userId };
-    const written = postsSeenBy(read.db, person).where('writerId', '=', userId);
+    const written = allPosts(read.db, person).where('writerId', '=', userId);
     const bravos = read.db.selectFrom('bravos').select('postId').where('userId', '=', userId);
     return {
       written: inBatches(written, 'id', (rows) => shapePosts(read, person, rows)),

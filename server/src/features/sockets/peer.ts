@@ -32,7 +32,7 @@ export interface Rooms {
 }
 
 /** What all the sockets of a process share. */
-export interface Venue {
+export interface PeerContext {
   services: Services;
   hub: Hub;
   rooms: Rooms;
@@ -43,7 +43,7 @@ export interface Venue {
 export class Peer implements Listener {
   readonly rooms: Set<string> = new Set();
   readonly #socket: WebSocket;
-  readonly #venue: Venue;
+  readonly #context: PeerContext;
   #holder: TicketHolder | undefined;
   #turn: Promise<void> = Promise.resolve();
   #unanswered = 0;
@@ -53,15 +53,15 @@ export class Peer implements Listener {
   #beats = 0;
   #heard = true;
 
-  constructor(socket: WebSocket, venue: Venue) {
+  constructor(socket: WebSocket, context: PeerContext) {
     this.#socket = socket;
-    this.#venue = venue;
+    this.#context = context;
     socket.on('message', (data, isBinary) => this.#receive(isBinary ? undefined : parseJson(String(data))));
     socket.on('ping', () => this.#keepsPace());
     socket.on('pong', () => {
       this.#heard = this.#keepsPace();
     });
-    socket.on('close', () => this.#holder && venue.hub.remove(this.#holder.id, this));
+    socket.on('close', () => this.#holder && context.hub.remove(this.#holder.id, this));
   }
 
   tell(frame: EventFrame): void {
@@ -89,7 +89,7 @@ export class Peer implements Listener {
   }
 
   #keepsPace(): boolean {
-    const { now } = this.#venue.services.database.read();
+    const { now } = this.#context.services.database.read();
     if (now >= this.#window.endsAt) this.#window = { endsAt: now + second, frames: 0 };
     this.#window.frames += 1;
     if (this.#window.frames > maxFramesPerSecond || this.#unanswered >= maxUnanswered) this.close('too_frequent');
@@ -115,15 +115,15 @@ export class Peer implements Listener {
   async #greet(json: unknown): Promise<void> {
     const hello = helloFrame.safeParse(json).data;
     if (!hello) return this.close('malformed_frame');
-    this.#holder = await redeemTicket(this.#venue.services, hello.ticket);
+    this.#holder = await redeemTicket(this.#context.services, hello.ticket);
     if (!this.#holder) return this.close('ticket_expired');
     if (!this.#isOpen) return;
-    if (!this.#venue.hub.add(this.#holder.id, this)) return this.close('too_many_sockets');
+    if (!this.#context.hub.add(this.#holder.id, this)) return this.close('too_many_sockets');
     this.tell({ type: 'ready' });
   }
 
   async #answer(holder: TicketHolder, frame: RequestFrame): Promise<AnswerFrame> {
-    const { services, rooms } = this.#venue;
+    const { services, rooms } = this.#context;
     const { ref } = frame;
     this.#sending = frame.type === 'send' ? frame.id : undefined;
     try {
@@ -142,7 +142,7 @@ export class Peer implements Listener {
   }
 
   async #sessionStands(): Promise<boolean> {
-    const stands = await this.#venue.isLive(this.#holder?.sessionId ?? '');
+    const stands = await this.#context.isLive(this.#holder?.sessionId ?? '');
     if (!stands) this.close('signed_out');
     return stands;
   }
@@ -157,7 +157,7 @@ export class Peer implements Listener {
   #fail(error: unknown): void {
     // A check that was under way when the server stopped finds the database closed.
     if (!this.#isOpen) return;
-    this.#venue.services.log.error({ err: error }, 'socket failed');
+    this.#context.services.log.error({ err: error }, 'socket failed');
     this.close('server_error');
   }
 }

@@ -6,7 +6,7 @@ import { second } from '../../platform/clock.ts';
 import { missedChannel } from '../../platform/db/bus.ts';
 import type { Services } from '../../platform/services.ts';
 import { Hub } from './hub.ts';
-import { Peer, type Rooms, type Venue } from './peer.ts';
+import { Peer, type PeerContext, type Rooms } from './peer.ts';
 import { type Delivery, deliveriesChannel } from './send-frame.ts';
 import { sessionCheck } from './session-check.ts';
 
@@ -17,7 +17,7 @@ const maxFrameBytes = 256 * 1024;
 export async function serveSockets(server: FastifyInstance, services: Services, rooms: Rooms): Promise<void> {
   const { database, config } = services;
   const hub = new Hub();
-  const venue: Venue = { services, hub, rooms, isLive: sessionCheck(database) };
+  const context: PeerContext = { services, hub, rooms, isLive: sessionCheck(database) };
   const peers = new Map<WebSocket, Peer>();
 
   const heartbeat = setInterval(() => {
@@ -47,7 +47,7 @@ export async function serveSockets(server: FastifyInstance, services: Services, 
   // React Native sees every refused handshake alike, so the socket is accepted and then closed with a reason.
   function accept(socket: WebSocket, request: FastifyRequest): void {
     giveReasons(socket);
-    const peer = new Peer(socket, venue);
+    const peer = new Peer(socket, context);
     peers.set(socket, peer);
     socket.on('close', () => peers.delete(socket));
     if (!isOwnOrigin(request, config.publicUrl)) peer.close('wrong_origin');

@@ -1,3 +1,4 @@
+import type { Problem } from '@coulisses/contract/core/problem';
 import {
   heicImage,
   type ImageSize,
@@ -35,7 +36,7 @@ export function convertImage(bytes: Buffer): Promise<ConvertedImage> {
   return twoAtATime(async () => {
     if (bytes.length === 0) throw new Refusal(notImage, { field: 'file' });
     const refuse = (error: Error): never => {
-      throw refusalFor(bytes, error);
+      throw new Refusal(whyUnreadable(bytes, error), { field: 'file' });
     };
     const image = sharp(bytes, { limitInputPixels: maxPixels, autoOrient: true, failOn: 'truncated' });
     const { width, height, format, isProgressive } = await image.metadata().catch(refuse);
@@ -59,9 +60,8 @@ function within(size: ImageSize): ResizeOptions {
   return { width: imageSides[size], height: imageSides[size], fit: 'inside', withoutEnlargement: true };
 }
 
-function refusalFor(bytes: Buffer, error: Error): Refusal {
+function whyUnreadable(bytes: Buffer, error: Error): Problem {
   const isHeic = /^ftyp.*(hei[cxms]|hev[cx])/s.test(bytes.toString('latin1', 4, 40));
-  return new Refusal(isHeic ? heicImage : error.message.includes('pixel limit') ? imageTooLarge : notImage, {
-    field: 'file',
-  });
+  if (isHeic) return heicImage;
+  return error.message.includes('pixel limit') ? imageTooLarge : notImage;
 }

@@ -35,26 +35,26 @@ export async function spendUpload({ read, write, viewer }: Uploading): Promise<v
 export async function storeUpload(call: Uploading, prepared: Prepared, content?: string): Promise<UploadRow> {
   const { viewer, services, read, write, create } = call;
   const { copies, ...details } = prepared;
-  const newId = unguessableId();
-  await write((tx) => enqueue(tx, sweepUpload, newId, tx.now + unattachedLifeMs));
+  const freshId = unguessableId();
+  await write((tx) => enqueue(tx, sweepUpload, freshId, tx.now + unattachedLifeMs));
   await Promise.all(
-    Object.entries(copies).map(([copy, bytes]) => services.files.put(fileKey(newId, copy as ImageSize), bytes)),
+    Object.entries(copies).map(([copy, bytes]) => services.files.put(fileKey(freshId, copy as ImageSize), bytes)),
   );
   // A repeated or refused request has written files that no row names, and that deletion would not find.
-  const takeBack = (): Promise<void> => removeFiles.run(services, [newId]);
+  const takeBack = (): Promise<void> => removeFiles.run(services, [freshId]);
   const id = await create(async (tx) => {
     await checkRoom(tx, viewer.id, details.size);
     await tx.db
       .insertInto('uploads')
-      .values({ ...details, id: newId, ownerId: viewer.id, createdAt: tx.now })
+      .values({ ...details, id: freshId, ownerId: viewer.id, createdAt: tx.now })
       .execute();
-    return newId;
+    return freshId;
   }, content).catch(async (error) => {
     // After any other error the row may have been committed, and a retry would be given it. The sweep decides.
     if (error instanceof Refusal) await takeBack();
     throw error;
   });
-  if (id !== newId) await takeBack();
+  if (id !== freshId) await takeBack();
 
   return found(await read.db.selectFrom('uploads').selectAll().where('id', '=', id).executeTakeFirst());
 }
