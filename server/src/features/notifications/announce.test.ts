@@ -5,7 +5,7 @@ import { opportunityInput, publishOpportunity } from '../../../test/cast.ts';
 import { copyMember } from '../../../test/crowd.ts';
 import { choose } from '../../../test/phones.ts';
 import { test } from '../../../test/world.ts';
-import { continueAnnouncement } from './announce.ts';
+import { announceOpportunities, continueAnnouncement } from './announce.ts';
 
 const newsOf = async (person) => (await person.call(listNotifications)).items;
 
@@ -79,4 +79,26 @@ test('an opportunity deleted midway is announced no further, and leaves no notif
   await world.runJobs();
 
   expect(await toldOf(world, opportunity)).toEqual([]);
+});
+
+test('several at once tell each person once, and count only those in their fields', async ({ world }) => {
+  const admin = await world.admin();
+  const fresh = [];
+  for (const [title, field] of Object.entries({ Gaffer: 'cinema', Grip: 'cinema', Cellist: 'music' })) {
+    fresh.push(await publishOpportunity(admin, { title, field }));
+  }
+  await world.runJobs();
+  const people = await Promise.all(
+    [['cinema'], ['music'], ['cinema', 'music'], ['sculpture']].map((fields) => world.member({ fields })),
+  );
+
+  await world.services.database.write((tx) => announceOpportunities(tx, fresh));
+  await world.runJobs();
+
+  expect(await Promise.all(people.map(newsOf))).toMatchObject([
+    [{ body: 'Compagnie du Passage published “Gaffer” and 1 more.' }],
+    [{ body: 'Compagnie du Passage published “Cellist”.' }],
+    [{ body: 'Compagnie du Passage published “Gaffer” and 2 more.' }],
+    [],
+  ]);
 });
