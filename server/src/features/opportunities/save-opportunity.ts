@@ -62,7 +62,7 @@ export async function changeStatus(
   opportunity: OpportunityRow,
   status: OpportunityInput['status'],
 ): Promise<void> {
-  if (status === 'open') await screenWords(tx, { kind: 'opportunity', id: opportunity.id }, opportunity);
+  if (status !== 'draft') await screenWords(tx, { kind: 'opportunity', id: opportunity.id }, opportunity);
   if (status === opportunity.status) return;
   if (status === 'draft') throw new Refusal(alreadyPublished, { field: 'status' });
   if (status === 'closed' && !opportunity.publicationId) throw new Refusal(neverPublished, { field: 'status' });

@@ -7,6 +7,7 @@ import {
   getOrganisation,
   replaceOrganisation,
 } from '@coulisses/contract/organisations';
+import { getPortfolio, setPortfolio } from '@coulisses/contract/portfolios';
 import { getProfile } from '@coulisses/contract/profiles';
 import { searchOrganisations } from '@coulisses/contract/search';
 import { expect } from 'vitest';
@@ -88,7 +89,9 @@ test('a removed organisation cannot be rewritten, so a reversal brings back what
   const removal = await sanction(world, moderator, 'organisation', params);
 
   expect((await admin.send(replaceOrganisation, { params, body: organisationInput })).status).toBe(404);
+  expect((await admin.send(setPortfolio, { params, body: { name: 'passage', isPublic: true } })).status).toBe(404);
 
   await decide(moderator, removal, 'restore');
+  expect(await admin.call(getPortfolio, { params })).toMatchObject({ isPublic: false });
   expect(await admin.call(getOrganisation, { params })).toEqual(before);
 });

@@ -1,7 +1,7 @@
 import type { Reading, Transaction } from '../../platform/db/database.ts';
 import type { Viewer } from '../../platform/http/route.ts';
 import { found } from '../../platform/refusal.ts';
-import { lockManagedOrganisation, managedOrganisation } from '../organisations/access.ts';
+import { lockStandingOrganisation, managedOrganisation } from '../organisations/access.ts';
 import { lockOwnProfile, visibleUser } from '../profiles/access.ts';
 import { visibleTo } from '../visibility/visible-to.ts';
 import type { PortfolioRow } from './tables.ts';
@@ -13,7 +13,7 @@ export async function managedOwner(read: Reading, viewer: Viewer, id: string): P
 }
 
 export function lockManagedOwner(tx: Transaction, viewer: Viewer, id: string): Promise<{ id: string }> {
-  return id === viewer.id ? lockOwnProfile(tx, viewer) : lockManagedOrganisation(tx, viewer, id);
+  return id === viewer.id ? lockOwnProfile(tx, viewer) : lockStandingOrganisation(tx, viewer, id);
 }
 
 const switchedOn = ({ db }: Reading) =>

@@ -1,10 +1,10 @@
 import { getCase } from '@coulisses/contract/moderation';
-import { setOpportunityStatus } from '@coulisses/contract/opportunities';
+import { replaceOpportunity, setOpportunityStatus } from '@coulisses/contract/opportunities';
 import { setPortfolio } from '@coulisses/contract/portfolios';
 import { getPost, replacePost } from '@coulisses/contract/posts';
 import { updateProfile } from '@coulisses/contract/profiles';
 import { expect } from 'vitest';
-import { publishOpportunity } from '../../../test/cast.ts';
+import { opportunityInput, publishOpportunity } from '../../../test/cast.ts';
 import { converse, say } from '../../../test/chat.ts';
 import { publishEvent } from '../../../test/events.ts';
 import { naming, publishPost } from '../../../test/feed.ts';
@@ -81,4 +81,15 @@ test('the address of a portfolio is filtered once the page is public', async ({ 
 
   expect(await setPages(false)).toEqual([]);
   expect(await setPages(true)).toEqual(['organisation', 'profile']);
+});
+
+test('an edit to a closed opportunity is read too', async ({ world }) => {
+  const [moderator, admin] = await Promise.all([newModerator(world), world.admin()]);
+  const opportunity = await publishOpportunity(admin);
+  await admin.call(setOpportunityStatus, { ...naming(opportunity), body: { status: 'closed' } });
+
+  const body = { ...opportunityInput, orgId: admin.orgId, description: text, status: 'closed' };
+  await admin.call(replaceOpportunity, { ...naming(opportunity), body });
+
+  expect(await waiting(world, moderator)).toHaveLength(1);
 });
